@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+
+const node = (name, extra) => ({
+  displayName: name,
+  rootDir: `packages/${name}`,
+  testMatch: ['<rootDir>/src/**/*.test.ts'],
+  transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // Jest on Node 20 cannot require the packages that ship only as ES modules.
+  transformIgnorePatterns: [],
+  ...extra,
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    node('core'),
+    node('geo'),
+    node('server'),
+    ...(existsSync('packages/app/jest.config.js') ? ['packages/app'] : []),
+  ],
+};
