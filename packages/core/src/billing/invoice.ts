@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { Amount, Id, Version } from '../contract/fields';
+import { ChargeKind, Tax } from './charge';
+import { TaxTotal } from './totals';
+import { Review } from './work-charges';
+
+/** A credit note, a write-off and an opening balance in the customer's favour have negative amounts. */
+export const InvoiceKind = z.enum(['invoice', 'credit', 'writeOff', 'opening']);
+export type InvoiceKind = z.infer<typeof InvoiceKind>;
+
+export const INVOICE_KIND_NAMES: Record<InvoiceKind, string> = {
+  invoice: 'Invoice',
+  credit: 'Credit note',
+  writeOff: 'Write-off',
+  opening: 'Opening balance',
+};
+
+export const InvoiceStatus = z.enum(['draft', 'sent', 'paid', 'overdue', 'void']);
+export type InvoiceStatus = z.infer<typeof InvoiceStatus>;
+
+export const SyncState = z.enum(['pending', 'synced', 'error']);
+export type SyncState = z.infer<typeof SyncState>;
+
+export const Invoice = z.object({
+  id: Id,
+  kind: InvoiceKind,
+  /** Given at issue. */
+  number: z.string().nullable(),
+  status: InvoiceStatus,
+  customerId: Id,
+  customerName: z.string(),
+  /** Null unless it bills exactly one order. */
+  orderId: Id.nullable(),
+  /** What it is for, in a few words. */
+  summary: z.string(),
+  poNumber: z.string(),
+  issuedOn: z.string().nullable(),
+  dueDate: z.string().nullable(),
+  /** For a weekly or monthly draft: the day on which it stops collecting work. */
+  collectsUntil: z.string().nullable(),
+  subtotal: Amount,
+  tax: Amount,
+  total: Amount,
+  /** What is still owed; for a credit, what is still to be used. */
+  balance: Amount,
+  /** An online payment is on its way, so no other can be started. */
+  processing: z.boolean(),
+  reviews: z.array(Review),
+  accountingId: z.string().nullable(),
+  /** Null for what has not been given to accounting. */
+  syncState: SyncState.nullable(),
+  syncError: z.string().nullable(),
+  version: Version,
+});
+export type Invoice = z.infer<typeof Invoice>;
+
+export const InvoiceLine = z.object({
+  id: Id,
+  kind: ChargeKind,
+  desc: z.string(),
+  qty: z.string(),
+  unitPrice: Amount,
+  amount: Amount,
+  /** How much of it credit notes have given back. */
+  credited: Amount,
+  taxes: z.array(Tax),
+  serviceDate: z.string(),
+  orderId: Id.nullable(),
+  orderNumber: z.int().nullable(),
+  site: z.string(),
+  poNumber: z.string(),
+});
+export type InvoiceLine = z.infer<typeof InvoiceLine>;
+
+/** Money or credit set against an invoice. On a credit, the invoice that it was set against. */
+export const Settlement = z.object({
+  id: Id,
+  label: z.string(),
+  date: z.string(),
+  amount: Amount,
+  paymentId: Id.nullable(),
+  invoiceId: Id.nullable(),
+});
+export type Settlement = z.infer<typeof Settlement>;
+
+export const InvoiceDetail = Invoice.extend({
+  billTo: z.string(),
+  lines: z.array(InvoiceLine),
+  taxes: z.array(TaxTotal),
+  /** Printed on it. */
+  note: z.string(),
+  voidReason: z.string().nullable(),
+  /** The invoice that a credit note or write-off lowers. */
+  against: z.object({ id: Id, number: z.string() }).nullable(),
+  credits: z.array(z.object({ id: Id, kind: InvoiceKind, number: z.string(), total: Amount })),
+  settlements: z.array(Settlement),
+});
+export type InvoiceDetail = z.infer<typeof InvoiceDetail>;
+
+/** "Overdue" is never stored: it starts the day after the due date, on the company's calendar. */
+export function statusOn(
+  today: string,
+  { status, dueDate, balance }: Pick<Invoice, 'status' | 'dueDate' | 'balance'>,
+): InvoiceStatus {
+  return status === 'sent' && balance > 0 && dueDate !== null && dueDate < today ? 'overdue' : status;
+}
+
+export function invoiceTitle({ kind, number }: Pick<Invoice, 'kind' | 'number'>): string {
+  return number ? `${INVOICE_KIND_NAMES[kind]} ${number}` : 'Draft invoice';
+}
+
+/** Heads the lines of one job: "Order 1042 · 120 Quarry Rd · PO 778". */
+export function jobHeading({
+  orderNumber,
+  site,
+  poNumber,
+}: Pick<InvoiceLine, 'orderNumber' | 'site' | 'poNumber'>): string {
+  return [orderNumber && `Order ${orderNumber}`, site, poNumber && `PO ${poNumber}`]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Lines in runs that belong to the same job. */
+export function byJob(lines: readonly InvoiceLine[]): { heading: string; lines: InvoiceLine[] }[] {
+  const jobs = new Map<string, InvoiceLine[]>();
+  for (const line of lines) {
+    const heading = jobHeading(line);
+    if (!jobs.get(heading)?.push(line)) jobs.set(heading, [line]);
+  }
+  return [...jobs].map(([heading, own]) => ({ heading, lines: own }));
+}

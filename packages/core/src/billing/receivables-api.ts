@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
+import { endpoint } from '../contract/endpoint';
+import { Amount, CalendarDate, Download, Id, Nothing, pageInput, pageOf, ref } from '../contract/fields';
+import { Ageing, LedgerEntry } from './receivables';
+import { BillingPreferences } from './settings';
+
+const customer = z.object({ customerId: ref('customers') });
+
+export const StatementRange = customer
+  .extend({ from: CalendarDate, to: CalendarDate })
+  .refine(({ from, to }) => from <= to, { path: ['to'], message: 'Choose a day on or after the first' });
+
+export const Debtor = z.object({ customerId: Id, customerName: z.string(), balance: Amount, ageing: Ageing });
+export type Debtor = z.infer<typeof Debtor>;
+
+export const receivablesApi = {
+  overview: endpoint({
+    method: 'GET',
+    path: '/api/billing/overview',
+    summary: 'Get what is owed by age, and how much waits for the office',
+    access: OFFICE,
+    topics: ['invoices', 'payments'],
+    input: Nothing,
+    output: z.object({ ageing: Ageing, credit: Amount, toReview: z.int(), toConfirm: z.int() }),
+  }),
+  ageing: endpoint({
+    method: 'GET',
+    path: '/api/billing/ageing',
+    summary: 'List customers with a balance, largest first, by age of debt',
+    access: OFFICE,
+    topics: ['invoices', 'payments'],
+    input: z.object(pageInput),
+    output: pageOf(Debtor),
+  }),
+  account: endpoint({
+    method: 'GET',
+    path: '/api/customers/:customerId/account',
+    summary: "Get a customer's balance, which is negative when they are in credit",
+    access: OFFICE_OR_CUSTOMER,
+    topics: ['invoices', 'payments', 'customers'],
+    input: customer,
+    output: z.object({
+      balance: Amount,
+      ageing: Ageing,
+      billingEmail: z.string().nullable(),
+      preferences: BillingPreferences,
+    }),
+  }),
+  ledger: endpoint({
+    method: 'GET',
+    path: '/api/customers/:customerId/ledger',
+    summary: "List every change of a customer's balance, newest first",
+    access: OFFICE_OR_CUSTOMER,
+    topics: ['invoices', 'payments'],
+    input: customer.extend(pageInput),
+    output: pageOf(LedgerEntry),
+  }),
+  statement: endpoint({
+    method: 'GET',
+    path: '/api/customers/:customerId/statement',
+    summary: "Get a customer's statement as a PDF",
+    access: OFFICE_OR_CUSTOMER,
+    input: StatementRange,
+    output: Download,
+  }),
+  sendStatement: endpoint({
+    method: 'POST',
+    path: '/api/customers/:customerId/statement',
+    summary: 'Mail a customer their statement',
+    access: OFFICE,
+    input: StatementRange,
+    output: Nothing,
+  }),
+  remind: endpoint({
+    method: 'POST',
+    path: '/api/customers/:customerId/reminder',
+    summary: 'Mail a customer a reminder of their overdue invoices',
+    access: OFFICE,
+    input: customer,
+    output: Nothing,
+  }),
+};
