@@ -15,7 +15,10 @@ export default {
   projects: [
     node('core'),
     node('geo'),
-    node('server'),
+    node('server', {
+      globalSetup: '<rootDir>/src/testing/global-setup.ts',
+      globalTeardown: '<rootDir>/src/testing/global-teardown.ts',
+    }),
     ...(existsSync('packages/app/jest.config.js') ? ['packages/app'] : []),
   ],
 };

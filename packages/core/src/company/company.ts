@@ -16,6 +16,9 @@ export const NewCompany = z.object({
     .refine((code) => currencyCodes().includes(code), 'Choose a currency, like USD'),
 });
 
+/** A container's size, in cubic yards. */
+export const Size = z.int('Choose a size').min(1).max(200);
+
 export const Place = z.object({ address: text(300), lat: Latitude, lon: Longitude });
 export type Place = z.infer<typeof Place>;
 

@@ -1,0 +1,97 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { type RunningServer, spawnServer } from '../../packages/server/src/testing/command';
+import { type Hauler, stockedHauler } from '../../packages/server/src/testing/hauler';
+import { type Mailbox, startMailbox } from '../../packages/server/src/testing/mailbox';
+import { chromiumOptions } from './chromium';
+
+export { expect };
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+
+/** A zone in which it is now about midday, so that no test meets midnight, whenever it runs. */
+export function middayZone(): string {
+  const offset = 12 - new Date().getUTCHours();
+  return offset === 0 ? 'UTC' : `Etc/GMT${offset > 0 ? '-' : '+'}${Math.abs(offset)}`;
+}
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+interface PerTest {
+  /** A stocked company of this test's own. */
+  hauler: Hauler;
+  /** A browser of its own, signed in as `person`, at `path`. */
+  openAs(person: Credentials, path?: string, options?: BrowserContextOptions): Promise<Page>;
+}
+
+interface PerWorker {
+  mailbox: Mailbox;
+  /** Override it with `test.extend` to point the server at a stand-in. */
+  serverVariables: Record<string, string>;
+  /** The built `haulyard start`, on its own data folder and PostgreSQL. */
+  server: RunningServer & { dataFolder: string };
+}
+
+export async function signIn(page: Page, { email, password }: Credentials) {
+  await page.goto('/sign-in');
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page).not.toHaveURL(/sign-in/);
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 160)).join(' | ')}`),
+  ).toEqual([]);
+}
+
+export const test = base.extend<PerTest, PerWorker>({
+  launchOptions: [async ({}, use) => use(await chromiumOptions()), { scope: 'worker' }],
+  mailbox: [
+    async ({}, use) => {
+      const mailbox = await startMailbox();
+      await use(mailbox);
+      await mailbox.stop();
+    },
+    { scope: 'worker' },
+  ],
+  serverVariables: [async ({}, use) => use({}), { scope: 'worker' }],
+  server: [
+    async ({ mailbox, serverVariables }, use) => {
+      const dataFolder = await mkdtemp(join(tmpdir(), 'haulyard-e2e-'));
+      const server = await spawnServer({
+        HAULYARD_DATA: dataFolder,
+        SMTP_URL: mailbox.url,
+        ...serverVariables,
+      });
+      await use({ ...server, dataFolder });
+      await server.stop();
+      await rm(dataFolder, { recursive: true, force: true });
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+  baseURL: ({ server }, use) => use(server.url),
+  hauler: async ({ server }, use) => use(await stockedHauler(server, { timezone: middayZone() })),
+  openAs: async ({ browser }, use) => {
+    const pages: Page[] = [];
+    const crashes: Error[] = [];
+    await use(async (person, path, options) => {
+      const page = await (await browser.newContext(options)).newPage();
+      pages.push(page.on('pageerror', (error) => crashes.push(error)));
+      await signIn(page, person);
+      if (path) await page.goto(path);
+      return page;
+    });
+    for (const page of pages) await page.context().close();
+    expect(crashes).toEqual([]);
+  },
+});

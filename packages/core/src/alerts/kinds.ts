@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const AlertKind = z.enum([
+  'readyForPickup',
+  'sensorOffline',
+  'lowBattery',
+  'vehicleDefect',
+  'heldReport',
+  'stopFailed',
+]);
+export type AlertKind = z.infer<typeof AlertKind>;

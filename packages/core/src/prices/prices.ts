@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { Size } from '../company/company';
+import { Decimal, Price, text } from '../contract/fields';
+import { ServiceType } from '../orders/service';
+import { TonUnit } from '../tickets/weight';
+
+const Terms = z.object({
+  price: Price,
+  includedTons: Decimal,
+  overagePerTon: Price,
+  /** Rent is read from the delivery's row. */
+  includedDays: z.int('Enter days').min(0).max(3650),
+  dailyRent: Price,
+});
+
+export const PriceRow = Terms.extend({
+  serviceType: ServiceType,
+  size: Size,
+  /** Null is any material. */
+  material: text(60).nullable(),
+});
+export type PriceRow = z.infer<typeof PriceRow>;
+
+/** The terms that an order was booked on. */
+export const Quote = Terms.extend({ tonUnit: TonUnit });
+export type Quote = z.infer<typeof Quote>;
+
+/** A row as one customer gets it: their own, or the company's. */
+export type OfferedPrice = PriceRow & Quote & { own: boolean };
+
+export interface Haul {
+  serviceType: ServiceType;
+  size: number;
+  material: string;
+}
+
+/** A customer's own row beats the company's. Within either, a row for the material beats one for any. */
+export function quoteFrom(
+  offered: readonly OfferedPrice[],
+  { serviceType, size, material }: Haul,
+): Quote | null {
+  const rank = (row: OfferedPrice): number => (row.own ? 2 : 0) + (row.material ? 1 : 0);
+  const [best] = offered
+    .filter(
+      (row) =>
+        row.serviceType === serviceType && row.size === size && (row.material ?? material) === material,
+    )
+    .sort((a, b) => rank(b) - rank(a));
+  return best ? Quote.parse(best) : null;
+}

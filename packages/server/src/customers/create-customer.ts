@@ -1,0 +1,14 @@
+import type { Customer, NewCustomer } from '@haulyard/core/customers/api';
+import { audit } from '../audit/audit';
+import type { Work } from '../runtime/work';
+
+export async function createCustomer(work: Work, fields: NewCustomer): Promise<Customer> {
+  const customer = await work.db
+    .insertInto('customers')
+    .values(fields)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await audit(work, 'customers', customer.id, `Added the customer ${customer.name}`);
+  work.changed('customers', customer.id);
+  return customer;
+}

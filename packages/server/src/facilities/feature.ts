@@ -1,0 +1,11 @@
+import { facilitiesApi } from '@haulyard/core/facilities/api';
+import { route } from '../http/route';
+import type { Feature } from '../runtime/feature';
+import { createFacility } from './create-facility';
+
+export const facilities: Feature = {
+  routes: [
+    route(facilitiesApi.list, ({ db }) => db.selectFrom('facilities').selectAll().orderBy('name').execute()),
+    route(facilitiesApi.create, createFacility),
+  ],
+};

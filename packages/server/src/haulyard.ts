@@ -1,0 +1,30 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { OperatorError } from './runtime/operator-error';
+import { VERSION } from './version';
+
+// Each command imports its code when it runs, so that the small ones start quickly.
+program.name('haulyard').description('Software for roll-off waste haulers').version(VERSION);
+
+program
+  .command('start')
+  .description('run the server')
+  .action(async () => (await import('./cli/start')).start());
+
+program
+  .command('demo')
+  .description('run the server with a sample company, in a data folder of its own')
+  .option('--region <file>', 'an .osm.pbf to use in place of the sample town')
+  .action(async (options) => (await import('./demo/command')).demo(options));
+
+program
+  .command('reset-password <email>')
+  .description("print a link that sets a user's password")
+  .action(async (email) => (await import('./accounts/command')).printResetLink(email));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

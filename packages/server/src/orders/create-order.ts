@@ -1,0 +1,68 @@
+import { conflict, invalid } from '@haulyard/core/contract/errors';
+import type { NewOrder } from '@haulyard/core/orders/api';
+import { quoteFrom } from '@haulyard/core/prices/prices';
+import { checkMaterial, checkSize } from '../company/offered';
+import { nextNumber } from '../database/counters';
+import { offeredPrices } from '../prices/offered-prices';
+import { rentalForOrder } from '../rentals/rental-for-order';
+import type { Work } from '../runtime/work';
+import { recordStatus } from './move-order';
+import type { OrderRow } from './tables';
+
+export function checkNotPast(work: Work, requestedDate: string): void {
+  if (requestedDate < work.today) throw invalid('requestedDate', 'This date is in the past.');
+}
+
+export async function createOrder(work: Work, input: NewOrder): Promise<OrderRow> {
+  checkNotPast(work, input.requestedDate);
+  checkSize(work, input.size);
+  checkMaterial(work, input.material);
+  const customer = await work.db
+    .selectFrom('sites')
+    .innerJoin('customers', 'customers.id', 'sites.customerId')
+    .select([
+      'customers.id',
+      'name',
+      'creditHold',
+      'requiresPo',
+      'customers.archived',
+      'sites.archived as siteArchived',
+    ])
+    .where('sites.id', '=', input.siteId)
+    .executeTakeFirstOrThrow();
+  if (customer.archived || customer.siteArchived)
+    throw invalid('siteId', 'This customer or site is archived.');
+  if (customer.creditHold && work.actor?.role === 'customer') {
+    const { name, phone, email } = work.company;
+    throw conflict(
+      `Your account is on hold. To order, ${phone ? `call ${name} on ${phone}` : `contact ${name} at ${email}`}.`,
+      'creditHold',
+    );
+  }
+
+  const offered = await offeredPrices(work, customer.id);
+  const rental = await rentalForOrder(work, input, customer.id, offered);
+  const poNumber = input.poNumber || rental?.poNumber || '';
+  if (customer.requiresPo && !poNumber) throw invalid('poNumber', `${customer.name} requires a PO number.`);
+  const quote = quoteFrom(rental?.prices ?? [], input) ?? quoteFrom(offered, input);
+
+  const order = await work.db
+    .insertInto('orders')
+    .values({
+      ...input,
+      number: await nextNumber(work, 'order'),
+      customerId: customer.id,
+      rentalId: rental?.id ?? null,
+      containerId: rental?.containerId,
+      poNumber,
+      askedFor: input.requestedDate,
+      status: 'requested',
+      quote: quote && JSON.stringify(quote),
+      createdBy: work.actor?.id,
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await recordStatus(work, null, order, { at: work.now });
+  return order;
+}

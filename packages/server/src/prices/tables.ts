@@ -1,0 +1,6 @@
+import type { PriceRow } from '@haulyard/core/prices/prices';
+import type { CompanyRecord } from '../database/columns';
+
+export interface PriceTables {
+  prices: CompanyRecord & PriceRow & { customerId: string | null };
+}

@@ -1,0 +1,8 @@
+/** A fault that whoever runs the server can mend. The command prints its message alone, with no stack. */
+export class OperatorError extends Error {}
+
+export function messageOf(error: unknown): string {
+  // Node reports a refused connection to a name with several addresses as an AggregateError with no message.
+  if (error instanceof AggregateError) return messageOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}

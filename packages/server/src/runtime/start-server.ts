@@ -1,0 +1,64 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { adoptPrivateCluster } from '../database/private-cluster';
+import { features } from '../features';
+import { createApp } from '../http/create-app';
+import { startJobs } from '../jobs/runner';
+import type { Config } from './config';
+import { lockDataFolder, makeDataFolder } from './data-folder';
+import type { Stop } from './feature';
+import { createTeardown, openServices, type ServiceOptions } from './open-services';
+import { messageOf, OperatorError } from './operator-error';
+import type { Services } from './services';
+
+export interface Server {
+  /** The address it listens on, which may differ from the public one. */
+  url: string;
+  services: Services;
+  stop: Stop;
+}
+
+export interface ServerOptions extends ServiceOptions {
+  /** False leaves jobs to another process. */
+  jobs?: boolean;
+}
+
+export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+  const teardown = createTeardown();
+  try {
+    if (!config.databaseUrl) {
+      await makeDataFolder(config.dataFolder);
+      teardown.add(await lockDataFolder(config.dataFolder));
+      teardown.add(await adoptPrivateCluster(config.dataFolder));
+    }
+    const services = await openServices(config, teardown, options);
+    const app = await createApp(services, features);
+    teardown.add(() => app.close());
+    const url = await listen(app, config);
+    services.publicUrl = config.publicUrl ?? url;
+
+    if (options.jobs !== false) teardown.add(await startJobs(services, features));
+    for (const { start } of features) if (start) teardown.add(await start(services));
+    return { url, services, stop: teardown.run };
+  } catch (error) {
+    await teardown.run();
+    throw error;
+  }
+}
+
+async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') {
+      throw new OperatorError(
+        `Port ${port} is in use. Stop what is using it, or choose another, as in PORT=${port + 1}.`,
+      );
+    }
+    throw new OperatorError(
+      `Can't listen on ${host}, port ${port}: ${messageOf(error)}. Check HOST and PORT.`,
+    );
+  }
+  const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
+}
