@@ -23,14 +23,12 @@ export async function connect(url: string, log: Logger): Promise<{ db: Db; pool:
     max: 20,
     connectionTimeoutMillis: 7000,
     keepAlive: true,
+    // Compiling a short query takes longer than running it.
+    onConnect: (client) => client.query("set timezone = 'UTC'; set jit = off"),
   });
   // A connection that the database drops is replaced. With no listener, its error would end the process.
   pool.on('error', (error) => log.warn({ reason: error.message }, 'Lost a database connection'));
-  pool.on('connect', (client) => {
-    client.on('error', () => {});
-    // Compiling a short query takes longer than running it.
-    client.query("set timezone = 'UTC'; set jit = off").catch(() => {});
-  });
+  pool.on('connect', (client) => client.on('error', () => {}));
 
   try {
     const { rows } = await pool.query("select current_setting('server_version_num')::int / 10000 as major");

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@haulyard/core/contract/errors';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Feature } from '../runtime/feature';
 import type { Services } from '../runtime/services';
 import { openApiDocument } from './openapi';
@@ -15,7 +15,7 @@ export async function createApp(services: Services, features: Feature[]): Promis
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     // Its request log holds whole URLs, and some of those are credentials.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     forceCloseConnections: true,
     frameworkErrors: sendError,
