@@ -1,0 +1,2 @@
+export { go, goBack, useCurrentPath, useParams, useSetParams } from './go';
+export { urlOf } from './urls';
