@@ -1,0 +1,69 @@
+import { join } from 'node:path';
+import { readAddressPoints } from '../geocoder/address-points';
+import { buildIndex } from '../geocoder/build-index';
+import { Gazetteer } from '../geocoder/gazetteer';
+import { inBox, rounded, type Box } from '../geometry';
+import { MapInputError } from '../map-input-error';
+import { readExtract } from '../osm/read-extract';
+import { buildGraph } from '../routing/valhalla';
+import { buildTiles } from '../tiles/build-tiles';
+import { MapFeatures } from '../tiles/map-features';
+import { GRAPH_FOLDER, type RegionInfo } from './region-folder';
+
+export type ImportStep = 'download' | 'read' | 'addresses' | 'tiles' | 'roads';
+
+export interface BuildOptions {
+  clip?: Box;
+  /** A CSV of address points, for the houses that OpenStreetMap lacks. */
+  addressFile?: string;
+  /** `share` runs from 0 to 1 within each step. */
+  onProgress?: (step: ImportStep, share: number) => void;
+}
+
+type Built = Omit<RegionInfo, 'id' | 'name' | 'sample' | 'importedAt'>;
+
+/** Builds the address index, the tiles and the road graph in `folder`. It keeps its thread busy throughout. */
+export async function buildRegion(
+  file: string,
+  folder: string,
+  { clip, addressFile, onProgress = () => {} }: BuildOptions,
+): Promise<Built> {
+  const gazetteer = new Gazetteer();
+  const features = new MapFeatures();
+  const { bounds, frame, center, roads } = await readExtract(file, [gazetteer, features], {
+    clip,
+    onProgress: (share) => onProgress('read', share),
+  });
+
+  onProgress('addresses', 0);
+  const skippedAddresses = addressFile ? await addAddressPoints(addressFile, gazetteer, frame) : 0;
+  const stopGraph = new AbortController();
+  // The graph is built by another process meanwhile. Its failure is raised below, where it is awaited.
+  const graph = buildGraph(roads.elements(), join(folder, GRAPH_FOLDER), stopGraph.signal);
+  const graphEnded = graph.catch(() => undefined);
+  try {
+    const counts = await buildIndex(gazetteer, folder);
+    gazetteer.streets.clear();
+    await buildTiles(features, frame, folder, (share) => onProgress('tiles', share));
+    onProgress('roads', 0);
+    return { bounds, center: rounded(center), ...counts, skippedAddresses, routing: await graph };
+  } finally {
+    stopGraph.abort();
+    await graphEnded;
+  }
+}
+
+async function addAddressPoints(file: string, gazetteer: Gazetteer, frame: Box): Promise<number> {
+  let [inside, outside] = [0, 0];
+  const { skipped } = await readAddressPoints(file, (address) => {
+    if (!inBox(address.point, frame)) return void outside++;
+    inside++;
+    gazetteer.addAddress(address);
+  });
+  if (inside === 0) {
+    throw new MapInputError(
+      'No address in the address file is on this map. Check that longitude and latitude are not swapped.',
+    );
+  }
+  return skipped + outside;
+}

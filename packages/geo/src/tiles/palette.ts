@@ -1,0 +1,56 @@
+/** Greys with a trace of blue and green, so that trucks and stops carry the colour. */
+const light = {
+  ground: '#F1F1F2',
+  wood: '#DFE6DF',
+  park: '#E4EAE3',
+  works: '#E9E8EA',
+  campus: '#EDECEC',
+  sand: '#EFEDE6',
+  parking: '#EAEAEC',
+  water: '#C9D5DF',
+  building: '#E1E1E4',
+  buildingEdge: '#D3D3D7',
+  street: '#FFFFFF',
+  streetFar: '#DCDCE0',
+  streetEdge: '#DCDCE0',
+  major: '#FFFFFF',
+  majorEdge: '#C5C5CB',
+  motorway: '#D4D5DB',
+  motorwayEdge: '#ABACB5',
+  path: '#CFCFD4',
+  rail: '#B9B9C0',
+  text: '#2A2A2E',
+  mutedText: '#5E5E66',
+  waterText: '#475C6E',
+  halo: '#F7F7F8',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  ground: '#161618',
+  wood: '#171E1A',
+  park: '#19201B',
+  works: '#1C1B1F',
+  campus: '#1B1A1C',
+  sand: '#1F1E1A',
+  parking: '#1B1B1E',
+  water: '#17242F',
+  building: '#232327',
+  buildingEdge: '#2C2C30',
+  street: '#303035',
+  streetFar: '#2B2B30',
+  streetEdge: '#161618',
+  major: '#414148',
+  majorEdge: '#121214',
+  motorway: '#55565F',
+  motorwayEdge: '#121214',
+  path: '#333338',
+  rail: '#44444B',
+  text: '#E2E2E5',
+  mutedText: '#A3A3AC',
+  waterText: '#8CA3B6',
+  halo: '#131315',
+};
+
+export const PALETTES = { light, dark };
