@@ -14,9 +14,7 @@ const requirePackage = createRequire(import.meta.url);
 
 /** The calls we make. They run on Node's thread pool, and reject when there is no route. */
 export interface Valhalla {
-  route(
-    request: object,
-  ): Promise<{
+  route(request: object): Promise<{
     routes: { distance: number; duration: number; geometry: { coordinates: [number, number][] } }[];
   }>;
   matrix(
