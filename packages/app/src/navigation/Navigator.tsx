@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { session } from '../api/session';
 import { useTheme } from '../ui/ThemeProvider';
 import { Extras } from './Extras';
-import { currentPath, navigateWithin, navigation, useCurrentPath } from './go';
+import { currentPath, launch, navigateWithin, navigation, useCurrentPath } from './go';
 import { stateOf, urlOfState } from './linking';
 import { features } from './registry';
 import { Scene } from './Scene';
@@ -22,9 +22,6 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-/** The link that opened the app, kept through sign-in. */
-const launch: { over: boolean; wanted?: string } = { over: false };
-
 export function Navigator(): ReactNode {
   const { colors, dark, wide } = useTheme();
   const [{ sitemap, linking, initialState, signedIn }] = useState(prepare);
@@ -32,8 +29,8 @@ export function Navigator(): ReactNode {
   useLayoutEffect(() => navigateWithin(sitemap), [sitemap]);
   useEffect(() => {
     launch.over = true;
-    if (signedIn) launch.wanted = undefined;
-  }, [signedIn]);
+    if (signedIn || sitemap.find(launch.wanted ?? '')) launch.wanted = undefined;
+  }, [signedIn, sitemap]);
 
   const publishPath = (): void => {
     const state = navigation.getRootState();

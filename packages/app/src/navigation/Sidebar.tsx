@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../api/hooks';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/layout';
-import { Mark } from '../ui/Mark';
+import { CompanyLogo } from '../files/CompanyLogo';
 import { Text } from '../ui/Text';
 import { SIDEBAR_WIDTH } from '../ui/theme';
 import { makeStyles, useTheme } from '../ui/ThemeProvider';
@@ -37,7 +37,7 @@ export function Sidebar(): ReactNode {
       style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <Row style={styles.brand}>
-        <Mark />
+        <CompanyLogo />
         <Text weight="semibold" lines={2}>
           {company.name}
         </Text>

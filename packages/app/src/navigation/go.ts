@@ -18,6 +18,9 @@ export const navigation = createNavigationContainerRef<ParamListBase>();
 /** The open URL, without its query. */
 export const currentPath = createStore('/');
 
+/** `wanted` is the link that opened the app, kept until a sign-in or a server's address makes it reachable. */
+export const launch: { over: boolean; wanted?: string } = { over: false };
+
 let sitemap: Sitemap | undefined;
 
 export function navigateWithin(next: Sitemap): void {
