@@ -16,11 +16,18 @@ export function CodeDialog({ kind, name, issued, onClose }: CodeDialogProps): Re
   const format = useFormat();
   const what = kind === 'invite' ? 'Invite' : 'Reset';
   return (
-    <Dialog title={kind === 'invite' ? `Invite for ${name}` : `Reset link for ${name}`} onClose={onClose} footer={<Button kind="main" title="Done" onPress={onClose} />}>
+    <Dialog
+      title={kind === 'invite' ? `Invite for ${name}` : `Reset link for ${name}`}
+      onClose={onClose}
+      footer={<Button kind="main" title="Done" onPress={onClose} />}
+    >
       {issued.mailed && <Banner tone="green">{`It is also on its way to ${name} by mail.`}</Banner>}
       <Stack align="center" gap={8}>
         <QrCode value={issued.link} label="QR code to scan with a phone" />
-        <Text muted align="center">Have them scan this, or send them the link. It works once, until {format.dateTime(issued.expiresAt)}, and isn't shown again.</Text>
+        <Text muted align="center">
+          Have them scan this, or send them the link. It works once, until {format.dateTime(issued.expiresAt)}
+          , and isn't shown again.
+        </Text>
       </Stack>
       <CopyField label={`${what} link`} value={issued.link} />
       {kind === 'invite' && <CopyField label="Invite code" value={issued.code} />}

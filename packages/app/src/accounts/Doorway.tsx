@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, Mark, Row, Stack, Text } from '../ui';
 import { useDocumentTitle } from '../ui/document-title';
@@ -19,7 +19,10 @@ export function Doorway({ title, lead, links, children }: DoorwayProps): ReactNo
   const { top, bottom } = useSafeAreaInsets();
   useDocumentTitle(useIsFocused() ? title : null);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.ground, { marginTop: top, marginBottom: bottom }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.ground, { marginTop: top, marginBottom: bottom }]}
+    >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Stack gap={24} style={styles.column}>
           <Row gap={10}>
@@ -28,12 +31,16 @@ export function Doorway({ title, lead, links, children }: DoorwayProps): ReactNo
           </Row>
           <Stack gap={20} style={styles.card}>
             <Stack gap={4}>
-              <Text variant="title" level={1}>{title}</Text>
+              <Text variant="title" level={1}>
+                {title}
+              </Text>
               {lead ? <Text muted>{lead}</Text> : null}
             </Stack>
             {children}
           </Stack>
-          <Row wrap gap={24}>{links}</Row>
+          <Row wrap gap={24}>
+            {links}
+          </Row>
         </Stack>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -42,7 +49,21 @@ export function Doorway({ title, lead, links, children }: DoorwayProps): ReactNo
 
 const useStyles = makeStyles(({ colors, wide }) => ({
   ground: { flex: 1, backgroundColor: wide ? colors.ground : colors.surface },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: wide ? 'center' : 'flex-start', paddingHorizontal: 20, paddingVertical: 40 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: wide ? 'center' : 'flex-start',
+    paddingHorizontal: 20,
+    paddingVertical: 40,
+  },
   column: { width: '100%', maxWidth: 420 },
-  card: wide ? { padding: 28, borderRadius: 12, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface } : {},
+  card: wide
+    ? {
+        padding: 28,
+        borderRadius: 12,
+        borderWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.surface,
+      }
+    : {},
 }));

@@ -7,7 +7,13 @@ import { CodeDialog } from './CodeDialog';
 import { STAFF_ROLES, WHAT_A_ROLE_DOES } from './staff-roles';
 
 /** Invites staff, or with `customerId` someone to that customer's portal. */
-export function InviteDialog({ customerId, onClose }: { customerId?: string; onClose: () => void }): ReactNode {
+export function InviteDialog({
+  customerId,
+  onClose,
+}: {
+  customerId?: string;
+  onClose: () => void;
+}): ReactNode {
   const [made, setMade] = useState<{ name: string; issued: IssuedCode }>();
   const trucks = useApi(trucksApi.list, customerId ? null : {}).data ?? [];
   const form = useApiForm(usersApi.invite, {
@@ -18,13 +24,37 @@ export function InviteDialog({ customerId, onClose }: { customerId?: string; onC
   if (made) return <CodeDialog kind="invite" {...made} onClose={onClose} />;
 
   const { role } = form.values;
-  const truckOptions = [{ value: null, label: 'No truck yet' }, ...trucks.map(({ id, name }) => ({ value: id, label: name }))];
+  const truckOptions = [
+    { value: null, label: 'No truck yet' },
+    ...trucks.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return (
-    <FormDialog title={customerId ? 'Invite to the portal' : 'Invite someone'} form={form} submit="Create invite" onClose={onClose}>
+    <FormDialog
+      title={customerId ? 'Invite to the portal' : 'Invite someone'}
+      form={form}
+      submit="Create invite"
+      onClose={onClose}
+    >
       <TextField label="Name" autoFocus {...form.field('name')} />
-      <TextField label="Email" optional kind="email" hint="With or without it, you get a link and a code to pass on." {...form.field('email')} />
-      {role && role !== 'customer' && <ChoiceField label="Role" options={STAFF_ROLES} hint={WHAT_A_ROLE_DOES[role]} {...form.field('role')} value={role} />}
-      {role === 'driver' && trucks.length > 0 && <SelectField<string | null> label="Truck" options={truckOptions} {...form.field('truckId')} />}
+      <TextField
+        label="Email"
+        optional
+        kind="email"
+        hint="With or without it, you get a link and a code to pass on."
+        {...form.field('email')}
+      />
+      {role && role !== 'customer' && (
+        <ChoiceField
+          label="Role"
+          options={STAFF_ROLES}
+          hint={WHAT_A_ROLE_DOES[role]}
+          {...form.field('role')}
+          value={role}
+        />
+      )}
+      {role === 'driver' && trucks.length > 0 && (
+        <SelectField<string | null> label="Truck" options={truckOptions} {...form.field('truckId')} />
+      )}
     </FormDialog>
   );
 }

@@ -42,7 +42,11 @@ export function InviteScreen(): ReactNode {
 function EnterCode({ onRetry }: { onRetry: () => unknown }): ReactNode {
   const setParams = useSetParams();
   const before = useParams().code;
-  const form = useApiForm(accountsApi.readInvite, { values: { code: before ?? '' }, guard: false, onDone: (_, { code }) => (code === before ? onRetry() : setParams({ code })) });
+  const form = useApiForm(accountsApi.readInvite, {
+    values: { code: before ?? '' },
+    guard: false,
+    onDone: (_, { code }) => (code === before ? onRetry() : setParams({ code })),
+  });
   return (
     <Form form={form}>
       <TextField label="Invite code" kind="code" {...form.field('code')} />
@@ -51,12 +55,28 @@ function EnterCode({ onRetry }: { onRetry: () => unknown }): ReactNode {
   );
 }
 
-function Accept({ code, invite }: { code: string; invite: OutputOf<typeof accountsApi.readInvite> }): ReactNode {
-  const form = useApiForm(accountsApi.acceptInvite, { values: { code, name: invite.name, email: invite.email ?? '', password: '' }, guard: false, onDone: enter });
+function Accept({
+  code,
+  invite,
+}: {
+  code: string;
+  invite: OutputOf<typeof accountsApi.readInvite>;
+}): ReactNode {
+  const form = useApiForm(accountsApi.acceptInvite, {
+    values: { code, name: invite.name, email: invite.email ?? '', password: '' },
+    guard: false,
+    onDone: enter,
+  });
   return (
     <Form form={form}>
       <TextField label="Your name" input={{ autoComplete: 'name' }} {...form.field('name')} />
-      <TextField label="Email" kind="email" hint="You'll sign in with this." input={{ autoComplete: 'email' }} {...form.field('email')} />
+      <TextField
+        label="Email"
+        kind="email"
+        hint="You'll sign in with this."
+        input={{ autoComplete: 'email' }}
+        {...form.field('email')}
+      />
       <PasswordField label="Password" isNew hint="At least 8 characters" {...form.field('password')} />
       <SubmitButton form={form} title="Accept invite" />
     </Form>

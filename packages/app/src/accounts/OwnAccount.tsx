@@ -21,13 +21,22 @@ export function ProfileSection(): ReactNode {
 }
 
 export function PasswordSection(): ReactNode {
-  const form = useApiForm(accountsApi.changePassword, { values: { currentPassword: '', password: '' }, guard: false, done: 'Password changed' });
+  const form = useApiForm(accountsApi.changePassword, {
+    values: { currentPassword: '', password: '' },
+    guard: false,
+    done: 'Password changed',
+  });
   return (
     <Section title="Password" description="Changing it signs you out everywhere else.">
       <Form form={form} submit="Change password">
         <Columns min={220}>
           <PasswordField label="Current password" {...form.field('currentPassword')} />
-          <PasswordField label="New password" isNew hint="At least 8 characters" {...form.field('password')} />
+          <PasswordField
+            label="New password"
+            isNew
+            hint="At least 8 characters"
+            {...form.field('password')}
+          />
         </Columns>
       </Form>
     </Section>
@@ -42,5 +51,12 @@ export function SignOutButton({ warning, before }: { warning?: string; before?: 
     await before?.();
     await signOut();
   };
-  return <Button icon={LogOut} title="Sign out" onPress={() => void leave()} style={wide && { alignSelf: 'flex-start' }} />;
+  return (
+    <Button
+      icon={LogOut}
+      title="Sign out"
+      onPress={() => void leave()}
+      style={wide && { alignSelf: 'flex-start' }}
+    />
+  );
 }

@@ -10,13 +10,22 @@ import { enter } from './enter';
 export function ForgotPasswordScreen(): ReactNode {
   const welcome = useApi(accountsApi.welcome, {}).data;
   const [askedFor, setAskedFor] = useState<string>();
-  const form = useApiForm(accountsApi.forgotPassword, { values: { email: '' }, guard: false, onDone: (_, { email }) => setAskedFor(email) });
+  const form = useApiForm(accountsApi.forgotPassword, {
+    values: { email: '' },
+    guard: false,
+    onDone: (_, { email }) => setAskedFor(email),
+  });
   return (
     <Doorway title="Reset your password" links={<Link to="/sign-in">Back to sign in</Link>}>
       {welcome?.sendsMail === false ? (
-        <Text>This server sends no mail. Ask an admin at your hauler for a reset link. If you are the admin, whoever runs the server can reset your password from its command line.</Text>
+        <Text>
+          This server sends no mail. Ask an admin at your hauler for a reset link. If you are the admin,
+          whoever runs the server can reset your password from its command line.
+        </Text>
       ) : askedFor ? (
-        <Banner tone="green" title="Check your mail">If {askedFor} has an account, a reset link is on its way.</Banner>
+        <Banner tone="green" title="Check your mail">
+          If {askedFor} has an account, a reset link is on its way.
+        </Banner>
       ) : (
         <Form form={form}>
           <TextField label="Email" kind="email" input={{ autoComplete: 'email' }} {...form.field('email')} />
@@ -29,9 +38,17 @@ export function ForgotPasswordScreen(): ReactNode {
 
 export function ResetPasswordScreen(): ReactNode {
   const { code } = useParams<{ code: string }>();
-  const form = useApiForm(accountsApi.resetPassword, { values: { code, password: '' }, guard: false, onDone: enter });
+  const form = useApiForm(accountsApi.resetPassword, {
+    values: { code, password: '' },
+    guard: false,
+    onDone: enter,
+  });
   return (
-    <Doorway title="Choose a new password" lead="This signs you out everywhere else." links={<Link to="/">Cancel</Link>}>
+    <Doorway
+      title="Choose a new password"
+      lead="This signs you out everywhere else."
+      links={<Link to="/">Cancel</Link>}
+    >
       <Form form={form}>
         <PasswordField label="New password" isNew hint="At least 8 characters" {...form.field('password')} />
         <SubmitButton form={form} title="Save password" />

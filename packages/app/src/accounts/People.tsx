@@ -12,10 +12,19 @@ import { STAFF_ROLES, WHAT_A_ROLE_DOES } from './staff-roles';
 type Person = User | Invite;
 
 /** A customer's portal users with their Invite button, for the customer's page and for the portal. */
-export function PortalUsers({ customerId, title = 'Portal users' }: { customerId: string; title?: string }): ReactNode {
+export function PortalUsers({
+  customerId,
+  title = 'Portal users',
+}: {
+  customerId: string;
+  title?: string;
+}): ReactNode {
   const [inviting, setInviting] = useState(false);
   return (
-    <Section title={title} actions={<Button icon={UserPlus} title="Invite" onPress={() => setInviting(true)} />}>
+    <Section
+      title={title}
+      actions={<Button icon={UserPlus} title="Invite" onPress={() => setInviting(true)} />}
+    >
       <People customerId={customerId} />
       {inviting && <InviteDialog customerId={customerId} onClose={() => setInviting(false)} />}
     </Section>
@@ -35,20 +44,44 @@ export function People({ customerId, fill }: { customerId?: string; fill?: boole
 
   function actionsFor(person: Person): (MenuItem | false)[] {
     const { id, name } = person;
-    if (!('active' in person)) return [{ label: 'Withdraw invite', danger: true, onPress: () => void revoke.run({ id }) }];
+    if (!('active' in person))
+      return [{ label: 'Withdraw invite', danger: true, onPress: () => void revoke.run({ id }) }];
     if (me.role !== 'admin') return [];
-    const question = { title: `Deactivate ${name}?`, message: "They're signed out at once. Their past work stays on record.", action: 'Deactivate', danger: true };
+    const question = {
+      title: `Deactivate ${name}?`,
+      message: "They're signed out at once. Their past work stays on record.",
+      action: 'Deactivate',
+      danger: true,
+    };
     return [
       { label: 'Edit', onPress: () => setEditing(person) },
-      person.active && person.role !== 'admin' && { label: 'Make a reset link', onPress: () => void resetLink.run({ id }, { onDone: (issued) => setReset({ name, issued }) }) },
-      person.active && id !== me.id && { label: 'Deactivate', danger: true, onPress: () => void update.run({ id, active: false }, { confirm: question, done: `${name} is deactivated` }) },
-      !person.active && { label: 'Reactivate', onPress: () => void update.run({ id, active: true }, { done: `${name} can sign in again` }) },
+      person.active &&
+        person.role !== 'admin' && {
+          label: 'Make a reset link',
+          onPress: () => void resetLink.run({ id }, { onDone: (issued) => setReset({ name, issued }) }),
+        },
+      person.active &&
+        id !== me.id && {
+          label: 'Deactivate',
+          danger: true,
+          onPress: () =>
+            void update.run({ id, active: false }, { confirm: question, done: `${name} is deactivated` }),
+        },
+      !person.active && {
+        label: 'Reactivate',
+        onPress: () => void update.run({ id, active: true }, { done: `${name} can sign in again` }),
+      },
     ];
   }
 
   const status = (person: Person): ReactNode =>
-    'active' in person ? <Badge label={person.active ? 'Active' : 'Deactivated'} tone={person.active ? 'green' : 'neutral'} /> : <Badge label="Invited" tone="blue" />;
-  const contact = (person: Person): string => person.email ?? ('expiresAt' in person ? `Invite open until ${format.date(person.expiresAt)}` : '');
+    'active' in person ? (
+      <Badge label={person.active ? 'Active' : 'Deactivated'} tone={person.active ? 'green' : 'neutral'} />
+    ) : (
+      <Badge label="Invited" tone="blue" />
+    );
+  const contact = (person: Person): string =>
+    person.email ?? ('expiresAt' in person ? `Invite open until ${format.date(person.expiresAt)}` : '');
 
   return (
     <>
@@ -59,13 +92,30 @@ export function People({ customerId, fill }: { customerId?: string; fill?: boole
             label="Users"
             rows={[...users, ...invites]}
             columns={[
-              { title: 'Name', flex: 2, cell: ({ id, name }) => (id === me.id ? `${name} (you)` : name), sortBy: ({ name }) => name },
-              !customerId && { title: 'Role', cell: ({ role }) => ROLE_NAMES[role], sortBy: ({ role }) => role },
+              {
+                title: 'Name',
+                flex: 2,
+                cell: ({ id, name }) => (id === me.id ? `${name} (you)` : name),
+                sortBy: ({ name }) => name,
+              },
+              !customerId && {
+                title: 'Role',
+                cell: ({ role }) => ROLE_NAMES[role],
+                sortBy: ({ role }) => role,
+              },
               { title: 'Email', flex: 2, muted: true, cell: contact },
-              !customerId && { title: 'Phone', muted: true, cell: (person) => ('phone' in person ? person.phone : '') },
+              !customerId && {
+                title: 'Phone',
+                muted: true,
+                cell: (person) => ('phone' in person ? person.phone : ''),
+              },
               { title: 'Status', width: 120, cell: status },
             ]}
-            phone={(person) => ({ title: person.name, subtitle: customerId ? contact(person) : `${ROLE_NAMES[person.role]} · ${contact(person)}`, trailing: status(person) })}
+            phone={(person) => ({
+              title: person.name,
+              subtitle: customerId ? contact(person) : `${ROLE_NAMES[person.role]} · ${contact(person)}`,
+              trailing: status(person),
+            })}
             actions={(person) => <Menu label={`Actions for ${person.name}`} items={actionsFor(person)} />}
             empty={<Text muted>Nobody can sign in yet. Invite someone to order, track and pay online.</Text>}
           />
@@ -77,14 +127,31 @@ export function People({ customerId, fill }: { customerId?: string; fill?: boole
   );
 }
 
-function EditUser({ user: { id, name, phone, role }, onClose }: { user: User; onClose: () => void }): ReactNode {
-  const form = useApiForm(usersApi.update, { values: { id, name, phone, role: role === 'customer' ? undefined : role }, done: 'User saved', onDone: onClose });
+function EditUser({
+  user: { id, name, phone, role },
+  onClose,
+}: {
+  user: User;
+  onClose: () => void;
+}): ReactNode {
+  const form = useApiForm(usersApi.update, {
+    values: { id, name, phone, role: role === 'customer' ? undefined : role },
+    done: 'User saved',
+    onDone: onClose,
+  });
   const chosen = form.values.role;
   return (
     <FormDialog title={`Edit ${name}`} form={form} submit="Save" onClose={onClose}>
       <TextField label="Name" autoFocus {...form.field('name')} />
       <TextField label="Phone" optional kind="phone" {...form.field('phone')} />
-      {chosen && <ChoiceField label="Role" options={STAFF_ROLES} hint={WHAT_A_ROLE_DOES[chosen]} {...form.field('role')} />}
+      {chosen && (
+        <ChoiceField
+          label="Role"
+          options={STAFF_ROLES}
+          hint={WHAT_A_ROLE_DOES[chosen]}
+          {...form.field('role')}
+        />
+      )}
     </FormDialog>
   );
 }

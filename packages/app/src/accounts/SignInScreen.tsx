@@ -1,6 +1,6 @@
 import { accountsApi } from '@haulyard/core/accounts/api';
-import type { InputOf } from '@haulyard/core/contract/endpoint';
 import { ROLE_NAMES } from '@haulyard/core/accounts/roles';
+import type { InputOf } from '@haulyard/core/contract/endpoint';
 import { ApiError } from '@haulyard/core/contract/errors';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -26,7 +26,11 @@ export function SignInScreen(): ReactNode {
 
 function SignIn(): ReactNode {
   const welcome = useApi(accountsApi.welcome, {}).data;
-  const form = useForm(accountsApi.signIn.input, { values: { email: '', password: '' }, guard: false, onSubmit: signIn });
+  const form = useForm(accountsApi.signIn.input, {
+    values: { email: '', password: '' },
+    guard: false,
+    onSubmit: signIn,
+  });
   return (
     <Doorway
       title="Sign in"
@@ -39,20 +43,35 @@ function SignIn(): ReactNode {
       }
     >
       {welcome?.hasCompany === false && (
-        <Banner action={<Button kind="main" title="Create a company" to="/sign-up" />}>This server is new.</Banner>
+        <Banner action={<Button kind="main" title="Create a company" to="/sign-up" />}>
+          This server is new.
+        </Banner>
       )}
       <Form form={form}>
         <TextField label="Email" kind="email" input={{ autoComplete: 'username' }} {...form.field('email')} />
         <PasswordField label="Password" {...form.field('password')} />
         <SubmitButton form={form} title="Sign in" />
-        <Link to="/forgot-password" muted>Forgot your password?</Link>
+        <Link to="/forgot-password" muted>
+          Forgot your password?
+        </Link>
       </Form>
       {welcome && welcome.demoUsers.length > 0 && (
         <Stack gap={8}>
-          <Text weight="medium" level={2}>Or look around the sample company</Text>
+          <Text weight="medium" level={2}>
+            Or look around the sample company
+          </Text>
           <List>
             {welcome.demoUsers.map(({ role, name, email, password }) => (
-              <ListRow key={email} title={ROLE_NAMES[role]} trailing={<Text muted lines={1}>{name}</Text>} onPress={() => void signIn({ email, password }).catch(toastError)} />
+              <ListRow
+                key={email}
+                title={ROLE_NAMES[role]}
+                trailing={
+                  <Text muted lines={1}>
+                    {name}
+                  </Text>
+                }
+                onPress={() => void signIn({ email, password }).catch(toastError)}
+              />
             ))}
           </List>
         </Stack>

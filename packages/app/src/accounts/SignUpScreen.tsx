@@ -10,22 +10,50 @@ import { COUNTRIES, CURRENCIES, guessRegion, regionOf, timezoneOptions } from '.
 export function SignUpScreen(): ReactNode {
   const welcome = useApi(accountsApi.welcome, {}).data;
   const [guess] = useState(() => guessRegion());
-  const form = useApiForm(accountsApi.signUp, { values: { name: '', email: '', password: '', company: { name: '', ...guess } }, guard: false, onDone: enter });
+  const form = useApiForm(accountsApi.signUp, {
+    values: { name: '', email: '', password: '', company: { name: '', ...guess } },
+    guard: false,
+    onDone: enter,
+  });
   const { company } = form.values;
   return (
-    <Doorway title="Create your company" lead="You'll be its first admin, and can invite the others next." links={<Link to="/sign-in">Back to sign in</Link>}>
+    <Doorway
+      title="Create your company"
+      lead="You'll be its first admin, and can invite the others next."
+      links={<Link to="/sign-in">Back to sign in</Link>}
+    >
       <Form form={form}>
         <TextField label="Your name" input={{ autoComplete: 'name' }} {...form.field('name')} />
         <TextField label="Email" kind="email" input={{ autoComplete: 'email' }} {...form.field('email')} />
         <PasswordField label="Password" isNew hint="At least 8 characters" {...form.field('password')} />
         <Divider />
-        <TextField label="Company name" input={{ autoComplete: 'organization' }} {...form.field('company.name')} />
+        <TextField
+          label="Company name"
+          input={{ autoComplete: 'organization' }}
+          {...form.field('company.name')}
+        />
         <Columns min={140}>
-          <SelectField label="Country" options={COUNTRIES} {...form.field('company.country')} onChange={(country) => form.set('company', { ...company, ...regionOf(country, guess.timezone) })} />
+          <SelectField
+            label="Country"
+            options={COUNTRIES}
+            {...form.field('company.country')}
+            onChange={(country) => form.set('company', { ...company, ...regionOf(country, guess.timezone) })}
+          />
           <SelectField label="Currency" options={CURRENCIES} {...form.field('company.currency')} />
         </Columns>
-        <SelectField label="Time zone" options={timezoneOptions(company?.country, company?.timezone)} {...form.field('company.timezone')} />
-        {welcome?.needsSetupCode && <TextField label="Set-up code" kind="code" hint="The server prints it when it starts." {...form.field('setupCode')} />}
+        <SelectField
+          label="Time zone"
+          options={timezoneOptions(company?.country, company?.timezone)}
+          {...form.field('company.timezone')}
+        />
+        {welcome?.needsSetupCode && (
+          <TextField
+            label="Set-up code"
+            kind="code"
+            hint="The server prints it when it starts."
+            {...form.field('setupCode')}
+          />
+        )}
         <SubmitButton form={form} title="Create company" />
       </Form>
     </Doorway>

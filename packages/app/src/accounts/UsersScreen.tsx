@@ -10,7 +10,13 @@ export function UsersScreen(): ReactNode {
   const { invite } = useParams();
   const setParams = useSetParams();
   return (
-    <Page fill title="Users" actions={<Button kind="main" icon={UserPlus} title="Invite" onPress={() => setParams({ invite: '1' })} />}>
+    <Page
+      fill
+      title="Users"
+      actions={
+        <Button kind="main" icon={UserPlus} title="Invite" onPress={() => setParams({ invite: '1' })} />
+      }
+    >
       <People fill />
       {invite ? <InviteDialog onClose={() => setParams({ invite: undefined })} /> : null}
     </Page>

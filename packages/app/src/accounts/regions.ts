@@ -7,15 +7,26 @@ export const COUNTRIES: Option<string>[] = Object.values(getAllCountries())
   .map(({ id, name }) => ({ value: id, label: name }))
   .sort((a, b) => a.label.localeCompare(b.label));
 
-export const CURRENCIES: Option<string>[] = currencies.map(({ code, currency }) => ({ value: code, label: code, detail: currency }));
+export const CURRENCIES: Option<string>[] = currencies.map(({ code, currency }) => ({
+  value: code,
+  label: code,
+  detail: currency,
+}));
 
 function zonesOf(country: string | null | undefined): string[] {
   return getCountry(country ?? '')?.timezones ?? [];
 }
 
 /** Every zone, with `current` and the country's own first. */
-export function timezoneOptions(country: string | null | undefined, current?: string | null): Option<string>[] {
-  const names = new Set([...(current ? [current] : []), ...zonesOf(country), ...Object.keys(getAllTimezones())]);
+export function timezoneOptions(
+  country: string | null | undefined,
+  current?: string | null,
+): Option<string>[] {
+  const names = new Set([
+    ...(current ? [current] : []),
+    ...zonesOf(country),
+    ...Object.keys(getAllTimezones()),
+  ]);
   return [...names].map((name) => ({ value: name, label: name.replaceAll('_', ' ') }));
 }
 

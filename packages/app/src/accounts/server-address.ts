@@ -6,7 +6,8 @@ import { go, launch } from '../navigation/go';
 
 /** The server and screen in a typed address or an invite link. With no scheme it is https. */
 export function readAddress(typed: string): { server: string; path: string } | undefined {
-  const [, scheme = 'https://', host, path = '/'] = /^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)(\/\S*)?$/i.exec(typed.trim()) ?? [];
+  const [, scheme = 'https://', host, path = '/'] =
+    /^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)(\/\S*)?$/i.exec(typed.trim()) ?? [];
   return host ? { server: (scheme + host).toLowerCase(), path } : undefined;
 }
 

@@ -8,5 +8,13 @@ import { useImageUri } from './Photo';
 export function CompanyLogo({ size = 24 }: { size?: number }): ReactNode {
   const { uri } = useImageUri(useMe().company.logoFileId, true);
   if (!uri) return <Mark size={size} />;
-  return <Image aria-hidden alt="" source={{ uri }} resizeMode="contain" style={{ width: size, height: size, borderRadius: size / 5, backgroundColor: '#FFFFFF' }} />;
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      source={{ uri }}
+      resizeMode="contain"
+      style={{ width: size, height: size, borderRadius: size / 5, backgroundColor: '#FFFFFF' }}
+    />
+  );
 }

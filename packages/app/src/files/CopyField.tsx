@@ -10,9 +10,20 @@ export function CopyField({ label, value }: { label: string; value: string }): R
   return (
     <Row align="flex-end">
       <Stack grow>
-        <TextField label={label} kind="code" value={value} onChange={() => {}} input={{ readOnly: true, selectTextOnFocus: true }} />
+        <TextField
+          label={label}
+          kind="code"
+          value={value}
+          onChange={() => {}}
+          input={{ readOnly: true, selectTextOnFocus: true }}
+        />
       </Stack>
-      <Button icon={Copy} title="Copy" aria-label={`Copy ${label.toLowerCase()}`} onPress={() => void copyText(value)} />
+      <Button
+        icon={Copy}
+        title="Copy"
+        aria-label={`Copy ${label.toLowerCase()}`}
+        onPress={() => void copyText(value)}
+      />
     </Row>
   );
 }

@@ -15,11 +15,15 @@ import { dataUrlOf } from './data-url';
 import { saveDownload } from './transfers';
 
 /** A stored image as a URI. It is fetched here, since an `<img>` cannot send the access token. */
-export function useImageUri(fileId: string | null | undefined, thumbnail = false): { uri?: string; failed: boolean } {
+export function useImageUri(
+  fileId: string | null | undefined,
+  thumbnail = false,
+): { uri?: string; failed: boolean } {
   const online = useOnline();
   const { data, isError } = useQuery({
     queryKey: ['image', { fileId, thumbnail }],
-    queryFn: async ({ signal }) => dataUrlOf(await call(filesApi.download, { id: fileId!, thumbnail }, { signal })),
+    queryFn: async ({ signal }) =>
+      dataUrlOf(await call(filesApi.download, { id: fileId!, thumbnail }, { signal })),
     enabled: !!fileId && online,
     staleTime: Infinity,
     gcTime: thumbnail ? 600_000 : 30_000,
@@ -43,29 +47,68 @@ export function Photo({ fileId, uri, label = 'Photo', size = 88 }: PhotoProps): 
   const shown = uri ?? thumbnail.uri;
   return (
     <>
-      <Touchable fade aria-label={label} onPress={() => setOpen(true)} style={[styles.frame, { width: size, height: size }]}>
-        {shown ? <Image aria-hidden alt="" source={{ uri: shown }} style={styles.image} /> : thumbnail.failed && <Icon icon={ImageOff} />}
+      <Touchable
+        fade
+        aria-label={label}
+        onPress={() => setOpen(true)}
+        style={[styles.frame, { width: size, height: size }]}
+      >
+        {shown ? (
+          <Image aria-hidden alt="" source={{ uri: shown }} style={styles.image} />
+        ) : (
+          thumbnail.failed && <Icon icon={ImageOff} />
+        )}
       </Touchable>
-      {open && <Viewer fileId={uri ? null : fileId} uri={shown} label={label} onClose={() => setOpen(false)} />}
+      {open && (
+        <Viewer fileId={uri ? null : fileId} uri={shown} label={label} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
 
-function Viewer({ fileId, uri, label, onClose }: PhotoProps & { label: string; onClose: () => void }): ReactNode {
+function Viewer({
+  fileId,
+  uri,
+  label,
+  onClose,
+}: PhotoProps & { label: string; onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const shown = useImageUri(fileId).uri ?? uri;
-  const save = fileId && <Button title="Save a copy" onPress={() => void saveDownload(filesApi.download, { id: fileId }, `${label}.jpg`)} />;
+  const save = fileId && (
+    <Button
+      title="Save a copy"
+      onPress={() => void saveDownload(filesApi.download, { id: fileId }, `${label}.jpg`)}
+    />
+  );
   return (
     <Dialog title={label} width={Math.min(width, height * 1.4)} footer={save} onClose={onClose}>
       <View style={[styles.frame, { height: height * 0.7 }]}>
-        {shown ? <Image alt={label} aria-label={label} source={{ uri: shown }} resizeMode="contain" style={styles.image} /> : <Icon icon={ImageOff} />}
+        {shown ? (
+          <Image
+            alt={label}
+            aria-label={label}
+            source={{ uri: shown }}
+            resizeMode="contain"
+            style={styles.image}
+          />
+        ) : (
+          <Icon icon={ImageOff} />
+        )}
       </View>
     </Dialog>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.ground },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.ground,
+  },
   image: { width: '100%', height: '100%' },
 }));

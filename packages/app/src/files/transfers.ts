@@ -11,12 +11,20 @@ import type { PickedFile } from './picked-file';
 type DownloadEndpoint = Endpoint<z.ZodType, typeof Download>;
 
 /** Shows its own failure, so a button can call it as it is. */
-export function saveDownload<E extends DownloadEndpoint>(endpoint: E, input: InputOf<E>, name: string): Promise<void> {
+export function saveDownload<E extends DownloadEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  name: string,
+): Promise<void> {
   return saveFile(call(endpoint, input), name).catch(toastError);
 }
 
 /** For a PDF. */
-export function printDownload<E extends DownloadEndpoint>(endpoint: E, input: InputOf<E>, name: string): Promise<void> {
+export function printDownload<E extends DownloadEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  name: string,
+): Promise<void> {
   return printFile(call(endpoint, input), name).catch(toastError);
 }
 

@@ -1,6 +1,6 @@
 import type { Place } from '@haulyard/core/company/company';
-import type { Point } from '@haulyard/core/contract/fields';
 import type { ApiError } from '@haulyard/core/contract/errors';
+import type { Point } from '@haulyard/core/contract/fields';
 import { type GeocodeResult, mapsApi } from '@haulyard/core/maps/api';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -17,10 +17,15 @@ export interface AddressFieldProps extends FieldProps {
   value: Draft<Place> | null | undefined;
   onChange: (value: Draft<Place> | null) => void;
   /** Where suggestions come from, for a page with no sign-in. */
-  useSuggestions?: (query: string | null) => { data?: { results: GeocodeResult[] }; error: ApiError | null; isFetching: boolean };
+  useSuggestions?: (query: string | null) => {
+    data?: { results: GeocodeResult[] };
+    error: ApiError | null;
+    isFetching: boolean;
+  };
 }
 
-const useGeocoder: NonNullable<AddressFieldProps['useSuggestions']> = (q) => useApi(mapsApi.geocode, q ? { q } : null, { keepPrevious: true, persist: false });
+const useGeocoder: NonNullable<AddressFieldProps['useSuggestions']> = (q) =>
+  useApi(mapsApi.geocode, q ? { q } : null, { keepPrevious: true, persist: false });
 
 const ROUGHLY: Record<GeocodeResult['precision'], string | undefined> = {
   address: undefined,
@@ -30,7 +35,12 @@ const ROUGHLY: Record<GeocodeResult['precision'], string | undefined> = {
 
 const pointOf = ({ center: [lon, lat] }: GeocodeResult): Point => ({ lat, lon });
 
-export function AddressField({ value, onChange, useSuggestions = useGeocoder, ...field }: AddressFieldProps): ReactNode {
+export function AddressField({
+  value,
+  onChange,
+  useSuggestions = useGeocoder,
+  ...field
+}: AddressFieldProps): ReactNode {
   const styles = useInputStyles();
   const [pinning, setPinning] = useState(false);
   const [rough, setRough] = useState(false);
@@ -52,7 +62,11 @@ export function AddressField({ value, onChange, useSuggestions = useGeocoder, ..
     },
   }));
   const dropPin = { label: 'Drop a pin on the map', icon: MapPinPlus, onPick: () => setPinning(true) };
-  const nothing = loading ? 'Searching…' : error ? error.message : 'Not on the map. Check the spelling, or drop a pin.';
+  const nothing = loading
+    ? 'Searching…'
+    : error
+      ? error.message
+      : 'Not on the map. Check the spelling, or drop a pin.';
   return (
     <>
       <Suggest
@@ -63,7 +77,17 @@ export function AddressField({ value, onChange, useSuggestions = useGeocoder, ..
         value={address}
         onChange={(text) => onChange(text ? { address: text } : null)}
         prefix={<Icon icon={MapPin} tone={point && 'green'} />}
-        suffix={address && !field.disabled ? <IconButton size="small" icon={MapPinPlus} label={point ? 'Check the pin' : 'Drop a pin'} onPress={() => setPinning(true)} style={styles.button} /> : null}
+        suffix={
+          address && !field.disabled ? (
+            <IconButton
+              size="small"
+              icon={MapPinPlus}
+              label={point ? 'Check the pin' : 'Drop a pin'}
+              onPress={() => setPinning(true)}
+              style={styles.button}
+            />
+          ) : null
+        }
         suggestions={wanted ? [...suggestions, dropPin] : []}
         notice={wanted && results.length === 0 ? nothing : undefined}
         loading={loading}
@@ -100,9 +124,20 @@ function PinDialog({ address, start, near, onPin, onClose }: PinDialogProps): Re
   const [pin, setPin] = useState(start);
   const centre = start ?? near ?? yard;
   return (
-    <Dialog title="Drop a pin" width={720} cancel="Cancel" onClose={onClose} footer={<Button kind="main" title="Use this spot" disabled={!pin} onPress={() => pin && onPin(pin)} />}>
+    <Dialog
+      title="Drop a pin"
+      width={720}
+      cancel="Cancel"
+      onClose={onClose}
+      footer={<Button kind="main" title="Use this spot" disabled={!pin} onPress={() => pin && onPin(pin)} />}
+    >
       <Text muted>Press the map where the truck should go. The address stays “{address}”.</Text>
-      <MapView height={Math.min(460, height * 0.5)} fit={centre ? [centre] : []} markers={pin ? [{ id: 'pin', kind: 'stop', tone: 'blue', point: pin, selected: true }] : []} onMapPress={setPin} />
+      <MapView
+        height={Math.min(460, height * 0.5)}
+        fit={centre ? [centre] : []}
+        markers={pin ? [{ id: 'pin', kind: 'stop', tone: 'blue', point: pin, selected: true }] : []}
+        onMapPress={setPin}
+      />
     </Dialog>
   );
 }

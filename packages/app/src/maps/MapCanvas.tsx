@@ -1,10 +1,26 @@
-import { Camera, type CameraRef, GeoJSONSource, Layer, Map as MapLibre } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  Layer,
+  Map as MapLibre,
+} from '@maplibre/maplibre-react-native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type CanvasProps, FIT_PADDING } from './drawing';
 
 const padding = { top: FIT_PADDING, right: FIT_PADDING, bottom: FIT_PADDING, left: FIT_PADDING };
 
-export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMarkerPress, onMapPress, onFail }: CanvasProps): ReactNode {
+export function MapCanvas({
+  label,
+  styleUrl,
+  markers,
+  lines,
+  layers,
+  shot,
+  onMarkerPress,
+  onMapPress,
+  onFail,
+}: CanvasProps): ReactNode {
   const camera = useRef<CameraRef>(null);
   const [first] = useState(shot);
   const [loaded, setLoaded] = useState(false);
@@ -28,7 +44,9 @@ export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMar
     >
       <Camera ref={camera} initialViewState={first && { ...first, padding }} />
       <GeoJSONSource id="lines" data={lines}>
-        {layers.lines.map((layer) => <Layer key={layer.id} {...layer} />)}
+        {layers.lines.map((layer) => (
+          <Layer key={layer.id} {...layer} />
+        ))}
       </GeoJSONSource>
       <GeoJSONSource
         id="markers"
@@ -41,7 +59,9 @@ export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMar
           })
         }
       >
-        {layers.markers.map((layer) => <Layer key={layer.id} {...layer} />)}
+        {layers.markers.map((layer) => (
+          <Layer key={layer.id} {...layer} />
+        ))}
       </GeoJSONSource>
     </MapLibre>
   );

@@ -1,6 +1,13 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
-import { type AddLayerObject, type GeoJSONSource, Map as MapLibre, type MapMouseEvent, NavigationControl, setWorkerUrl } from 'maplibre-gl';
+import {
+  type AddLayerObject,
+  type GeoJSONSource,
+  Map as MapLibre,
+  type MapMouseEvent,
+  NavigationControl,
+  setWorkerUrl,
+} from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type CanvasProps, FIT_PADDING, type Shot } from './drawing';
@@ -12,16 +19,36 @@ const REACH = 8;
 
 function move(map: MapLibre, shot: Shot, duration: number): void {
   if (shot.center) map.easeTo({ ...shot, duration });
-  else map.fitBounds(shot.bounds, { padding: Math.min(FIT_PADDING, map.getContainer().clientHeight / 5), duration });
+  else
+    map.fitBounds(shot.bounds, {
+      padding: Math.min(FIT_PADDING, map.getContainer().clientHeight / 5),
+      duration,
+    });
 }
 
 function markerAt(map: MapLibre, { point: { x, y } }: MapMouseEvent): string | undefined {
   const within = (reach: number): string | undefined =>
-    map.queryRenderedFeatures([[x - reach, y - reach], [x + reach, y + reach]], { layers: ['markers-disc'] })[0]?.properties.id;
+    map.queryRenderedFeatures(
+      [
+        [x - reach, y - reach],
+        [x + reach, y + reach],
+      ],
+      { layers: ['markers-disc'] },
+    )[0]?.properties.id;
   return map.getLayer('markers-disc') && (within(1) ?? within(REACH));
 }
 
-export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMarkerPress, onMapPress, onFail }: CanvasProps): ReactNode {
+export function MapCanvas({
+  label,
+  styleUrl,
+  markers,
+  lines,
+  layers,
+  shot,
+  onMarkerPress,
+  onMapPress,
+  onFail,
+}: CanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const framed = useRef(false);
   const [map, setMap] = useState<MapLibre>();
@@ -34,12 +61,19 @@ export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMar
     else onMapPress?.({ lon: lng, lat });
   });
   const hover = useEffectEvent((event: MapMouseEvent) => {
-    const cursor = onMarkerPress && markerAt(event.target, event) ? 'pointer' : onMapPress && !onMarkerPress ? 'crosshair' : '';
+    const cursor =
+      onMarkerPress && markerAt(event.target, event)
+        ? 'pointer'
+        : onMapPress && !onMarkerPress
+          ? 'crosshair'
+          : '';
     event.target.getCanvas().style.setProperty('cursor', cursor);
   });
   const furnish = useEffectEvent((loaded: MapLibre) => {
     loaded.getCanvas().setAttribute('aria-label', label);
-    loaded.addSource('lines', { type: 'geojson', data: lines }).addSource('markers', { type: 'geojson', data: markers });
+    loaded
+      .addSource('lines', { type: 'geojson', data: lines })
+      .addSource('markers', { type: 'geojson', data: markers });
     for (const layer of [...layers.lines, ...layers.markers]) loaded.addLayer(layer as AddLayerObject);
     setMap(loaded);
   });
@@ -47,7 +81,15 @@ export function MapCanvas({ label, styleUrl, markers, lines, layers, shot, onMar
   useEffect(() => {
     let created: MapLibre;
     try {
-      created = new MapLibre({ container: container.current!, style: styleUrl, dragRotate: false, touchPitch: false, maxPitch: 0, fadeDuration: 0, attributionControl: { compact: false } });
+      created = new MapLibre({
+        container: container.current!,
+        style: styleUrl,
+        dragRotate: false,
+        touchPitch: false,
+        maxPitch: 0,
+        fadeDuration: 0,
+        attributionControl: { compact: false },
+      });
     } catch {
       // No WebGL.
       return fail();

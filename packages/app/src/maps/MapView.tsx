@@ -16,7 +16,11 @@ function useShot(props: MapViewProps): Shot | undefined {
   const focusKey = focus ? `${focus.lon} ${focus.lat}` : undefined;
   const [last, setLast] = useState<{ shot?: Shot; fitted?: { key?: string }; focusKey?: string }>({});
   if (focusKey !== last.focusKey) {
-    setLast(focus ? { shot: { center: [focus.lon, focus.lat], zoom: STREET_ZOOM }, fitted: { key: fitKey }, focusKey } : { ...last, focusKey });
+    setLast(
+      focus
+        ? { shot: { center: [focus.lon, focus.lat], zoom: STREET_ZOOM }, fitted: { key: fitKey }, focusKey }
+        : { ...last, focusKey },
+    );
   } else if (!last.fitted || last.fitted.key !== fitKey) {
     const shot = frame(props);
     if (shot) setLast({ shot, fitted: { key: fitKey }, focusKey });
@@ -46,11 +50,22 @@ export function MapView(props: MapViewProps): ReactNode {
   return (
     <View style={[size, { overflow: 'hidden', backgroundColor: ground }, style]}>
       {failedWhile?.online === online ? (
-        <Empty icon={height && height < 240 ? undefined : MapPinOff} title="The map isn't available" action={<Button title="Try again" onPress={() => setFailedWhile(undefined)} />} />
+        <Empty
+          icon={height && height < 240 ? undefined : MapPinOff}
+          title="The map isn't available"
+          action={<Button title="Try again" onPress={() => setFailedWhile(undefined)} />}
+        />
       ) : (
         <ErrorBoundary quiet>
           <Suspense>
-            <MapCanvas key={styleUrl} {...{ label, styleUrl, layers, shot, onMapPress }} markers={drawnMarkers} lines={drawnLines} onMarkerPress={onMarkerPress && pressMarker} onFail={() => setFailedWhile({ online })} />
+            <MapCanvas
+              key={styleUrl}
+              {...{ label, styleUrl, layers, shot, onMapPress }}
+              markers={drawnMarkers}
+              lines={drawnLines}
+              onMarkerPress={onMarkerPress && pressMarker}
+              onFail={() => setFailedWhile({ online })}
+            />
           </Suspense>
         </ErrorBoundary>
       )}

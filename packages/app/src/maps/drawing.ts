@@ -27,31 +27,45 @@ export const FIT_PADDING = 48;
 const LETTERS: Partial<Record<MapMarker['kind'], string>> = { yard: 'Y', facility: 'F' };
 const STACKING: Record<MapMarker['kind'], number> = { facility: 0, yard: 1, container: 2, stop: 3, truck: 4 };
 
-export function drawMarkers(markers: readonly MapMarker[], { colors, tones }: Theme): GeoJSON.FeatureCollection {
-  const features = markers.map(({ id, point, kind, tone, label = LETTERS[kind] ?? '', caption = '', heading, selected = false }): GeoJSON.Feature => {
-    const color = tone === 'neutral' ? colors.muted : tone ? tones[tone].text : colors.main;
-    const hollow = kind === 'container' || kind === 'facility';
-    const arrow = !label && heading != null;
-    const radius = label.length > 2 ? 14 : kind === 'truck' ? 12 : label ? 10 : 7;
-    return {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
-      properties: {
-        id,
-        caption,
-        selected,
-        color,
-        radius,
-        label: arrow ? '>' : label,
-        turn: arrow ? heading - 90 : 0,
-        size: arrow ? 17 : label.length > 2 ? 10 : 11,
-        fill: hollow ? colors.surface : color,
-        edge: hollow ? color : colors.surface,
-        ink: hollow ? color : colors.surface,
-        rank: STACKING[kind] + (selected ? 10 : 0),
-      },
-    };
-  });
+export function drawMarkers(
+  markers: readonly MapMarker[],
+  { colors, tones }: Theme,
+): GeoJSON.FeatureCollection {
+  const features = markers.map(
+    ({
+      id,
+      point,
+      kind,
+      tone,
+      label = LETTERS[kind] ?? '',
+      caption = '',
+      heading,
+      selected = false,
+    }): GeoJSON.Feature => {
+      const color = tone === 'neutral' ? colors.muted : tone ? tones[tone].text : colors.main;
+      const hollow = kind === 'container' || kind === 'facility';
+      const arrow = !label && heading != null;
+      const radius = label.length > 2 ? 14 : kind === 'truck' ? 12 : label ? 10 : 7;
+      return {
+        type: 'Feature',
+        geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
+        properties: {
+          id,
+          caption,
+          selected,
+          color,
+          radius,
+          label: arrow ? '>' : label,
+          turn: arrow ? heading - 90 : 0,
+          size: arrow ? 17 : label.length > 2 ? 10 : 11,
+          fill: hollow ? colors.surface : color,
+          edge: hollow ? color : colors.surface,
+          ink: hollow ? color : colors.surface,
+          rank: STACKING[kind] + (selected ? 10 : 0),
+        },
+      };
+    },
+  );
   return { type: 'FeatureCollection', features };
 }
 
@@ -73,7 +87,12 @@ export function layersFor({ colors }: Theme): CanvasProps['layers'] {
     source: 'lines',
     filter: ['==', ['get', 'dashed'], dashed],
     layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': ['get', 'color'], 'line-opacity': ['get', 'opacity'], 'line-width': 3, ...(dashed && { 'line-dasharray': [1, 2] }) },
+    paint: {
+      'line-color': ['get', 'color'],
+      'line-opacity': ['get', 'opacity'],
+      'line-width': 3,
+      ...(dashed && { 'line-dasharray': [1, 2] }),
+    },
   });
   const source = 'markers';
   return {
@@ -84,14 +103,23 @@ export function layersFor({ colors }: Theme): CanvasProps['layers'] {
         type: 'circle',
         source,
         filter: ['==', ['get', 'selected'], true],
-        paint: { 'circle-radius': ['+', ['get', 'radius'], 9], 'circle-color': ['get', 'color'], 'circle-opacity': 0.25 },
+        paint: {
+          'circle-radius': ['+', ['get', 'radius'], 9],
+          'circle-color': ['get', 'color'],
+          'circle-opacity': 0.25,
+        },
       },
       {
         id: 'markers-disc',
         type: 'circle',
         source,
         layout: { 'circle-sort-key': ['get', 'rank'] },
-        paint: { 'circle-radius': ['get', 'radius'], 'circle-color': ['get', 'fill'], 'circle-stroke-color': ['get', 'edge'], 'circle-stroke-width': 2 },
+        paint: {
+          'circle-radius': ['get', 'radius'],
+          'circle-color': ['get', 'fill'],
+          'circle-stroke-color': ['get', 'edge'],
+          'circle-stroke-width': 2,
+        },
       },
       {
         id: 'markers-caption',
@@ -127,12 +155,16 @@ export function layersFor({ colors }: Theme): CanvasProps['layers'] {
 
 /** The shot that shows everything, never closer than a few streets. */
 export function frame({ fit, markers = [], lines = [] }: MapViewProps): Shot | undefined {
-  const places = fit?.map(({ lon, lat }) => [lon, lat] as const) ?? [...markers.map(({ point }) => [point.lon, point.lat] as const), ...lines.flatMap(({ path }) => path)];
+  const places = fit?.map(({ lon, lat }) => [lon, lat] as const) ?? [
+    ...markers.map(({ point }) => [point.lon, point.lat] as const),
+    ...lines.flatMap(({ path }) => path),
+  ];
   if (places.length === 0) return undefined;
   const [west, south, east, north] = places.reduce<Bounds>(
     ([w, s, e, n], [lon, lat]) => [Math.min(w, lon), Math.min(s, lat), Math.max(e, lon), Math.max(n, lat)],
     [180, 90, -180, -90],
   );
-  if (east - west < 0.004 && north - south < 0.003) return { center: [(west + east) / 2, (south + north) / 2], zoom: STREET_ZOOM };
+  if (east - west < 0.004 && north - south < 0.003)
+    return { center: [(west + east) / 2, (south + north) / 2], zoom: STREET_ZOOM };
   return { bounds: [west, south, east, north] };
 }

@@ -1,7 +1,9 @@
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   background: light-dark(#fff, #161618);
   border-top-left-radius: 4px;
-  font: 10px/16px 'Geist Variable', sans-serif;
+  font:
+    10px/16px 'Geist Variable',
+    sans-serif;
 }
 
 .maplibregl-map .maplibregl-ctrl-attrib,
