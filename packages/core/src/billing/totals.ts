@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Amount } from '../contract/fields';
 import { percentOf, sum } from '../money/money';
 import { type ChargeKind, Tax } from './charge';

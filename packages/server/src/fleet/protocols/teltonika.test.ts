@@ -25,7 +25,10 @@ test('a Codec 8 frame put together by hand gives its position', () => {
 test('both codecs give back what was encoded, whatever inputs ride along', () => {
   fc.assert(
     fc.property(fc.array(record), fc.boolean(), (records, extended) => {
-      const expected = records.map(({ io: _, satellites, ...rest }) => ({ ...rest, valid: satellites > 0 }));
+      const expected = records.map(({ io: _io, satellites, ...rest }) => ({
+        ...rest,
+        valid: satellites > 0,
+      }));
       expect(decodeFrame(encodeFrame(records, extended))).toEqual(expected);
     }),
     { ...FUZZ, numRuns: 200 },

@@ -25,15 +25,21 @@ export const pollSamsara: Poller<{ apiKey: string; region: keyof typeof HOSTS },
   fetch,
   credentials,
   state,
-  now,
 ) => {
-  const query = new URLSearchParams({ types: 'gps', ...(state?.cursor && { after: state.cursor }) });
-  const url = `https://${HOSTS[credentials.region]}/fleet/vehicles/stats/feed?${query}`;
-  const answer = await request(fetch, 'Samsara', url, {
-    headers: { authorization: `Bearer ${credentials.apiKey}` },
-  });
+  const ask = (after?: string): ReturnType<typeof request> => {
+    const query = new URLSearchParams({ types: 'gps', ...(after && { after }) });
+    return request(
+      fetch,
+      'Samsara',
+      `https://${HOSTS[credentials.region]}/fleet/vehicles/stats/feed?${query}`,
+      {
+        headers: { authorization: `Bearer ${credentials.apiKey}` },
+      },
+    );
+  };
+  let answer = await ask(state?.cursor);
   // A cursor expires after 30 days. Without one, the feed starts again from each vehicle's latest position.
-  if (answer.response.status === 400 && state?.cursor) return pollSamsara(fetch, credentials, null, now);
+  if (answer.response.status === 400 && state?.cursor) answer = await ask();
 
   const { data, pagination } = replyOf('Samsara', Feed, answer);
   const messages = data.flatMap((vehicle): Message[] => {

@@ -30,8 +30,16 @@ function encodeRecord(
     ),
   ];
   return Buffer.concat([
-    ...[unsigned(at, 8), unsigned(0, 1), degrees(lon), degrees(lat), unsigned(180, 2)],
-    ...[unsigned(heading, 2), unsigned(satellites, 1), unsigned(speedKph, 2), field(239), field(io.length)],
+    unsigned(at, 8),
+    unsigned(0, 1),
+    degrees(lon),
+    degrees(lat),
+    unsigned(180, 2),
+    unsigned(heading, 2),
+    unsigned(satellites, 1),
+    unsigned(speedKph, 2),
+    field(239),
+    field(io.length),
     ...FIXED_SIZES.flatMap((size) => group(io.filter(({ length }) => length === size))),
     ...(extended
       ? group(
