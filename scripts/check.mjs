@@ -1,11 +1,11 @@
 // Runs the unit and server tests (`unit`), the browser tests (`e2e`), both (`all`) or the benchmarks (`bench`).
-import { build, install, run } from './prepare.mjs';
+import { build, HEADLESS, install, run } from './prepare.mjs';
 
 const [what, ...args] = process.argv.slice(2);
 const npx = (...command) => run('npx', ['--no', '--', ...command, ...args], { stdio: 'inherit' });
 
 install();
-build(what === 'unit' ? ['server'] : undefined);
+build(what === 'unit' ? HEADLESS : undefined);
 if (what === 'unit' || what === 'all') npx('jest');
 if (what === 'e2e' || what === 'all') npx('playwright', 'test');
 if (what === 'bench') npx('tsx', 'bench/run.ts');

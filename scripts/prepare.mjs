@@ -10,7 +10,12 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 const NOT_SOURCE = /^(node_modules|dist|ios|android|\..*)$|\.test\.tsx?$/;
 
 /** Each package that is built, with the packages whose source goes into it. */
-const BUILDS = { server: ['core', 'geo', 'server'], app: ['core', 'app'], track: ['core', 'track'] };
+const BUILDS = {
+  geo: ['geo'],
+  server: ['core', 'geo', 'server'],
+  app: ['core', 'app'],
+  track: ['core', 'track'],
+};
 
 /** Runs a program in the checkout, and exits if it fails. Its output is progress, so it goes to stderr. */
 export function run(program, args, options = {}) {
@@ -37,6 +42,9 @@ function digest(paths, hash = createHash('sha256')) {
   }
   return hash;
 }
+
+/** What the command needs when it serves no pages. */
+export const HEADLESS = ['geo', 'server'];
 
 export function install() {
   // npm writes this record of what it installed last, so an older one means that the lock file has changed since.

@@ -18,6 +18,27 @@ program
   .action(async (options) => (await import('./demo/command')).demo(options));
 
 program
+  .command('region')
+  .description('manage the map')
+  .command('add <file-or-url>')
+  .description('build tiles, the address index and the road graph from an OpenStreetMap .osm.pbf')
+  .option('--clip <west,south,east,north>', 'keep only what lies in this box')
+  .option('--addresses <file>', 'a CSV of address points that the map lacks')
+  .action(async (source, options) => (await import('./maps/commands')).addRegion(source, options));
+
+program
+  .command('geocode <query...>')
+  .description('look up addresses, printing a line of JSON for each')
+  .action(async (queries) => (await import('./maps/commands')).printPlaces(queries));
+
+program
+  .command('route <lon,lat> <lon,lat>')
+  .description("print a roll-off truck's distance and time between two points")
+  // A western longitude starts with a dash.
+  .allowUnknownOption()
+  .action(async (from, to) => (await import('./maps/commands')).printRoute(from, to));
+
+program
   .command('reset-password <email>')
   .description("print a link that sets a user's password")
   .action(async (email) => (await import('./accounts/command')).printResetLink(email));

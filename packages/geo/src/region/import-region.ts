@@ -19,7 +19,7 @@ export interface ImportOptions extends BuildOptions {
 
 /**
  * Builds a region beside the one in use and swaps it in with one rename, so readers see the old map or the new one and a
- * failure changes nothing. Imports may run at once: the last to finish wins, but the sample never replaces a map.
+ * failure changes nothing. Imports may run at once: the last to finish wins.
  */
 export async function importRegion({
   source,
@@ -43,7 +43,6 @@ export async function importRegion({
     if (isUrl) await rm(file);
 
     const previous = currentRegionInfo(mapsFolder);
-    if (sample && previous) return previous;
     const fileName = name ?? basename(isUrl ? new URL(source).pathname : source);
     const info = {
       id,

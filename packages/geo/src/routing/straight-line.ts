@@ -3,10 +3,13 @@ import { metersBetween, type LonLat } from '../geometry';
 const DETOUR = 1.3;
 const METERS_PER_SECOND = 40 / 3.6;
 
-export interface Route {
+export interface Trip {
   meters: number;
   seconds: number;
   source: 'road' | 'straightLine';
+}
+
+export interface Route extends Trip {
   line: LonLat[];
 }
 

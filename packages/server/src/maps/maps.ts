@@ -1,46 +1,54 @@
+import { join } from 'node:path';
 import type { Point } from '@haulyard/core/contract/fields';
 import type { GeocodeResult, LonLat } from '@haulyard/core/maps/api';
-import { getDistance } from 'geolib';
-import type { Logger } from 'pino';
-import type { Config } from '../runtime/config';
+import { openRegion, type Region } from '@haulyard/geo/region/open-region';
+import type { Vehicle } from '@haulyard/geo/routing/router';
+import type { Route, Trip } from '@haulyard/geo/routing/straight-line';
+import { shipped } from '../paths';
 import type { Stop } from '../runtime/feature';
 
-export interface Vehicle {
-  heightMeters: number;
-  weightKg: number;
-}
-
-export interface Trip {
-  meters: number;
-  seconds: number;
-  source: 'road' | 'straightLine';
-}
+export type { Trip, Vehicle };
 
 /** The loaded region. Off the map, trips are straight-line estimates. */
 export interface Maps {
-  geocode(query: string): Promise<GeocodeResult[]>;
-  route(from: Point, to: Point, vehicle?: Vehicle): Promise<Trip & { line: LonLat[] }>;
+  region(): Region;
+  /** Among equally good matches, the nearest to `near` comes first. */
+  geocode(query: string, near?: Point | null): Promise<GeocodeResult[]>;
+  route(from: Point, to: Point, vehicle?: Vehicle): Promise<Route>;
   /** `[from][to]`. */
   matrix(from: Point[], to: Point[], vehicle?: Vehicle): Promise<Trip[][]>;
   close: Stop;
 }
 
-function straightLine(from: Point, to: Point): Trip {
-  const meters = Math.round(getDistance(from, to) * 1.3);
-  return { meters, seconds: Math.round(meters / (40 / 3.6)), source: 'straightLine' };
+const LOOK_AGAIN_MS = 250;
+
+const lonLat = ({ lon, lat }: Point): LonLat => [lon, lat];
+
+export function mapsFolderIn(dataFolder: string): string {
+  return join(dataFolder, 'maps');
 }
 
-export async function openMaps(_config: Config, _log: Logger): Promise<Maps> {
+/** The region last added, or else the sample town. One that is added while the server runs takes over at once. */
+export function openMaps(dataFolder: string): Maps {
+  let open: Region | undefined;
+  let lookedAt = -Infinity;
+
+  function region(): Region {
+    if (performance.now() - lookedAt < LOOK_AGAIN_MS) return open!;
+    const latest = openRegion(mapsFolderIn(dataFolder)) ?? openRegion(shipped('packages/geo/dist'))!;
+    if (latest.info.id !== open?.info.id) {
+      open?.close();
+      open = latest;
+    }
+    lookedAt = performance.now();
+    return open;
+  }
+
   return {
-    geocode: async () => [],
-    route: async (from, to) => ({
-      ...straightLine(from, to),
-      line: [
-        [from.lon, from.lat],
-        [to.lon, to.lat],
-      ],
-    }),
-    matrix: async (from, to) => from.map((start) => to.map((end) => straightLine(start, end))),
-    close: async () => {},
+    region,
+    geocode: async (query, near) => region().geocoder.search(query, near ? { near: lonLat(near) } : {}),
+    route: (from, to, vehicle) => region().router.route(lonLat(from), lonLat(to), vehicle),
+    matrix: (from, to, vehicle) => region().router.matrix(from.map(lonLat), to.map(lonLat), vehicle),
+    close: async () => open?.close(),
   };
 }

@@ -57,7 +57,7 @@ export async function openServices(
 
   const hub = openHub(pool, databaseUrl, log);
   teardown.add(hub.close);
-  const maps = await openMaps(config, log);
+  const maps = openMaps(config.dataFolder);
   teardown.add(maps.close);
 
   return {

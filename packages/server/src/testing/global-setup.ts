@@ -12,7 +12,7 @@ import { shipped } from '../paths';
 export default async function setUp() {
   execFileSync(
     'node',
-    ['--input-type=module', '-e', "(await import('./scripts/prepare.mjs')).build(['server'])"],
+    ['--input-type=module', '-e', "import { build, HEADLESS } from './scripts/prepare.mjs'; build(HEADLESS)"],
     { cwd: shipped('') },
   );
   const folder = await mkdtemp(join(tmpdir(), 'haulyard-test-'));
