@@ -2,6 +2,7 @@ create table customers (
   company_id uuid not null default current_company() references companies,
   id uuid not null default gen_random_uuid(),
   name text not null,
+  sort_name text not null generated always as (lower(name)) stored,
   billing_email text,
   billing_address text not null default '',
   phone text not null default '',
@@ -19,6 +20,8 @@ create table customers (
   primary key (company_id, id)
 );
 create index on customers (company_id, name, id);
+create index on customers (company_id, archived, sort_name, id);
+create index on customers (company_id, sort_name, id) where credit_hold;
 call confine_to_company('customers');
 
 create table contacts (
@@ -28,6 +31,7 @@ create table contacts (
   name text not null,
   email text,
   phone text not null default '',
+  version int not null default 1,
   primary key (company_id, id),
   foreign key (company_id, customer_id) references customers on delete cascade
 );
@@ -68,6 +72,7 @@ create table prices (
   overage_per_ton bigint not null default 0,
   included_days int not null default 0,
   daily_rent bigint not null default 0,
+  version int not null default 1,
   primary key (company_id, id),
   constraint prices_one_row unique nulls not distinct (company_id, customer_id, service_type, size, material),
   foreign key (company_id, customer_id) references customers on delete cascade
@@ -139,6 +144,8 @@ create table containers (
   company_id uuid not null default current_company() references companies,
   id uuid not null default gen_random_uuid(),
   code text not null,
+  -- Puts 9 before 10.
+  sort_code text not null generated always as (lpad(code, 30, '0')) stored,
   size int not null,
   status text not null default 'inYard' check (status in ('inYard', 'deployed', 'inTransit', 'maintenance')),
   site_id uuid,
@@ -156,7 +163,17 @@ create table containers (
   foreign key (company_id, truck_id) references trucks
 );
 create index on containers (company_id, site_id);
+create index on containers (company_id, archived, sort_code, id);
 call confine_to_company('containers');
+
+-- How many containers a hauler owns, where they carry no numbers.
+create table container_counts (
+  company_id uuid not null default current_company() references companies,
+  size int not null,
+  owned int not null check (owned >= 0),
+  primary key (company_id, size)
+);
+call confine_to_company('container_counts');
 
 alter table users add foreign key (company_id, customer_id) references customers;
 alter table invites add foreign key (company_id, customer_id) references customers on delete cascade;

@@ -15,6 +15,7 @@ create table rentals (
   prices jsonb not null default '[]',
   started_on date,
   ended_on date,
+  version int not null default 1,
   created_at timestamptz not null default now(),
   primary key (company_id, id),
   foreign key (company_id, customer_id) references customers,
@@ -22,8 +23,10 @@ create table rentals (
   foreign key (company_id, container_id) references containers
 );
 create index on rentals (company_id, status, started_on, id);
+create index on rentals (company_id, status, ended_on, id);
+create index on rentals (company_id, container_id);
 create index on rentals (company_id, site_id, status);
-create index on rentals (company_id, customer_id, status);
+create index on rentals (company_id, customer_id, status, ended_on, id);
 call confine_to_company('rentals');
 
 create table orders (

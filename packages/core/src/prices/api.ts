@@ -1,8 +1,15 @@
 import { z } from 'zod';
-import { OFFICE } from '../accounts/roles';
+import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
-import { Nothing, ref } from '../contract/fields';
-import { PriceRow } from './prices';
+import { Id, Nothing, ref, Version } from '../contract/fields';
+import { OfferedPrice, PriceRow } from './prices';
+
+export const SavedPrice = PriceRow.extend({ id: Id, version: Version });
+export type SavedPrice = z.infer<typeof SavedPrice>;
+
+/** `version` is that of the row which it replaces, or null where there should be none yet. */
+export const PriceEdit = PriceRow.extend({ version: Version.nullish() });
+export type PriceEdit = z.infer<typeof PriceEdit>;
 
 export const pricesApi = {
   list: endpoint({
@@ -12,14 +19,31 @@ export const pricesApi = {
     access: OFFICE,
     topics: ['prices'],
     input: z.object({ customerId: ref('customers').optional() }),
-    output: z.array(PriceRow),
+    output: z.array(SavedPrice),
+  }),
+  offered: endpoint({
+    method: 'GET',
+    path: '/api/customers/:customerId/prices',
+    summary: "Get the prices that a customer is quoted from: their own and the company's",
+    access: OFFICE_OR_CUSTOMER,
+    topics: ['prices'],
+    input: z.object({ customerId: ref('customers') }),
+    output: z.array(OfferedPrice),
   }),
   save: endpoint({
     method: 'PUT',
     path: '/api/prices',
     summary: 'Add or replace price rows. Orders already booked keep their prices',
     access: OFFICE,
-    input: z.object({ customerId: ref('customers').optional(), rows: z.array(PriceRow).min(1).max(1000) }),
+    input: z.object({ customerId: ref('customers').optional(), rows: z.array(PriceEdit).min(1).max(1000) }),
+    output: Nothing,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/prices/:id',
+    summary: 'Remove a price row. Orders already booked keep their prices',
+    access: OFFICE,
+    input: z.object({ id: ref('prices') }),
     output: Nothing,
   }),
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Size } from '../company/company';
 import { Decimal, Price, text } from '../contract/fields';
-import { ServiceType } from '../orders/service';
+import { jobName, ServiceType } from '../orders/service';
 import { TonUnit } from '../tickets/weight';
 
 const Terms = z.object({
@@ -26,7 +26,8 @@ export const Quote = Terms.extend({ tonUnit: TonUnit });
 export type Quote = z.infer<typeof Quote>;
 
 /** A row as one customer gets it: their own, or the company's. */
-export type OfferedPrice = PriceRow & Quote & { own: boolean };
+export const OfferedPrice = PriceRow.extend({ tonUnit: TonUnit, own: z.boolean() });
+export type OfferedPrice = z.infer<typeof OfferedPrice>;
 
 export interface Haul {
   serviceType: ServiceType;
@@ -47,4 +48,9 @@ export function quoteFrom(
     )
     .sort((a, b) => rank(b) - rank(a));
   return best ? Quote.parse(best) : null;
+}
+
+/** "Swap 20 yd" or "Swap 20 yd, Concrete". No two rows of a list share one. */
+export function priceName(row: Pick<PriceRow, 'serviceType' | 'size' | 'material'>): string {
+  return row.material ? `${jobName(row)}, ${row.material}` : jobName(row);
 }

@@ -1,16 +1,19 @@
 import type { Container, ContainerStatus } from '@haulyard/core/containers/api';
-import type { Generated } from 'kysely';
-import type { CompanyRecord, Defaulted, Timestamp } from '../database/columns';
+import type { MoveKind } from '@haulyard/core/containers/moves-api';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { CompanyRecord, CompanyRow, Defaulted, Timestamp } from '../database/columns';
 
 export interface ContainerTables {
   containers: Defaulted<Omit<Container, 'code' | 'size' | 'movedAt'>> & {
     code: string;
+    sortCode: GeneratedAlways<string>;
     size: number;
     movedAt: Timestamp | null;
   };
+  containerCounts: CompanyRow & { size: number; owned: number };
   containerMoves: CompanyRecord & {
     containerId: string;
-    kind: 'dropped' | 'collected' | 'tipped' | 'corrected';
+    kind: MoveKind;
     status: ContainerStatus;
     siteId: string | null;
     truckId: string | null;

@@ -1,19 +1,14 @@
 import { pricesApi } from '@haulyard/core/prices/api';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
-import { savePrices } from './save-prices';
+import { offeredPrices, priceList } from './offered-prices';
+import { removePrice, savePrices } from './save-prices';
 
 export const prices: Feature = {
   routes: [
-    route(pricesApi.list, ({ db }, { customerId = null }) =>
-      db
-        .selectFrom('prices')
-        .selectAll()
-        .where('customerId', customerId ? '=' : 'is', customerId)
-        .orderBy('size')
-        .orderBy('serviceType')
-        .execute(),
-    ),
+    route(pricesApi.list, (work, { customerId = null }) => priceList(work, customerId)),
+    route(pricesApi.offered, (work, { customerId }) => offeredPrices(work, customerId)),
     route(pricesApi.save, savePrices),
+    route(pricesApi.remove, removePrice),
   ],
 };

@@ -1,3 +1,4 @@
+import type { SavedPrice } from '@haulyard/core/prices/api';
 import { type OfferedPrice, PriceRow } from '@haulyard/core/prices/prices';
 import type { Work } from '../runtime/work';
 
@@ -13,4 +14,15 @@ export async function offeredPrices(work: Work, customerId: string | null): Prom
     own: row.customerId !== null,
     tonUnit: work.company.tonUnit,
   }));
+}
+
+/** One customer's own rows, or with null the company's. */
+export function priceList({ db }: Work, customerId: string | null): Promise<SavedPrice[]> {
+  return db
+    .selectFrom('prices')
+    .selectAll()
+    .where('customerId', customerId ? '=' : 'is', customerId)
+    .orderBy('size')
+    .orderBy('serviceType')
+    .execute();
 }

@@ -5,7 +5,7 @@ import type { CompanyRecord, Defaulted, DefaultJson, DefaultTimestamp } from '..
 
 export interface RentalTables {
   rentals: CompanyRecord &
-    Defaulted<{ poNumber: string; includedDays: number; dailyRent: number }> & {
+    Defaulted<{ poNumber: string; includedDays: number; dailyRent: number; version: number }> & {
       customerId: string;
       siteId: string;
       size: number;

@@ -1,0 +1,78 @@
+import { companyApi } from '@haulyard/core/company/api';
+import { containersApi } from '@haulyard/core/containers/api';
+import { pricesApi } from '@haulyard/core/prices/api';
+import { rentalsApi } from '@haulyard/core/rentals/api';
+import { priceRow, stockedHauler } from '../testing/hauler';
+import { serverForFile } from '../testing/server';
+
+const server = serverForFile();
+
+async function withRentalOut() {
+  const hauler = await stockedHauler(server);
+  const row = priceRow({ serviceType: 'delivery', price: 40_000, includedDays: 7, dailyRent: 1500 });
+  await hauler.admin.call(pricesApi.save, { rows: [row] });
+  const { rentalId } = await hauler.completed({ serviceType: 'delivery' });
+  return { ...hauler, call: hauler.admin.call, id: rentalId! };
+}
+
+test('a rental counts its days from the drop, and is overdue past those included until a pickup is booked', async () => {
+  const { call, order, id } = await withRentalOut();
+  server.setTime('2027-03-09T05:00:00Z');
+  expect(await call(rentalsApi.get, { id })).toMatchObject({ daysOut: 7, daysLeft: 0, overdue: false });
+
+  server.setTime('2027-03-10T15:00:00Z');
+  expect((await call(rentalsApi.list, { overdue: true })).items).toMatchObject([
+    { id, daysOut: 9, daysLeft: -2 },
+  ]);
+  expect(await call(rentalsApi.counts, {})).toEqual({ active: 1, overdue: 1, booked: 0 });
+
+  await order({ serviceType: 'pickup' });
+  expect((await call(rentalsApi.list, {})).items).toMatchObject([
+    { overdue: false, openOrders: [{ serviceType: 'pickup' }] },
+  ]);
+});
+
+test('a customer lists only their own rentals', async () => {
+  const { addCustomer, addUser, customer, id } = await withRentalOut();
+  const own = await addUser('customer', { customerId: customer.id });
+  const other = await addUser('customer', { customerId: (await addCustomer('Other')).customer.id });
+  expect((await own.call(rentalsApi.list, {})).items).toMatchObject([{ id, daysLeft: 7 }]);
+  expect((await other.call(rentalsApi.list, {})).items).toEqual([]);
+});
+
+test('a rental can be extended until it ends, but not from a stale version', async () => {
+  const { call, completed, id } = await withRentalOut();
+  await call(rentalsApi.update, { id, version: 1, includedDays: 14 });
+  await expect(call(rentalsApi.update, { id, version: 1, includedDays: 3 })).rejects.toMatchObject({
+    code: 'changed',
+  });
+  expect(await call(rentalsApi.get, { id })).toMatchObject({ daysLeft: 14 });
+
+  await completed({ serviceType: 'pickup', tons: '1' });
+  await expect(call(rentalsApi.update, { id, includedDays: 30 })).rejects.toThrow('has ended');
+  expect((await call(rentalsApi.list, { status: 'ended' })).items).toMatchObject([
+    { includedDays: 14, daysLeft: null },
+  ]);
+});
+
+test('a container is taken from the day of its delivery until the day after its pickup', async () => {
+  const { call, order } = await withRentalOut();
+  await order({ serviceType: 'pickup', requestedDate: '2027-03-05' });
+  await order({ serviceType: 'delivery', requestedDate: '2027-03-03' });
+  const free = async (date: string) =>
+    (await call(containersApi.availability, { date })).map((size) => size.free);
+
+  expect(await free('2027-03-02')).toEqual([2, null]);
+  expect(await free('2027-03-03')).toEqual([1, null]);
+  expect(await free('2027-03-05')).toEqual([1, null]);
+  expect(await free('2027-03-06')).toEqual([2, null]);
+
+  await call(companyApi.update, { numbersContainers: false });
+  await call(containersApi.setOwned, {
+    counts: [
+      { size: 20, owned: 1 },
+      { size: 30, owned: 4 },
+    ],
+  });
+  expect(await free('2027-03-03')).toEqual([-1, 4]);
+});
