@@ -16,6 +16,7 @@ import { maps } from '../maps/screens';
 import { messages } from '../messages/screens';
 import { operations } from '../operations/screens';
 import { orders } from '../orders/screens';
+import { outbox } from '../outbox/screens';
 import { payments } from '../payments/screens';
 import { planner } from '../planner/screens';
 import { portal } from '../portal/screens';
@@ -49,6 +50,7 @@ export const features: Feature[] = [
   messages,
   operations,
   orders,
+  outbox,
   payments,
   planner,
   portal,

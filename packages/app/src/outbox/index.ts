@@ -1,0 +1,2 @@
+export { KeptPhoto } from './KeptPhoto';
+export { enqueue, keepPhoto, ownOutbox, useCommands, usePending } from './outbox';

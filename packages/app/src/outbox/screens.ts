@@ -1,0 +1,7 @@
+import { SIGNED_IN } from '@haulyard/core/accounts/roles';
+import { type Feature, load } from '../navigation/feature';
+
+export const outbox: Feature = {
+  screens: [],
+  extras: [{ roles: SIGNED_IN, slot: 'root', component: load(() => import('./Sender'), 'Sender') }],
+};
