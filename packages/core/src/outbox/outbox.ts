@@ -116,7 +116,7 @@ export function createOutbox({ shelf, call, now, newId, onChange }: OutboxPorts)
     flush: () => sending(flush),
     load: () => change(),
     async retry(id) {
-      await changeOne(id, ({ refusal: _, ...command }) => shelf.put(command));
+      await changeOne(id, (command) => shelf.put({ ...command, refusal: undefined }));
     },
     async discard(id) {
       await changeOne(id, (command) => shelf.remove(id).then(() => removePhotos(command)));
