@@ -159,6 +159,8 @@ create table files (
   order_id uuid,
   customer_id uuid,
   shared_with text[] not null default '{}',
+  -- Keeps a file of an order from that order's customer.
+  staff_only boolean not null default false,
   created_at timestamptz not null default now(),
   primary key (company_id, id),
   foreign key (company_id, user_id) references users

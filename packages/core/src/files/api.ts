@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SIGNED_IN, STAFF } from '../accounts/roles';
+import { SIGNED_IN } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { Download, Id, ref } from '../contract/fields';
 
@@ -11,7 +11,7 @@ export const filesApi = {
     path: '/api/files/:id',
     summary:
       'Store a JPEG, PNG or WebP under an id that the caller makes up. Sending it again changes nothing',
-    access: STAFF,
+    access: SIGNED_IN,
     upload: { maxBytes: MAX_IMAGE_BYTES },
     input: z.object({
       id: Id,

@@ -13,6 +13,7 @@ export interface FileTables {
     orderId: string | null;
     customerId: string | null;
     sharedWith: Generated<Role[]>;
+    staffOnly: Generated<boolean>;
     createdAt: DefaultTimestamp;
   };
 }
@@ -22,6 +23,8 @@ export interface Readers {
   orderId?: string;
   customerId?: string;
   sharedWith?: Role[];
+  /** With `orderId`: its drivers, but not its customer. */
+  staffOnly?: boolean;
 }
 
 export function fileKey(companyId: string, id: string): string {

@@ -15,6 +15,7 @@ interface Ownership {
   orderId: string | null;
   userId: string | null;
   sharedWith: string[] | null;
+  staffOnly: boolean | null;
 }
 
 const OPEN_TO_DRIVERS = ['trucks', 'facilities', 'containers', 'extra_items'];
@@ -42,7 +43,7 @@ export async function checkRefs(work: UserWork, refs: Refs): Promise<void> {
   for (const [table, ids] of refs) {
     const { rows } = await sql<Ownership>`
       select id, doc->>'customer_id' as customer_id, doc->>'order_id' as order_id,
-        doc->>'user_id' as user_id, doc->'shared_with' as shared_with
+        doc->>'user_id' as user_id, doc->'shared_with' as shared_with, doc->'staff_only' as staff_only
       from ${sql.table(table)} as record, to_jsonb(record) as doc
       where id = any(${[...ids]}::uuid[])`.execute(work.db);
     if (rows.length < ids.size) throw notFound();
@@ -56,6 +57,7 @@ async function isTheirs({ db, actor }: UserWork, table: string, row: Ownership):
   const orderId = table === 'orders' ? row.id : row.orderId;
 
   if (actor.role === 'customer') {
+    if (row.staffOnly) return false;
     const customerId = table === 'customers' ? row.id : row.customerId;
     if (customerId || !orderId) return customerId === actor.customerId;
     const order = await db
