@@ -1,0 +1,26 @@
+import { getDistance } from 'geolib';
+import type { Point } from '../contract/fields';
+
+/** What a route needs to know of a facility. It holds no prices, so a driver may have it. */
+export interface TippingPlace extends Point {
+  id: string;
+  name: string;
+  rates: readonly { material: string }[];
+}
+
+export function takes({ rates }: Pick<TippingPlace, 'rates'>, material: string): boolean {
+  return rates.length === 0 || rates.some((rate) => rate.material === material);
+}
+
+/** Where a load goes: the facility that dispatch chose, or else the nearest that takes its material. */
+export function facilityFor<Place extends TippingPlace>(
+  haul: Point & { material: string; facilityId: string | null },
+  facilities: readonly Place[],
+): Place | undefined {
+  return (
+    facilities.find(({ id }) => id === haul.facilityId) ??
+    facilities
+      .filter((facility) => takes(facility, haul.material))
+      .sort((a, b) => getDistance(haul, a) - getDistance(haul, b))[0]
+  );
+}
