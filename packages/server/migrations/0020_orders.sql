@@ -57,6 +57,7 @@ create table orders (
   -- The price frozen at booking. Null where the list had none.
   quote jsonb,
   eta_at timestamptz,
+  eta_source text check (eta_source in ('road', 'straightLine')),
   started_at timestamptz,
   arrived_at timestamptz,
   ended_at timestamptz,

@@ -14,6 +14,7 @@ import {
   Version,
 } from '../contract/fields';
 import { Site } from '../customers/api';
+import { EtaSource } from '../fleet/eta';
 import { Quote } from '../prices/prices';
 import { StopResult } from '../stops/report';
 import { Ticket } from '../tickets/ticket';
@@ -59,6 +60,7 @@ export const Order = z.object({
   notes: z.string(),
   quote: Quote.nullable(),
   etaAt: Instant.nullable(),
+  etaSource: EtaSource.nullable(),
   startedAt: Instant.nullable(),
   arrivedAt: Instant.nullable(),
   endedAt: Instant.nullable(),

@@ -3,8 +3,10 @@ import { canMove, ENDED, type OrderStatus, STATUS_NAMES, UNASSIGNED } from '@hau
 import type { Updateable } from 'kysely';
 import { resolveAlert } from '../alerts/alerts';
 import { nextVersion } from '../database/versions';
+import { routeChanged } from '../fleet/etas';
 import { followDelivery } from '../rentals/advance-rental';
 import type { Work } from '../runtime/work';
+import { keepTrackingLink } from '../tracking/links';
 import { orderChanged } from './order-changed';
 import type { OrderRow, OrderTables } from './tables';
 
@@ -41,6 +43,8 @@ export async function moveOrder(
     .executeTakeFirstOrThrow();
   if (order.status === 'failed') await resolveAlert(work, 'stopFailed', order.id);
   await recordStatus(work, order.status, moved, { at, reason });
+  for (const truckId of new Set([order.truckId, moved.truckId]))
+    if (truckId) await routeChanged(work, truckId);
   return moved;
 }
 
@@ -64,6 +68,7 @@ export async function recordStatus(
     .insertInto('statusEvents')
     .values({ orderId: order.id, from, to: order.status, reason, byUserId: work.actor?.id, at })
     .execute();
+  await keepTrackingLink(work, from, order);
   if (from === null || from === 'cancelled' || order.status === 'cancelled')
     await followDelivery(work, order);
   await orderChanged(work, order);

@@ -19,7 +19,7 @@ export interface OrderTables {
       | 'window'
       | 'status'
     > &
-    Pick<Order, 'truckId' | 'sequence' | 'facilityId' | 'containerId' | 'createdBy'> &
+    Pick<Order, 'truckId' | 'sequence' | 'facilityId' | 'containerId' | 'etaSource' | 'createdBy'> &
     Defaulted<Pick<Order, 'poNumber' | 'notes' | 'version'>> &
     Record<'etaAt' | 'startedAt' | 'arrivedAt' | 'endedAt', Timestamp | null> & {
       askedFor: string;

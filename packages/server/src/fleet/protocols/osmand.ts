@@ -1,7 +1,8 @@
 import { DeviceId } from '@haulyard/core/fleet/device-id';
+import type { SpeedUnit } from '@haulyard/core/fleet/sources';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
-import { type Message, parseJson, type SpeedUnit, toKph } from './message';
+import { type Message, parseJson, toKph } from './message';
 
 const LAST_SECOND = 2_147_483_647;
 

@@ -1,0 +1,48 @@
+import type { TruckPosition } from '@haulyard/core/fleet/api';
+import { dwell } from '@haulyard/core/fleet/arrival';
+import { ETA_EVERY_MS } from '@haulyard/core/fleet/eta';
+import { UNDER_WAY } from '@haulyard/core/orders/lifecycle';
+import { enqueue } from '../../jobs/job';
+import { moveOrder } from '../../orders/move-order';
+import { lockOrder } from '../../orders/queries';
+import type { Work } from '../../runtime/work';
+import { refreshEtas } from '../etas';
+import { shownFix } from '../history';
+import type { Move } from './markers';
+
+/** Only the stop that the driver has started can arrive. */
+export async function detectArrivals(work: Work, moves: Move[]): Promise<void> {
+  for (const move of moves) {
+    if (move.stop?.status !== 'enRoute') {
+      move.nearSince = null;
+      continue;
+    }
+    const fixes = move.steps.map(({ fix }) => fix);
+    const { nearSince, arrivedAt } = dwell(move.stop, move.nearSince, fixes);
+    move.nearSince = nearSince;
+    if (arrivedAt === null) continue;
+    const order = await lockOrder(work, move.stop.id);
+    if (order.status === 'enRoute' && order.truckId === move.truckId)
+      await moveOrder(work, order, 'onSite', { at: new Date(Math.min(arrivedAt, +work.now)) });
+  }
+}
+
+/** Routing takes longer than all the rest, so it is a job, and holds up no acknowledgement. */
+export async function askForEtas(work: Work, moves: Move[]): Promise<void> {
+  const now = work.now.getTime();
+  const due = moves.filter(({ stop, etasAskedAt }) => stop && now - (etasAskedAt ?? 0) >= ETA_EVERY_MS);
+  if (due.length === 0) return;
+  for (const move of due) move.etasAskedAt = now;
+  await enqueue(work, refreshEtas, { truckIds: due.map(({ truckId }) => truckId) });
+}
+
+/** The office hears of every truck, and a customer of the one that is under way to them. */
+export function publish(work: Work, moves: Move[]): void {
+  const byCustomer = new Map<string | null, TruckPosition[]>();
+  for (const { truckId, fix, stop } of moves) {
+    const customerId = stop && UNDER_WAY.includes(stop.status) ? stop.customerId : null;
+    if (!byCustomer.has(customerId)) byCustomer.set(customerId, []);
+    byCustomer.get(customerId)!.push({ truckId, ...shownFix(fix) });
+  }
+  for (const [customerId, positions] of byCustomer) work.send('fleet', positions, { customerId });
+}

@@ -1,0 +1,86 @@
+import { addDays } from '@haulyard/core/calendar/dates';
+import { sql } from 'kysely';
+import type { Work } from '../../runtime/work';
+import { type Delivery, originOf, type Sender } from './delivery';
+
+/** Past this many, a key that has leaked or a sender gone wrong adds no more to the list. */
+export const MAX_UNLINKED = 5000;
+/** "Last heard" is shown in minutes, so it need not be written with every ping. */
+const HEARD_EVERY_MS = 60_000;
+
+export type TruckOf = (sender: Sender, deviceId: string) => string | null | undefined;
+
+interface Heard {
+  sender: Sender;
+  deviceId: string;
+  name: string | null;
+}
+
+function keyOf(sender: Sender, deviceId: string): string {
+  return (sender.kind === 'phone' ? sender.driverId : originOf(sender)) + deviceId;
+}
+
+/** Finds the truck that each device may report for. */
+export async function matchTrucks(work: Work, deliveries: Delivery[]): Promise<TruckOf> {
+  const phones = new Map<string, Heard>();
+  const devices = new Map<string, Heard>();
+  for (const { sender, messages } of deliveries) {
+    for (const message of messages) {
+      if (!message) continue;
+      const heard = { sender, deviceId: message.deviceId, name: message.deviceName ?? null };
+      (sender.kind === 'phone' ? phones : devices).set(keyOf(sender, message.deviceId), heard);
+    }
+  }
+  const trucks = new Map([
+    ...(phones.size > 0 ? await drivenTrucks(work, [...phones.values()]) : []),
+    ...(devices.size > 0 ? await linkedTrucks(work, devices) : []),
+  ]);
+  return (sender, deviceId) => trucks.get(keyOf(sender, deviceId));
+}
+
+/** A phone speaks for the truck that its driver has today, or had yesterday and may still hold pings for. */
+async function drivenTrucks({ db, today }: Work, heard: Heard[]): Promise<[string, string][]> {
+  const { rows } = await sql<{ driverId: string; truckId: string }>`
+    select driver_id, truck_id
+    from unnest(${heard.map(({ deviceId }) => deviceId)}::uuid[]) as truck_id,
+      unnest(${[today, addDays(today, -1)]}::date[]) as day, driver_on(truck_id, day) as driver_id
+    where driver_id is not null`.execute(db);
+  return rows.map(({ driverId, truckId }) => [driverId + truckId, truckId]);
+}
+
+async function linkedTrucks(work: Work, heard: Map<string, Heard>): Promise<Map<string, string | null>> {
+  const { rows } = await sql<{ id: string; key: string; truckId: string | null; fresh: boolean | null }>`
+    select id, coalesce(source_id::text, 'tracker') || device_id as key, truck_id,
+      last_heard_at > ${new Date(+work.now - HEARD_EVERY_MS)} as fresh
+    from gps_devices
+    where device_id = any(${[...heard.values()].map(({ deviceId }) => deviceId)})`.execute(work.db);
+  const known = rows.filter(({ key }) => heard.has(key));
+  const trucks = new Map(known.map(({ key, truckId }) => [key, truckId]));
+
+  const due = known.filter(({ fresh }) => !fresh).map(({ id }) => id);
+  if (due.length > 0) {
+    await sql`
+      update gps_devices set last_heard_at = ${work.now}
+      where id = any(array(select id from gps_devices where id = any(${due}) for no key update skip locked))`.execute(
+      work.db,
+    );
+  }
+  const unknown = [...heard].filter(([key]) => !trucks.has(key)).map(([, device]) => device);
+  if (unknown.length > 0) await offerForLinking(work, unknown);
+  return trucks;
+}
+
+async function offerForLinking(work: Work, unknown: Heard[]): Promise<void> {
+  const devices = unknown.flatMap(({ sender, deviceId, name }) =>
+    sender.kind === 'source' ? [{ source: sender.sourceId, device: deviceId, name }] : [],
+  );
+  const { numAffectedRows } = await sql`
+    insert into gps_devices (source_id, device_id, name, last_heard_at)
+    select source, device, name, ${work.now}
+    from json_to_recordset(${JSON.stringify(devices)}) as heard (source uuid, device text, name text)
+    where source in (select id from sources)
+    order by source, device
+    limit (select greatest(0, ${MAX_UNLINKED} - count(*)) from gps_devices where truck_id is null)
+    on conflict do nothing`.execute(work.db);
+  if (numAffectedRows) work.changed('integrations');
+}
