@@ -1,19 +1,21 @@
 import { z } from 'zod';
-import { OFFICE_OR_CUSTOMER } from '../accounts/roles';
-import { Size } from '../company/company';
+import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
+import { Place, Size } from '../company/company';
 import { endpoint } from '../contract/endpoint';
 import {
   CalendarDate,
   Id,
   Instant,
+  Nothing,
   optionalText,
   pageInput,
   pageOf,
+  Price,
   ref,
   text,
   Version,
 } from '../contract/fields';
-import { Site } from '../customers/api';
+import { NewCustomer, Site, SiteFields } from '../customers/api';
 import { EtaSource } from '../fleet/eta';
 import { Quote } from '../prices/prices';
 import { StopResult } from '../stops/report';
@@ -33,8 +35,55 @@ export const NewOrder = z.object({
   window: Window.default('any'),
   poNumber: optionalText(60).default(''),
   notes: optionalText(2000).default(''),
+  /** A price agreed for this order alone, in place of the list's. Only the office may give one. */
+  price: Price.nullish(),
 });
 export type NewOrder = z.infer<typeof NewOrder>;
+
+/** What a driver needs to know at a site. It is kept with the site, for its next order too. */
+export const SiteAccess = SiteFields.pick({
+  contactName: true,
+  contactPhone: true,
+  gateNotes: true,
+  placementNotes: true,
+}).partial();
+export type SiteAccess = z.infer<typeof SiteAccess>;
+
+/** An order as the office takes it on the phone: its customer and its site may each be new. */
+export const PhoneOrder = NewOrder.extend({
+  customerId: ref('customers', 'Choose a customer').nullish(),
+  newCustomer: NewCustomer.nullish(),
+  siteId: NewOrder.shape.siteId.nullish(),
+  newSite: Place.nullish(),
+  access: SiteAccess.optional(),
+});
+export type PhoneOrder = z.infer<typeof PhoneOrder>;
+
+/** Whether the customer wanted the new date. Rent can end on the date they asked for, however late the hauler comes. */
+const AskedByCustomer = z.boolean().optional();
+
+export const OrderEdit = z
+  .object({
+    ...NewOrder.omit({ rentalId: true }).shape,
+    window: Window,
+    poNumber: NewOrder.shape.poNumber.unwrap(),
+    notes: NewOrder.shape.notes.unwrap(),
+    facilityId: ref('facilities').nullable(),
+    access: SiteAccess,
+    askedByCustomer: AskedByCustomer,
+    version: Version,
+  })
+  .partial()
+  .extend({ id: ref('orders') });
+export type OrderEdit = z.infer<typeof OrderEdit>;
+
+export const NewDate = z.object({
+  orderIds: z.array(ref('orders')).min(1).max(500),
+  requestedDate: CalendarDate,
+  window: Window.optional(),
+  askedByCustomer: AskedByCustomer,
+});
+export type NewDate = z.infer<typeof NewDate>;
 
 export const Order = z.object({
   id: Id,
@@ -85,6 +134,8 @@ export const OrderDetail = Order.extend({
   events: z.array(StatusEvent),
   results: z.array(StopResult),
   ticket: Ticket.nullable(),
+  containerCode: z.string().nullable(),
+  facilityName: z.string().nullable(),
 });
 export type OrderDetail = z.infer<typeof OrderDetail>;
 
@@ -98,6 +149,10 @@ export const ordersApi = {
     input: z.object({
       status: z.array(OrderStatus).max(8).optional(),
       customerId: ref('customers').optional(),
+      siteId: ref('sites').optional(),
+      rentalId: ref('rentals').optional(),
+      truckId: ref('trucks').optional(),
+      serviceType: ServiceType.optional(),
       from: CalendarDate.optional(),
       to: CalendarDate.optional(),
       direction: z.enum(['asc', 'desc']).default('desc'),
@@ -121,5 +176,58 @@ export const ordersApi = {
     access: OFFICE_OR_CUSTOMER,
     input: NewOrder,
     output: Order,
+  }),
+  take: endpoint({
+    method: 'POST',
+    path: '/api/orders/take',
+    summary: 'Take an order together with its new customer or site, all or nothing',
+    access: OFFICE,
+    input: PhoneOrder,
+    output: Order,
+  }),
+  quote: endpoint({
+    method: 'GET',
+    path: '/api/order-quote',
+    summary: 'Get the terms that an order would be booked on',
+    access: OFFICE_OR_CUSTOMER,
+    topics: ['prices', 'rentals'],
+    input: NewOrder.pick({ serviceType: true, size: true, material: true }).extend({
+      customerId: ref('customers').optional(),
+      siteId: ref('sites').optional(),
+      rentalId: ref('rentals').optional(),
+    }),
+    output: z.object({ quote: Quote.nullable(), rentalId: Id.nullable() }),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/api/orders/:id',
+    summary: 'Change an order. A customer can until the truck starts. A new date takes it off its truck',
+    access: OFFICE_OR_CUSTOMER,
+    input: OrderEdit,
+    output: Order,
+  }),
+  schedule: endpoint({
+    method: 'POST',
+    path: '/api/orders/schedule',
+    summary: 'Confirm or move the date of orders, or rebook failed and cancelled ones',
+    access: OFFICE,
+    input: NewDate,
+    output: Nothing,
+  }),
+  cancel: endpoint({
+    method: 'POST',
+    path: '/api/orders/:id/cancel',
+    summary: 'Cancel an order. A customer can until the truck starts',
+    access: OFFICE_OR_CUSTOMER,
+    input: z.object({ id: ref('orders'), reason: optionalText(300).optional() }),
+    output: Nothing,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/orders/:id',
+    summary: 'Delete an unassigned order on which no work was done',
+    access: OFFICE,
+    input: z.object({ id: ref('orders') }),
+    output: Nothing,
   }),
 };

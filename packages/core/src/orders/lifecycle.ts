@@ -24,6 +24,8 @@ export const STATUS_NAMES: Record<OrderStatus, string> = {
 };
 
 export const UNASSIGNED: readonly OrderStatus[] = ['requested', 'scheduled'];
+/** Until the truck starts, a customer can change or cancel their own order. */
+export const NOT_STARTED: readonly OrderStatus[] = [...UNASSIGNED, 'assigned'];
 export const UNDER_WAY: readonly OrderStatus[] = ['enRoute', 'onSite'];
 export const ON_A_TRUCK: readonly OrderStatus[] = ['assigned', ...UNDER_WAY];
 export const OPEN: readonly OrderStatus[] = [...UNASSIGNED, ...ON_A_TRUCK];

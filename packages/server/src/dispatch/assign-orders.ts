@@ -1,29 +1,23 @@
-import { conflict } from '@haulyard/core/contract/errors';
 import { sql } from 'kysely';
 import { lock } from '../database/locks';
-import { moveOrder } from '../orders/move-order';
-import { orderChanged } from '../orders/order-changed';
 import { lockOrder } from '../orders/queries';
 import type { Work } from '../runtime/work';
-import { rememberDrivers } from '../trucks/drivers';
+import { getCarrier, putOnTruck } from './put-on-truck';
 
 export async function assignOrders(
   work: Work,
   { orderIds, truckId }: { orderIds: string[]; truckId: string },
 ): Promise<void> {
   await lock(work, 'dispatch');
+  const truck = await getCarrier(work, truckId);
   for (const id of new Set(orderIds)) {
-    let order = await lockOrder(work, id);
-    if (order.status === 'completed') throw conflict(`Order ${order.number} is already completed.`);
-    if (order.status !== 'scheduled') order = await moveOrder(work, order, 'scheduled');
+    const order = await lockOrder(work, id);
     const { sequence } = await work.db
       .selectFrom('orders')
       .select(sql<number>`coalesce(max(sequence), 0) + 1`.as('sequence'))
       .where('truckId', '=', truckId)
       .where('requestedDate', '=', order.requestedDate)
       .executeTakeFirstOrThrow();
-    await moveOrder(work, order, 'assigned', { set: { truckId, sequence } });
-    await rememberDrivers(work, truckId);
-    await orderChanged(work, order);
+    await putOnTruck(work, order, truck, sequence);
   }
 }

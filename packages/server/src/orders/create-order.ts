@@ -1,23 +1,25 @@
 import { conflict, invalid } from '@haulyard/core/contract/errors';
+import type { Customer } from '@haulyard/core/customers/api';
 import type { NewOrder } from '@haulyard/core/orders/api';
-import { quoteFrom } from '@haulyard/core/prices/prices';
 import { checkMaterial, checkSize } from '../company/offered';
 import { nextNumber } from '../database/counters';
 import { offeredPrices } from '../prices/offered-prices';
 import { rentalForOrder } from '../rentals/rental-for-order';
 import type { Work } from '../runtime/work';
 import { recordStatus } from './move-order';
+import { listQuote, withAgreedPrice } from './quote-order';
 import type { OrderRow } from './tables';
 
 export function checkNotPast(work: Work, requestedDate: string): void {
   if (requestedDate < work.today) throw invalid('requestedDate', 'This date is in the past.');
 }
 
-export async function createOrder(work: Work, input: NewOrder): Promise<OrderRow> {
-  checkNotPast(work, input.requestedDate);
-  checkSize(work, input.size);
-  checkMaterial(work, input.material);
-  const customer = await work.db
+type Orderer = Pick<Customer, 'id' | 'name' | 'creditHold' | 'requiresPo' | 'archived'> & {
+  siteArchived: boolean;
+};
+
+export function customerAt(work: Work, siteId: string): Promise<Orderer> {
+  return work.db
     .selectFrom('sites')
     .innerJoin('customers', 'customers.id', 'sites.customerId')
     .select([
@@ -28,8 +30,19 @@ export async function createOrder(work: Work, input: NewOrder): Promise<OrderRow
       'customers.archived',
       'sites.archived as siteArchived',
     ])
-    .where('sites.id', '=', input.siteId)
+    .where('sites.id', '=', siteId)
     .executeTakeFirstOrThrow();
+}
+
+export function checkPo(customer: Orderer, poNumber: string): void {
+  if (customer.requiresPo && !poNumber) throw invalid('poNumber', `${customer.name} requires a PO number.`);
+}
+
+export async function createOrder(work: Work, { price, ...input }: NewOrder): Promise<OrderRow> {
+  checkNotPast(work, input.requestedDate);
+  checkSize(work, input.size);
+  checkMaterial(work, input.material);
+  const customer = await customerAt(work, input.siteId);
   if (customer.archived || customer.siteArchived)
     throw invalid('siteId', 'This customer or site is archived.');
   if (customer.creditHold && work.actor?.role === 'customer') {
@@ -43,8 +56,8 @@ export async function createOrder(work: Work, input: NewOrder): Promise<OrderRow
   const offered = await offeredPrices(work, customer.id);
   const rental = await rentalForOrder(work, input, customer.id, offered);
   const poNumber = input.poNumber || rental?.poNumber || '';
-  if (customer.requiresPo && !poNumber) throw invalid('poNumber', `${customer.name} requires a PO number.`);
-  const quote = quoteFrom(rental?.prices ?? [], input) ?? quoteFrom(offered, input);
+  checkPo(customer, poNumber);
+  const quote = withAgreedPrice(work, listQuote(rental, offered, input), price);
 
   const order = await work.db
     .insertInto('orders')

@@ -12,6 +12,8 @@ export function listOrders(
   const customerId = work.actor.customerId ?? input.customerId;
   let query = selectOrders(work);
   if (customerId) query = query.where('customerId', '=', customerId);
+  for (const column of ['siteId', 'rentalId', 'truckId', 'serviceType'] as const)
+    if (input[column]) query = query.where(column, '=', input[column]);
   if (input.status?.length) query = query.where('status', 'in', input.status);
   if (input.from) query = query.where('requestedDate', '>=', input.from);
   if (input.to) query = query.where('requestedDate', '<=', input.to);

@@ -37,7 +37,21 @@ export function lockOrder({ db }: Work, id: string): Promise<OrderRow> {
 }
 
 export async function getOrderDetail(work: Work, id: string): Promise<OrderDetail> {
-  const order = await getOrder(work, id);
+  const order = await selectOrders(work)
+    .select((eb) => [
+      eb
+        .selectFrom('containers')
+        .select('code')
+        .whereRef('containers.id', '=', 'orders.containerId')
+        .as('containerCode'),
+      eb
+        .selectFrom('facilities')
+        .select('name')
+        .whereRef('facilities.id', '=', 'orders.facilityId')
+        .as('facilityName'),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   const ticket = await ticketOf(work, id);
   const events = await work.db
     .selectFrom('statusEvents')
