@@ -7,6 +7,8 @@ const node = (name, extra) => ({
   transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // Jest on Node 20 cannot require the packages that ship only as ES modules.
   transformIgnorePatterns: [],
+  // Reaching a global through Jest's sandbox is slow, and geometry reaches for this one all the time.
+  sandboxInjectedGlobals: ['Math'],
   ...extra,
 });
 

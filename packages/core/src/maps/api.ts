@@ -16,17 +16,19 @@ export type GeocodeResult = z.infer<typeof GeocodeResult>;
 
 const NOT_A_BOX = 'Give west, south, east and north in degrees, like -76.8,39.3,-76.6,39.5';
 
-type Box = [west: number, south: number, east: number, north: number];
+/** "-89.64, 39.80" as numbers. */
+export function degreesIn(typed: string): number[] {
+  return typed.split(',').map((part) => Number(part.trim() || NaN));
+}
+
+const Box = z
+  .tuple([Longitude, Latitude, Longitude, Latitude])
+  .refine(([west, south, east, north]) => west < east && south < north);
 
 export const ClipBox = z
-  .array(z.number(NOT_A_BOX), NOT_A_BOX)
-  .length(4, NOT_A_BOX)
-  .transform((box) => box as Box)
-  .refine(
-    ([west, south, east, north]) =>
-      -180 <= west && west < east && east <= 180 && -90 <= south && south < north && north <= 90,
-    NOT_A_BOX,
-  );
+  .string()
+  .refine((typed) => Box.safeParse(degreesIn(typed)).success, NOT_A_BOX)
+  .transform((typed) => Box.parse(degreesIn(typed)));
 
 export const MAX_REGION_BYTES = 1024 ** 3;
 

@@ -66,6 +66,8 @@ export class Gazetteer implements ShapeSink {
   }
 
   line(tags: Tags, line: Line): void {
+    // A building whose outline was left open, or is cut by the edge of the extract.
+    if (!tags.highway && tags['addr:housenumber']) this.point(tags, line[0]!);
     if (!tags.highway || NOT_A_STREET.test(tags.highway)) return;
     // Country roads are often known by their number alone.
     const name = tags.name ?? (tags.highway.startsWith('motorway') ? undefined : tags.ref?.split(';')[0]);

@@ -1,5 +1,5 @@
 import type { Point } from '@haulyard/core/contract/fields';
-import { ClipBox, IMPORT_STEPS, LonLat } from '@haulyard/core/maps/api';
+import { ClipBox, degreesIn, IMPORT_STEPS, LonLat } from '@haulyard/core/maps/api';
 import { MapInputError } from '@haulyard/geo/map-input-error';
 import type { ImportOptions } from '@haulyard/geo/region/import-region';
 import type { RegionInfo } from '@haulyard/geo/region/region-folder';
@@ -7,8 +7,6 @@ import { readConfig } from '../runtime/config';
 import { makeDataFolder } from '../runtime/data-folder';
 import { OperatorError } from '../runtime/operator-error';
 import { mapsFolderIn, openMaps } from './maps';
-
-const numbersIn = (text: string): number[] => text.split(',').map((part) => Number(part.trim() || NaN));
 
 export async function importWithProgress(
   dataFolder: string,
@@ -36,11 +34,11 @@ export async function addRegion(
   source: string,
   options: { clip?: string; addresses?: string },
 ): Promise<void> {
-  const clip = options.clip === undefined ? undefined : ClipBox.safeParse(numbersIn(options.clip));
-  if (clip?.error) throw new OperatorError(`--clip: ${clip.error.issues[0]!.message}.`);
+  const clip = ClipBox.optional().safeParse(options.clip);
+  if (clip.error) throw new OperatorError(`--clip: ${clip.error.issues[0]!.message}.`);
   const region = await importWithProgress(readConfig().dataFolder, {
     source,
-    clip: clip?.data,
+    clip: clip.data,
     addressFile: options.addresses,
   });
   console.log(`Added ${region.name}: ${region.streets} streets and ${region.addresses} addresses.`);
@@ -55,7 +53,7 @@ export async function printPlaces(queries: string[]): Promise<void> {
 }
 
 function readPoint(text: string): Point {
-  const point = LonLat.safeParse(numbersIn(text));
+  const point = LonLat.safeParse(degreesIn(text));
   if (point.error) throw new OperatorError(`"${text}" is not a longitude and latitude, like -89.64,39.80.`);
   return { lon: point.data[0], lat: point.data[1] };
 }

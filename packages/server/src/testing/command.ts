@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { shipped } from '../paths';
 import type { Variables } from '../runtime/config';
 
-const HAULYARD = shipped('packages/server/dist/haulyard.js');
+export const HAULYARD = shipped('packages/server/dist/haulyard.js');
 
 // Nothing of the developer's own settings reaches the command.
 const environment = (variables: Variables) => ({
