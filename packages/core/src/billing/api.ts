@@ -112,6 +112,14 @@ export const invoicesApi = {
     input: one,
     output: Nothing,
   }),
+  decide: endpoint({
+    method: 'POST',
+    path: '/api/invoice-reviews/:id',
+    summary: 'Keep or waive a charge that waits for a decision, such as a dry-run fee',
+    access: OFFICE,
+    input: z.object({ id: ref('invoice_reviews'), charge: z.boolean() }),
+    output: Nothing,
+  }),
   priceOrder: endpoint({
     method: 'POST',
     path: '/api/orders/:orderId/price',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { count } from '../company/format';
 import { Amount, Id, Version } from '../contract/fields';
+import { MailStatus } from '../mail/api';
 import { ChargeKind, Tax } from './charge';
 import { TaxTotal } from './totals';
 import { Review } from './work-charges';
@@ -13,6 +15,13 @@ export const INVOICE_KIND_NAMES: Record<InvoiceKind, string> = {
   credit: 'Credit note',
   writeOff: 'Write-off',
   opening: 'Opening balance',
+};
+
+export const NUMBER_PREFIXES: Record<InvoiceKind, string> = {
+  invoice: 'INV',
+  credit: 'CN',
+  writeOff: 'WO',
+  opening: 'OB',
 };
 
 export const InvoiceStatus = z.enum(['draft', 'sent', 'paid', 'overdue', 'void']);
@@ -45,7 +54,9 @@ export const Invoice = z.object({
   balance: Amount,
   /** An online payment is on its way, so no other can be started. */
   processing: z.boolean(),
-  reviews: z.array(Review),
+  /** Null where it has not been mailed. */
+  mailStatus: MailStatus.nullable(),
+  reviews: z.array(Review.extend({ id: Id })),
   accountingId: z.string().nullable(),
   /** Null for what has not been given to accounting. */
   syncState: SyncState.nullable(),
@@ -85,6 +96,7 @@ export type Settlement = z.infer<typeof Settlement>;
 
 export const InvoiceDetail = Invoice.extend({
   billTo: z.string(),
+  billingEmail: z.string().nullable(),
   lines: z.array(InvoiceLine),
   taxes: z.array(TaxTotal),
   /** Printed on it. */
@@ -128,4 +140,14 @@ export function byJob(lines: readonly InvoiceLine[]): { heading: string; lines: 
     if (!jobs.get(heading)?.push(line)) jobs.set(heading, [line]);
   }
   return [...jobs].map(([heading, own]) => ({ heading, lines: own }));
+}
+
+/** What an invoice is for, in a few words. */
+export function summaryOf(lines: readonly Pick<InvoiceLine, 'kind' | 'desc' | 'orderId' | 'site'>[]): string {
+  const [first] = lines;
+  if (!first) return '';
+  const orders = new Set(lines.flatMap(({ orderId }) => orderId ?? [])).size;
+  const sites = [...new Set(lines.map(({ site }) => site).filter(Boolean))];
+  const what = orders > 1 ? count(orders, 'order') : first.kind === 'rent' ? 'Daily rent' : first.desc;
+  return [what, sites.length > 1 ? count(sites.length, 'site') : sites[0]].filter(Boolean).join(' · ');
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Id } from '../contract/fields';
 import { percentOf } from '../money/money';
 import { type TonUnit, toTons } from '../tickets/weight';
-import { type Charge, charge } from './charge';
+import { type Charge, charge, CHARGE_KIND_NAMES } from './charge';
 
 /** Why a draft waits for a person. */
 export const Review = z.object({
@@ -31,7 +31,7 @@ export interface RecordedWork {
   /** Whether this service ends at a scale. */
   weighed: boolean;
   netKg: string | null;
-  extras: { itemId: string; quantity: number }[];
+  extras: { itemId: string; quantity: string }[];
   failures: { id: string; reason: string }[];
 }
 
@@ -105,6 +105,8 @@ export interface Change {
   /** The charge as it now stands, or as it last stood if nothing is due any more. */
   charge: Charge;
   isNew: boolean;
+  /** Why, as a credit note says it. */
+  reason: string;
   qty: string;
   amount: number;
 }
@@ -116,6 +118,7 @@ export function changesBetween(before: Due['charges'], after: Due['charges']): C
       key,
       charge: latest,
       isNew: !before[key],
+      reason: `Corrected. ${after[key]?.desc ?? `No ${CHARGE_KIND_NAMES[latest.kind].toLowerCase()} is due`}`,
       qty: Big(after[key]?.qty ?? 0)
         .minus(before[key]?.qty ?? 0)
         .toFixed(),

@@ -45,6 +45,16 @@ export const PaymentReturn = z.object({
 });
 export type PaymentReturn = z.infer<typeof PaymentReturn>;
 
+const RETURN_NAMES: Record<ReturnKind, Record<ReturnStatus, string>> = {
+  refund: { pending: 'Refund under way', done: 'Refund', undone: 'Refund failed' },
+  bounce: { pending: 'Being taken back', done: 'Taken back', undone: 'Restored' },
+  dispute: { pending: 'Dispute opened', done: 'Disputed', undone: 'Dispute won' },
+};
+
+export function returnName({ kind, status }: Pick<PaymentReturn, 'kind' | 'status'>): string {
+  return RETURN_NAMES[kind][status];
+}
+
 export const Payment = z.object({
   id: Id,
   customerId: Id,

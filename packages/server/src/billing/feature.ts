@@ -1,3 +1,51 @@
+import { invoicesApi } from '@haulyard/core/billing/api';
+import { billingSettingsApi, extraItemsApi, taxRatesApi } from '@haulyard/core/billing/settings-api';
+import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
+import { priceOrder } from './bill-order';
+import { setPreferences, setSiteBilling, updateBillingSettings } from './change-settings';
+import { creditLines, writeOff } from './credit';
+import { createDraft, decideReview, editDraft, removeDraft } from './edit-draft';
+import { archiveExtraItem, saveExtraItem } from './extra-items';
+import { getInvoice } from './get-invoice';
+import { issueInvoice, issueMany } from './issue-by-hand';
+import { listInvoices } from './list-invoices';
+import { retaxDrafts } from './retax-drafts';
+import { billingSettings, siteBilling } from './settings';
+import { removeTaxRate, saveTaxRate } from './tax-rates';
+import { voidInvoice } from './void-invoice';
 
-export const billing: Feature = {};
+export const billing: Feature = {
+  routes: [
+    route(invoicesApi.list, listInvoices),
+    route(invoicesApi.get, (work, { id }) => getInvoice(work, id)),
+    route(invoicesApi.create, async (work, input) => getInvoice(work, (await createDraft(work, input)).id)),
+    route(invoicesApi.edit, (work, input) => editDraft(work, input).then(() => getInvoice(work, input.id))),
+    route(invoicesApi.remove, removeDraft),
+    route(invoicesApi.decide, decideReview),
+    route(invoicesApi.priceOrder, priceOrder),
+    route(invoicesApi.issue, (work, input) =>
+      issueInvoice(work, input).then(() => getInvoice(work, input.id)),
+    ),
+    route(invoicesApi.issueMany, issueMany),
+    route(invoicesApi.void, voidInvoice),
+    route(invoicesApi.credit, async (work, input) => getInvoice(work, (await creditLines(work, input)).id)),
+    route(invoicesApi.writeOff, async (work, input) => getInvoice(work, (await writeOff(work, input)).id)),
+
+    route(billingSettingsApi.get, billingSettings),
+    route(billingSettingsApi.update, updateBillingSettings),
+    route(billingSettingsApi.setPreferences, setPreferences),
+    route(billingSettingsApi.site, (work, { siteId }) => siteBilling(work, siteId)),
+    route(billingSettingsApi.setSite, setSiteBilling),
+    route(taxRatesApi.list, ({ db }) => db.selectFrom('taxRates').selectAll().orderBy('name').execute()),
+    route(taxRatesApi.save, saveTaxRate),
+    route(taxRatesApi.remove, removeTaxRate),
+    route(extraItemsApi.names, ({ db }) => db.selectFrom('extraItems').selectAll().orderBy('name').execute()),
+    route(extraItemsApi.list, ({ db }) =>
+      db.selectFrom('extraItems').selectAll().where('archived', '=', false).orderBy('name').execute(),
+    ),
+    route(extraItemsApi.save, saveExtraItem),
+    route(extraItemsApi.archive, archiveExtraItem),
+  ],
+  jobs: [retaxDrafts],
+};

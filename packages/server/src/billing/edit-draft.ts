@@ -1,0 +1,119 @@
+import type { DraftLine, invoicesApi } from '@haulyard/core/billing/api';
+import { charge } from '@haulyard/core/billing/charge';
+import { formatFor } from '@haulyard/core/company/format';
+import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
+import { changedMeanwhile, conflict } from '@haulyard/core/contract/errors';
+import { audit } from '../audit/audit';
+import { checkVersion } from '../database/versions';
+import type { Work } from '../runtime/work';
+import { addLines, deleteDraft, type NewInvoiceLine, refreshDraft, startDraft } from './drafts';
+import { advanceDraft } from './issue';
+import { lockAccounts, lockInvoice } from './ledger';
+import { siteAsPrinted } from './queries';
+import type { InvoiceRow, LineRow } from './tables';
+
+export async function draftToChange(work: Work, id: string, version?: number): Promise<InvoiceRow> {
+  const draft = await lockInvoice(work, id);
+  if (draft.status !== 'draft')
+    throw conflict(`${draft.number} is already issued. To change it, credit or void it.`);
+  checkVersion('draft', draft, version);
+  return draft;
+}
+
+export async function createDraft(
+  work: Work,
+  { lines, ...fields }: ParsedInputOf<typeof invoicesApi.create>,
+): Promise<InvoiceRow> {
+  await lockAccounts(work, fields.customerId);
+  return replaceLines(work, await startDraft(work, fields), lines);
+}
+
+export async function editDraft(
+  work: Work,
+  { id, version, lines, ...fields }: ParsedInputOf<typeof invoicesApi.edit>,
+): Promise<void> {
+  const before = await draftToChange(work, id, version);
+  await work.db.updateTable('invoices').set(fields).where('id', '=', id).execute();
+  const after = await replaceLines(work, before, lines);
+  const { money } = formatFor(work.company);
+  await audit(
+    work,
+    'invoices',
+    id,
+    `Edited a draft invoice, from ${money(before.total)} to ${money(after.total)}`,
+  );
+}
+
+async function replaceLines(work: Work, draft: InvoiceRow, lines: DraftLine[]): Promise<InvoiceRow> {
+  const old = await work.db
+    .deleteFrom('invoiceLines')
+    .where('invoiceId', '=', draft.id)
+    .returningAll()
+    .execute();
+  const kept = new Map(old.map((line) => [line.id, line]));
+  const ofItsOrder = old.find(({ orderId }) => orderId && orderId === draft.orderId);
+  const added = ofItsOrder
+    ? { ...originOf(ofItsOrder), source: null }
+    : {
+        serviceDate: work.today,
+        siteId: draft.siteId,
+        site: draft.siteId ? await siteAsPrinted(work, draft.customerId, draft.siteId) : '',
+      };
+  await addLines(
+    work,
+    draft.id,
+    lines.map(({ id = '', kind, desc, unitPrice, qty }) => ({
+      ...(kept.has(id) ? originOf(kept.get(id)!) : added),
+      ...charge(kind, desc, unitPrice, qty),
+    })),
+  );
+  return refreshDraft(work, draft);
+}
+
+export type Origin = Pick<
+  NewInvoiceLine,
+  'serviceDate' | 'orderId' | 'orderNumber' | 'rentalId' | 'siteId' | 'site' | 'poNumber' | 'source'
+>;
+
+/** The work that a line bills. */
+export function originOf(line: LineRow): Origin {
+  const { serviceDate, orderId, orderNumber, rentalId, siteId, site, poNumber, source } = line;
+  return { serviceDate, orderId, orderNumber, rentalId, siteId, site, poNumber, source };
+}
+
+export async function removeDraft(work: Work, { id }: { id: string }): Promise<void> {
+  const draft = await draftToChange(work, id);
+  await deleteDraft(work, draft);
+  const total = formatFor(work.company).money(draft.total);
+  await audit(work, 'customers', draft.customerId, `Deleted a draft invoice of ${total}`);
+}
+
+/** The office's answer to "Charge for this?". */
+export async function decideReview(
+  work: Work,
+  { id, charge: charged }: { id: string; charge: boolean },
+): Promise<void> {
+  const { db } = work;
+  const gone = (): Error => changedMeanwhile('draft');
+  const { invoiceId } = await db
+    .selectFrom('invoiceReviews')
+    .select('invoiceId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(gone);
+  const draft = await draftToChange(work, invoiceId);
+  const review = await db
+    .deleteFrom('invoiceReviews')
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(gone);
+  if (review.kind === 'price' || review.kind === 'ticket')
+    throw conflict(`This draft waits for a ${review.kind}, not a decision.`);
+  if (!charged)
+    await db
+      .deleteFrom('invoiceLines')
+      .where((eb) => eb.and({ invoiceId, source: review.source }))
+      .execute();
+  const what = review.kind === 'dryRun' ? 'a dry-run fee' : 'earlier rent';
+  await audit(work, 'customers', draft.customerId, `${charged ? 'Approved' : 'Waived'} ${what}`);
+  await advanceDraft(work, draft);
+}
