@@ -1,58 +1,57 @@
 import { inspectionsApi } from '../inspections/api';
 import { ENDED, UNDER_WAY } from '../orders/lifecycle';
 import { SERVICE_STEPS } from '../orders/service';
-import { type Command, isFor } from '../outbox/command';
+import { type Command, inputTo, isFor } from '../outbox/command';
 import { driverApi, stopCommands } from './api';
 import type { Day, Stop } from './day';
 
 export type StopCommand = Command<(typeof stopCommands)[keyof typeof stopCommands]>;
 
-export function isStopCommand(command: Command): command is StopCommand {
-  return Object.values(stopCommands).some((endpoint) => isFor(endpoint, command));
+export function stopCommandsIn(commands: readonly Command[]): StopCommand[] {
+  const endpoints = Object.values(stopCommands);
+  return commands.filter((command): command is StopCommand => endpoints.some((one) => isFor(one, command)));
 }
 
 /** The day as it will be once the server has these commands. One that the day already shows changes nothing. */
 export function overlay(day: Day, commands: readonly Command[]): Day {
-  return commands
-    .filter(({ refusal }) => !refusal)
-    .reduce(
-      (before, command) => (isStopCommand(command) ? atStop(before, command) : onShift(before, command)),
-      day,
-    );
+  const standing = commands.filter(({ refusal }) => !refusal);
+  return stopCommandsIn(standing).reduce(atStop, standing.reduce(onShift, day));
 }
 
 function atStop(day: Day, command: StopCommand): Day {
   const { id, at } = command.input;
-  const others = day.loads.filter((load) => load.id !== id);
-  if (isFor(stopCommands.ticket, command)) return { ...day, loads: others };
+  const otherLoads = day.loads.filter((load) => load.id !== id);
+  if (inputTo(stopCommands.ticket, command)) return { ...day, loads: otherLoads };
 
   const stop = day.stops.find((one) => one.id === id);
   if (!stop || stop.status === 'completed') return day;
   const overruled = command.reply && command.reply.outcome !== 'applied';
-  if (overruled || command.path === stopCommands.skip.path)
+  if (overruled || inputTo(stopCommands.skip, command))
     return { ...day, stops: day.stops.filter((one) => one !== stop || ENDED.includes(one.status)) };
 
   const edited = (edit: Partial<Stop>): Stop[] =>
     day.stops.map((one) => (one === stop ? { ...one, ...edit } : one));
-  if (isFor(stopCommands.fail, command)) {
-    const { failReason } = command.input;
-    return { ...day, stops: edited({ status: 'failed', endedAt: at, etaAt: null, failReason }) };
-  }
-  if (command.path === stopCommands.complete.path) {
-    const {
-      ticket,
-      collectedCode = null,
-      material = stop.material,
-    } = (command as Command<typeof stopCommands.complete>).input;
+  const failure = inputTo(stopCommands.fail, command);
+  if (failure)
+    return {
+      ...day,
+      stops: edited({ status: 'failed', endedAt: at, etaAt: null, failReason: failure.failReason }),
+    };
+
+  const completion = inputTo(stopCommands.complete, command);
+  if (completion) {
+    const { ticket, collectedCode = null, material = stop.material } = completion;
     const awaitsTicket = SERVICE_STEPS[stop.serviceType].collects && !ticket;
     return {
       ...day,
       stops: edited({ status: 'completed', endedAt: at, etaAt: null }),
-      loads: awaitsTicket ? [...others, { ...stop, material, collectedCode, collectedAt: at }] : others,
+      loads: awaitsTicket
+        ? [...otherLoads, { ...stop, material, collectedCode, collectedAt: at }]
+        : otherLoads,
     };
   }
 
-  const arrived = command.path === stopCommands.arrive.path || stop.status === 'onSite';
+  const arrived = inputTo(stopCommands.arrive, command) || stop.status === 'onSite';
   const stops = edited({ status: arrived ? 'onSite' : 'enRoute', endedAt: null });
   // A truck heads for one stop at a time.
   const putOff = (one: Stop): boolean =>
@@ -61,20 +60,19 @@ function atStop(day: Day, command: StopCommand): Day {
 }
 
 function onShift(day: Day, command: Command): Day {
-  if (isFor(inspectionsApi.record, command))
-    return { ...day, inspections: [...day.inspections, command.input] };
-  if (isFor(driverApi.startShift, command)) {
-    const { id, truckId, at } = command.input;
-    if (day.shifts.some((shift) => shift.id === id)) return day;
-    const earlier = day.shifts.map((shift) => ({ ...shift, endedAt: shift.endedAt ?? at }));
-    return { ...day, shifts: [...earlier, { id, truckId, startedAt: at, endedAt: null }] };
+  const inspection = inputTo(inspectionsApi.record, command);
+  if (inspection) return { ...day, inspections: [...day.inspections, inspection] };
+
+  const start = inputTo(driverApi.startShift, command);
+  if (start && !day.shifts.some(({ id }) => id === start.id)) {
+    const earlier = day.shifts.map((shift) => ({ ...shift, endedAt: shift.endedAt ?? start.at }));
+    return { ...day, shifts: [...earlier, { ...start, startedAt: start.at, endedAt: null }] };
   }
-  if (isFor(driverApi.endShift, command)) {
-    const { id, at } = command.input;
-    return {
-      ...day,
-      shifts: day.shifts.map((shift) => (shift.id === id ? { ...shift, endedAt: at } : shift)),
-    };
-  }
-  return day;
+
+  const end = inputTo(driverApi.endShift, command);
+  if (!end) return day;
+  return {
+    ...day,
+    shifts: day.shifts.map((shift) => (shift.id === end.id ? { ...shift, endedAt: end.at } : shift)),
+  };
 }

@@ -5,7 +5,7 @@ export const LONGEST_SHIFT_MS = 16 * 3_600_000;
 
 /** When it ended, or will end by itself, in epoch milliseconds. */
 export function endOf({ startedAt, endedAt }: Pick<Shift, 'startedAt' | 'endedAt'>): number {
-  return endedAt ? Date.parse(endedAt) : Date.parse(startedAt) + LONGEST_SHIFT_MS;
+  return Math.min(endedAt ? Date.parse(endedAt) : Infinity, Date.parse(startedAt) + LONGEST_SHIFT_MS);
 }
 
 export function openShift(shifts: readonly Shift[], now: Date): Shift | undefined {

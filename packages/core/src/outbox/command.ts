@@ -33,6 +33,11 @@ export function isFor<E extends Endpoint>(endpoint: E, command: Command): comman
   return command.method === endpoint.method && command.path === endpoint.path;
 }
 
+/** The command's input, if it is one for `endpoint`. */
+export function inputTo<E extends Endpoint>(endpoint: E, command: Command): InputOf<E> | undefined {
+  return isFor(endpoint, command) ? (command.input as InputOf<E>) : undefined;
+}
+
 export function isUnsent(command: Command): boolean {
   return !command.sentAt;
 }
