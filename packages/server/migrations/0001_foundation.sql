@@ -57,6 +57,7 @@ create table companies (
   auto_send boolean not null default true,
   handling_minutes int not null default 10,
   tipping_minutes int not null default 20,
+  checklist_hidden boolean not null default false,
   -- The first company on a server. Its admins operate the server.
   operates_server boolean not null default false,
   version int not null default 1,

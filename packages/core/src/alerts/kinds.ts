@@ -7,5 +7,6 @@ export const AlertKind = z.enum([
   'vehicleDefect',
   'heldReport',
   'stopFailed',
+  'recurringStopped',
 ]);
 export type AlertKind = z.infer<typeof AlertKind>;

@@ -24,7 +24,18 @@ export const CompanySettings = NewCompany.pick({ name: true, timezone: true }).e
   autoSend: z.boolean(),
   handlingMinutes: Minutes,
   tippingMinutes: Minutes,
+  checklistHidden: z.boolean(),
 });
+
+/** Which steps of the set-up checklist are done. */
+export const SetUpSteps = z.object({
+  yard: z.boolean(),
+  prices: z.boolean(),
+  truck: z.boolean(),
+  containers: z.boolean(),
+  driver: z.boolean(),
+});
+export type SetUpSteps = z.infer<typeof SetUpSteps>;
 
 export const companyApi = {
   get: endpoint({
@@ -43,5 +54,14 @@ export const companyApi = {
     access: ADMIN,
     input: CompanySettings.partial().extend({ version: Version.optional() }),
     output: Nothing,
+  }),
+  checklist: endpoint({
+    method: 'GET',
+    path: '/api/company/checklist',
+    summary: 'Get how far the company is set up',
+    access: ADMIN,
+    topics: ['company', 'prices', 'trucks', 'containers', 'users'],
+    input: Nothing,
+    output: z.object({ done: SetUpSteps, hidden: z.boolean() }),
   }),
 };

@@ -4,6 +4,7 @@ import { Size } from '../company/company';
 import { endpoint } from '../contract/endpoint';
 import {
   CalendarDate,
+  Download,
   Id,
   Instant,
   Nothing,
@@ -15,6 +16,7 @@ import {
   Version,
 } from '../contract/fields';
 import { Site } from '../customers/api';
+import { MOST_AT_ONCE } from './codes';
 
 export const ContainerStatus = z.enum(['inYard', 'deployed', 'inTransit', 'maintenance']);
 export type ContainerStatus = z.infer<typeof ContainerStatus>;
@@ -136,7 +138,43 @@ export const containersApi = {
     path: '/api/containers',
     summary: 'Add containers of one size to the yard',
     access: OFFICE,
-    input: z.object({ size: Size, codes: z.array(ContainerCode).min(1).max(1000) }),
+    input: z.object({ size: Size, codes: z.array(ContainerCode).min(1).max(MOST_AT_ONCE) }),
     output: z.array(Container),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/api/containers/:id',
+    summary: 'Change, archive or restore a container',
+    access: OFFICE,
+    input: z
+      .object({
+        code: ContainerCode,
+        size: Size,
+        notes: optionalText(1000),
+        archived: z.boolean(),
+        version: Version,
+      })
+      .partial()
+      .extend({ id: ref('containers') }),
+    output: Container,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/containers/:id',
+    summary: 'Delete a container that no order has moved',
+    access: OFFICE,
+    input: z.object({ id: ref('containers') }),
+    output: Nothing,
+  }),
+  labels: endpoint({
+    method: 'GET',
+    path: '/api/containers/labels',
+    summary: "Get a PDF of QR labels, each holding a container's number: for some containers, a size, or all",
+    access: OFFICE,
+    input: z.object({
+      ids: z.array(ref('containers')).max(200, 'Choose up to 200, or print a whole size').optional(),
+      size: Size.optional(),
+    }),
+    output: Download,
   }),
 };

@@ -32,6 +32,7 @@ export const NewCustomer = CustomerFields.partial().required({ name: true });
 export type NewCustomer = z.infer<typeof NewCustomer>;
 
 export const Customer = CustomerFields.extend({
+  notes: z.string(),
   id: Id,
   companyId: Id,
   accountingRef: z.string().nullable(),
@@ -175,6 +176,14 @@ export const customersApi = {
     summary: 'Remove a contact',
     access: OFFICE_OR_CUSTOMER,
     input: z.object({ id: ref('contacts') }),
+    output: Nothing,
+  }),
+  merge: endpoint({
+    method: 'POST',
+    path: '/api/customers/:id/merge',
+    summary: 'Move everything of a duplicate to this customer, and delete the duplicate',
+    access: OFFICE,
+    input: z.object({ id: ref('customers'), duplicateId: ref('customers', 'Choose the duplicate') }),
     output: Nothing,
   }),
 };

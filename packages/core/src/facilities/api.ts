@@ -2,16 +2,25 @@ import { z } from 'zod';
 import { OFFICE } from '../accounts/roles';
 import { Place } from '../company/company';
 import { endpoint } from '../contract/endpoint';
-import { Id, Nothing, Percent, Price, text, Version } from '../contract/fields';
+import { Id, Nothing, Percent, Price, ref, text, Version } from '../contract/fields';
 
 export const FacilityKind = z.enum(['landfill', 'transferStation', 'recycler', 'sorter']);
 export type FacilityKind = z.infer<typeof FacilityKind>;
+
+export const FACILITY_KIND_NAMES: Record<FacilityKind, string> = {
+  landfill: 'Landfill',
+  transferStation: 'Transfer station',
+  recycler: 'Recycler',
+  sorter: 'Sorter',
+};
 
 export const TippingRate = z.object({ material: text(60), perTon: Price, minimum: Price });
 export type TippingRate = z.infer<typeof TippingRate>;
 
 const TimeOfDay = z.iso.time({ precision: -1, error: 'Enter a time' });
-export const OpeningHours = z.object({ weekday: z.int().min(1).max(7), opens: TimeOfDay, closes: TimeOfDay });
+export const OpeningHours = z
+  .object({ weekday: z.int().min(1).max(7), opens: TimeOfDay, closes: TimeOfDay })
+  .refine(({ opens, closes }) => opens < closes, { path: ['closes'], error: 'This is not after it opens' });
 export type OpeningHours = z.infer<typeof OpeningHours>;
 
 export const FacilityFields = Place.extend({
@@ -53,5 +62,23 @@ export const facilitiesApi = {
     access: OFFICE,
     input: NewFacility,
     output: Facility,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/api/facilities/:id',
+    summary: 'Change, archive or restore a facility. Tickets already recorded keep their cost',
+    access: OFFICE,
+    input: FacilityFields.extend({ archived: z.boolean(), version: Version })
+      .partial()
+      .extend({ id: ref('facilities') }),
+    output: Facility,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/facilities/:id',
+    summary: 'Delete a facility that has taken no loads',
+    access: OFFICE,
+    input: z.object({ id: ref('facilities') }),
+    output: Nothing,
   }),
 };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
+import { ADMIN, OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { Id, Nothing, ref, Version } from '../contract/fields';
+import { FirstPrices } from './first-list';
 import { OfferedPrice, PriceRow } from './prices';
 
 export const SavedPrice = PriceRow.extend({ id: Id, version: Version });
@@ -17,7 +18,7 @@ export const pricesApi = {
     path: '/api/prices',
     summary: "Get the company's price list, or with `customerId` that customer's overrides",
     access: OFFICE,
-    topics: ['prices'],
+    topics: ['prices', 'company'],
     input: z.object({ customerId: ref('customers').optional() }),
     output: z.array(SavedPrice),
   }),
@@ -26,7 +27,7 @@ export const pricesApi = {
     path: '/api/customers/:customerId/prices',
     summary: "Get the prices that a customer is quoted from: their own and the company's",
     access: OFFICE_OR_CUSTOMER,
-    topics: ['prices'],
+    topics: ['prices', 'company'],
     input: z.object({ customerId: ref('customers') }),
     output: z.array(OfferedPrice),
   }),
@@ -44,6 +45,14 @@ export const pricesApi = {
     summary: 'Remove a price row. Orders already booked keep their prices',
     access: OFFICE,
     input: z.object({ id: ref('prices') }),
+    output: Nothing,
+  }),
+  setUp: endpoint({
+    method: 'POST',
+    path: '/api/prices/first',
+    summary: "Offer some sizes and make the company's first price list for them",
+    access: ADMIN,
+    input: FirstPrices,
     output: Nothing,
   }),
 };

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
 import { Size } from '../company/company';
 import { endpoint } from '../contract/endpoint';
-import { CalendarDate, Id, Nothing, optionalText, pageInput, pageOf, ref, Version } from '../contract/fields';
+import {
+  CalendarDate,
+  Id,
+  Nothing,
+  optionalText,
+  pageInput,
+  pageOf,
+  ref,
+  text,
+  Version,
+} from '../contract/fields';
 import { Site } from '../customers/api';
 import { Order } from '../orders/api';
 import { OfferedPrice, PriceRow } from '../prices/prices';
@@ -87,7 +97,34 @@ export const rentalsApi = {
     path: '/api/rentals/:id',
     summary: "Change a rental's included days, daily rent or PO number, until it ends",
     access: OFFICE,
-    input: RentalTerms.partial().extend({ id: ref('rentals'), version: Version.optional() }),
+    input: RentalTerms.partial().extend({
+      id: ref('rentals'),
+      version: Version.optional(),
+      /** Quotes its next orders from today's price list. */
+      reprice: z.boolean().optional(),
+    }),
+    output: Nothing,
+  }),
+  addExisting: endpoint({
+    method: 'POST',
+    path: '/api/rentals',
+    summary: 'Record a container that is already on a site. Its delivery is not billed',
+    access: OFFICE,
+    input: RentalTerms.extend({
+      siteId: ref('sites', 'Choose a site'),
+      size: Size,
+      material: text(60),
+      startedOn: CalendarDate,
+      containerId: ref('containers').nullish(),
+    }),
+    output: z.object({ id: Id }),
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/rentals/:id',
+    summary: 'Delete a rental that was recorded by mistake, and has no orders or charges',
+    access: OFFICE,
+    input: z.object({ id: ref('rentals') }),
     output: Nothing,
   }),
 };

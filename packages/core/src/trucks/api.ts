@@ -9,8 +9,14 @@ export const TruckFields = z.object({
   plate: optionalText(20),
   /** The usual driver. The board can name another for a day. */
   driverId: ref('users').nullable(),
-  heightMeters: z.number('Enter a height').min(1.5).max(6),
-  weightKg: z.int('Enter a weight').min(1000).max(80_000),
+  heightMeters: z
+    .number('Enter a height')
+    .min(1.5, 'That is too low for a truck')
+    .max(6, 'That is too high for a truck'),
+  weightKg: z
+    .int('Enter a weight')
+    .min(1000, 'That is too light for a truck')
+    .max(80_000, 'That is too heavy for a truck'),
   /** The container sizes it can carry. Empty is all. */
   sizes: z.array(Size).max(30),
 });
@@ -44,5 +50,23 @@ export const trucksApi = {
     access: OFFICE,
     input: NewTruck,
     output: Truck,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/api/trucks/:id',
+    summary: 'Change, archive or restore a truck',
+    access: OFFICE,
+    input: TruckFields.extend({ archived: z.boolean(), version: Version })
+      .partial()
+      .extend({ id: ref('trucks') }),
+    output: Truck,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/trucks/:id',
+    summary: 'Delete a truck that has done no work',
+    access: OFFICE,
+    input: z.object({ id: ref('trucks') }),
+    output: Nothing,
   }),
 };

@@ -1,4 +1,6 @@
 import { invalid } from '@haulyard/core/contract/errors';
+import { OPEN } from '@haulyard/core/orders/lifecycle';
+import { sql } from 'kysely';
 import type { Work } from '../runtime/work';
 
 export function checkSize({ company: { sizes } }: Work, size: number): void {
@@ -14,4 +16,30 @@ export function checkSize({ company: { sizes } }: Work, size: number): void {
 export function checkMaterial({ company: { materials } }: Work, material: string): void {
   if (!materials.includes(material))
     throw invalid('material', `Choose one of these materials: ${materials.join(', ')}.`);
+}
+
+/** Only what is on offer can be ordered, so a container of a withdrawn size or material could never be collected. */
+export async function checkStillOffered<Choice extends string | number>(
+  work: Work,
+  list: 'sizes' | 'materials',
+  before: Choice[],
+  after = before,
+): Promise<void> {
+  const withdrawn = before.filter((choice) => !after.includes(choice));
+  if (withdrawn.length === 0) return;
+  const column = sql.ref(list === 'sizes' ? 'size' : 'material');
+  const {
+    rows: [used],
+  } = await sql<{ choice: Choice; user: string }>`
+    select * from (
+      select ${column} as choice, 'a rental that is out' as "user" from rentals where status = 'active'
+      union all select ${column}, 'order ' || number from orders where status = any(${OPEN})
+      union all select ${column}, 'a recurring service' from recurring_services
+      where ends_on is null or ends_on >= ${work.today}
+    ) as uses where choice = any(${withdrawn}) limit 1`.execute(work.db);
+  if (used)
+    throw invalid(
+      list,
+      `${used.choice}${list === 'sizes' ? ' yd' : ''} can't be removed while ${used.user} uses it.`,
+    );
 }

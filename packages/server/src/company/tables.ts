@@ -5,7 +5,7 @@ type Given = 'name' | 'country' | 'timezone' | 'currency' | 'tonUnit' | 'materia
 
 export interface CompanyTables {
   companies: Pick<Company, Given> &
-    Defaulted<Omit<Company, Given | 'yard'> & { operatesServer: boolean }> & {
+    Defaulted<Omit<Company, Given | 'yard'> & { operatesServer: boolean; checklistHidden: boolean }> & {
       yard: Json<Place> | null;
       createdAt: DefaultTimestamp;
     };

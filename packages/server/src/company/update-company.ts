@@ -4,6 +4,7 @@ import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { auditEdit } from '../audit/audit';
 import { checkVersion, nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
+import { checkStillOffered } from './offered';
 
 export async function updateCompany(
   work: Work,
@@ -11,6 +12,8 @@ export async function updateCompany(
 ): Promise<void> {
   const before = await work.db.selectFrom('companies').selectAll().forNoKeyUpdate().executeTakeFirstOrThrow();
   checkVersion('setting', before, version);
+  await checkStillOffered(work, 'sizes', before.sizes, edit.sizes);
+  await checkStillOffered(work, 'materials', before.materials, edit.materials);
   const materials = [...new Set(edit.materials ?? before.materials)];
   work.company = await work.db
     .updateTable('companies')

@@ -1,10 +1,19 @@
 import type { Container } from '@haulyard/core/containers/api';
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import { nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
 import type { ContainerTables } from './tables';
 
 export type Move = Omit<Insertable<ContainerTables['containerMoves']>, 'containerId' | 'at'> & { at: Date };
+
+function placeAfter({
+  kind,
+  status,
+  siteId = null,
+  truckId = null,
+}: Omit<Move, 'at'>): Updateable<ContainerTables['containers']> {
+  return { status, siteId, truckId: status === 'inTransit' ? truckId : null, loaded: kind === 'collected' };
+}
 
 /** Adds to the ledger. A move that is reported late takes its place in the history, and leaves the present as it is. */
 export async function moveContainer(work: Work, containerId: string, move: Move): Promise<void> {
@@ -12,22 +21,39 @@ export async function moveContainer(work: Work, containerId: string, move: Move)
     .insertInto('containerMoves')
     .values({ userId: work.actor?.id, ...move, containerId })
     .execute();
-  const { status, siteId = null, truckId = null, at } = move;
+  const { at } = move;
   await work.db
     .updateTable('containers')
-    .set({
-      status,
-      siteId,
-      truckId: status === 'inTransit' ? truckId : null,
-      loaded: move.kind === 'collected',
-      movedAt: at,
-      version: nextVersion,
-    })
+    .set({ ...placeAfter(move), movedAt: at, archived: false, version: nextVersion })
     .where('id', '=', containerId)
     .where((eb) => eb.or([eb('movedAt', 'is', null), eb('movedAt', '<=', at.toISOString())]))
     .execute();
   work.changed('containers', containerId, { roles: ['driver'] });
 }
+
+/** After the ledger is corrected, puts a container where its last move left it, or else in the yard. */
+export async function followLedger(work: Work, containerId: string): Promise<void> {
+  const last = await work.db
+    .selectFrom('containerMoves')
+    .selectAll()
+    .where('containerId', '=', containerId)
+    .orderBy('at', 'desc')
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  await work.db
+    .updateTable('containers')
+    .set({
+      ...placeAfter(last ?? { kind: 'corrected', status: 'inYard' }),
+      movedAt: last?.at ?? null,
+      version: nextVersion,
+    })
+    .where('id', '=', containerId)
+    .execute();
+  work.changed('containers', containerId, { roles: ['driver'] });
+}
+
+export const UNKNOWN_NUMBER = 'This number was not in the inventory.';
 
 interface Stop {
   id: string;
@@ -37,6 +63,7 @@ interface Stop {
 }
 
 function disagreement(container: Container, kind: 'dropped' | 'collected', stop: Stop): string | null {
+  if (container.archived) return 'It had been archived.';
   if (container.size !== stop.size)
     return `It is a ${container.size} yd, and the order was for a ${stop.size} yd.`;
   if (kind === 'collected')
@@ -72,11 +99,7 @@ export async function moveAtStop(
     orderId: stop.id,
     truckId: stop.truckId,
     ...(kind === 'dropped' ? { status: 'deployed', siteId: stop.siteId } : { status: 'inTransit' }),
-    mismatch: unknown
-      ? 'This number was not in the inventory.'
-      : overtaken
-        ? null
-        : disagreement(container, kind, stop),
+    mismatch: unknown ? UNKNOWN_NUMBER : overtaken ? null : disagreement(container, kind, stop),
   });
   return container.id;
 }

@@ -6,6 +6,7 @@ import { addContact, contactsOf, removeContact, updateContact } from './contacts
 import { createCustomer } from './create-customer';
 import { deleteCustomer, updateCustomer } from './edit-customer';
 import { deleteSite, updateSite } from './edit-site';
+import { mergeCustomers } from './merge-customers';
 import { getCustomer, listCustomers } from './queries';
 
 export const customers: Feature = {
@@ -15,6 +16,7 @@ export const customers: Feature = {
     route(customersApi.create, createCustomer),
     route(customersApi.update, updateCustomer),
     route(customersApi.remove, deleteCustomer),
+    route(customersApi.merge, mergeCustomers),
     route(customersApi.sites, ({ db }, { customerId }) =>
       db
         .selectFrom('sites')

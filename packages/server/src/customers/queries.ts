@@ -1,6 +1,7 @@
 import type { OutputOf, ParsedInputOf } from '@haulyard/core/contract/endpoint';
+import { invalid } from '@haulyard/core/contract/errors';
 import type { Page } from '@haulyard/core/contract/fields';
-import type { customersApi, ListedCustomer } from '@haulyard/core/customers/api';
+import type { customersApi, ListedCustomer, Site } from '@haulyard/core/customers/api';
 import { sql } from 'kysely';
 import { paged } from '../database/paging';
 import { priceList } from '../prices/offered-prices';
@@ -42,4 +43,14 @@ export async function getCustomer(
     .executeTakeFirstOrThrow();
   const notes = work.actor.role === 'customer' ? '' : customer.notes;
   return { ...customer, notes, priceList: await priceList(work, id) };
+}
+
+/** A site at which new work may be recorded. */
+export function siteInUse({ db }: Work, id: string): Promise<Site> {
+  return db
+    .selectFrom('sites')
+    .innerJoin('customers', 'customers.id', 'sites.customerId')
+    .selectAll('sites')
+    .where((eb) => eb.and({ 'sites.id': id, 'sites.archived': false, 'customers.archived': false }))
+    .executeTakeFirstOrThrow(() => invalid('siteId', 'This customer or site is archived.'));
 }

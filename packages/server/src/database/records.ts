@@ -12,6 +12,7 @@ const NOUNS = {
   prices: 'price',
   rentals: 'rental',
   containers: 'container',
+  recurringServices: 'recurring service',
   trucks: 'truck',
   facilities: 'facility',
 } as const;

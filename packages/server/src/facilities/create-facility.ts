@@ -1,6 +1,7 @@
 import type { Facility, NewFacility } from '@haulyard/core/facilities/api';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
+import { checkFacility } from './check-facility';
 
 export async function createFacility(
   work: Work,
@@ -11,6 +12,7 @@ export async function createFacility(
     .values({ ...fields, rates: JSON.stringify(rates), hours: JSON.stringify(hours) })
     .returningAll()
     .executeTakeFirstOrThrow();
+  checkFacility(facility);
   await audit(work, 'facilities', facility.id, `Added ${facility.name}`);
   work.changed('facilities', facility.id, { roles: ['driver'] });
   return facility;

@@ -3,6 +3,7 @@ import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { offeredPrices, priceList } from './offered-prices';
 import { removePrice, savePrices } from './save-prices';
+import { setUpPrices } from './set-up-prices';
 
 export const prices: Feature = {
   routes: [
@@ -10,5 +11,6 @@ export const prices: Feature = {
     route(pricesApi.offered, (work, { customerId }) => offeredPrices(work, customerId)),
     route(pricesApi.save, savePrices),
     route(pricesApi.remove, removePrice),
+    route(pricesApi.setUp, setUpPrices),
   ],
 };

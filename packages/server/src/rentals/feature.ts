@@ -1,8 +1,9 @@
 import { rentalsApi } from '@haulyard/core/rentals/api';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
+import { addExistingRental } from './add-existing-rental';
 import { countRentals, getRental, listRentals } from './queries';
-import { updateRental } from './update-rental';
+import { deleteRental, updateRental } from './update-rental';
 
 export const rentals: Feature = {
   routes: [
@@ -10,5 +11,7 @@ export const rentals: Feature = {
     route(rentalsApi.counts, countRentals),
     route(rentalsApi.get, getRental),
     route(rentalsApi.update, updateRental),
+    route(rentalsApi.addExisting, addExistingRental),
+    route(rentalsApi.remove, deleteRental),
   ],
 };

@@ -5,6 +5,10 @@ import { type OfferedPrice, quoteFrom } from '@haulyard/core/prices/prices';
 import type { Work } from '../runtime/work';
 import type { RentalRow } from './tables';
 
+export function frozenPrices(offered: OfferedPrice[], size: number): string {
+  return JSON.stringify(offered.filter((row) => row.size === size));
+}
+
 /** A delivery books a rental, freezing today's prices for it. Other services join one, if any is known. */
 export async function rentalForOrder(
   work: Work,
@@ -15,7 +19,7 @@ export async function rentalForOrder(
   const { siteId, size, material, poNumber, rentalId } = order;
   if (order.serviceType === 'delivery') {
     const { includedDays, dailyRent } = quoteFrom(offered, order) ?? {};
-    const prices = JSON.stringify(offered.filter((row) => row.size === size));
+    const prices = frozenPrices(offered, size);
     return work.db
       .insertInto('rentals')
       .values({

@@ -2,10 +2,14 @@ import { trucksApi } from '@haulyard/core/trucks/api';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { createTruck } from './create-truck';
+import { deleteTruck, updateTruck } from './edit-truck';
+import { BY_TRUCK_NAME } from './queries';
 
 export const trucks: Feature = {
   routes: [
-    route(trucksApi.list, ({ db }) => db.selectFrom('trucks').selectAll().orderBy('name').execute()),
+    route(trucksApi.list, ({ db }) => db.selectFrom('trucks').selectAll().orderBy(BY_TRUCK_NAME).execute()),
     route(trucksApi.create, createTruck),
+    route(trucksApi.update, updateTruck),
+    route(trucksApi.remove, deleteTruck),
   ],
 };

@@ -1,0 +1,48 @@
+import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
+import { invalid } from '@haulyard/core/contract/errors';
+import { siteName } from '@haulyard/core/customers/site';
+import type { rentalsApi } from '@haulyard/core/rentals/api';
+import { audit } from '../audit/audit';
+import { checkMaterial, checkSize } from '../company/offered';
+import { moveContainer } from '../containers/move-container';
+import { siteInUse } from '../customers/queries';
+import { offeredPrices } from '../prices/offered-prices';
+import type { Work } from '../runtime/work';
+import { frozenPrices } from './rental-for-order';
+
+type Existing = ParsedInputOf<typeof rentalsApi.addExisting>;
+
+export async function addExistingRental(work: Work, fields: Existing): Promise<{ id: string }> {
+  const { siteId, size, containerId } = fields;
+  checkSize(work, size);
+  checkMaterial(work, fields.material);
+  if (fields.startedOn > work.today)
+    throw invalid('startedOn', 'This date is in the future. Order a delivery instead.');
+  const { customerId, ...site } = await siteInUse(work, siteId);
+  if (containerId) await place(work, containerId, fields);
+
+  const prices = frozenPrices(await offeredPrices(work, customerId), size);
+  const rental = await work.db
+    .insertInto('rentals')
+    .values({ ...fields, customerId, prices, status: 'active', createdAt: work.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await audit(work, 'rentals', rental.id, `Recorded a ${size} yd already out at ${siteName(site)}`);
+  work.changed('rentals', rental.id, { customerId });
+  return rental;
+}
+
+async function place(work: Work, id: string, { size, siteId }: Existing): Promise<void> {
+  const container = await work.db
+    .selectFrom('containers')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (container.size !== size) throw invalid('containerId', `${container.code} is a ${container.size} yd.`);
+  const out = work.db.selectFrom('rentals').select('id').where('status', '=', 'active');
+  if (await out.where('containerId', '=', id).executeTakeFirst())
+    throw invalid('containerId', `${container.code} is already out on another rental.`);
+  if (container.siteId !== siteId)
+    await moveContainer(work, id, { kind: 'corrected', status: 'deployed', siteId, at: work.now });
+}
