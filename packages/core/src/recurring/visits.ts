@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addDays, weekdayOf } from '../calendar/dates';
+import type { Format } from '../company/format';
 import { CalendarDate, text } from '../contract/fields';
 import { fallsOn, Pattern } from './pattern';
 
@@ -45,6 +46,10 @@ export interface Visit {
 
 export function pauseOn({ pauses }: Pick<Timetable, 'pauses'>, date: string): Pause | undefined {
   return pauses.find(({ from, to }) => from <= date && date <= (to ?? date));
+}
+
+export function pauseText({ from, to }: Pause, format: Format): string {
+  return to ? `${format.date(from)} to ${format.date(to)}` : `From ${format.date(from)} until resumed`;
 }
 
 export function isHoliday(holidays: readonly Holiday[], day: string): boolean {

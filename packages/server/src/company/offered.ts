@@ -1,6 +1,7 @@
 import { invalid } from '@haulyard/core/contract/errors';
 import { OPEN } from '@haulyard/core/orders/lifecycle';
 import { sql } from 'kysely';
+import { notEnded } from '../recurring/queries';
 import type { Work } from '../runtime/work';
 
 export function checkSize({ company: { sizes } }: Work, size: number): void {
@@ -35,7 +36,7 @@ export async function checkStillOffered<Choice extends string | number>(
       select ${column} as choice, 'a rental that is out' as "user" from rentals where status = 'active'
       union all select ${column}, 'order ' || number from orders where status = any(${OPEN})
       union all select ${column}, 'a recurring service' from recurring_services
-      where ends_on is null or ends_on >= ${work.today}
+      where ${notEnded(work)}
     ) as uses where choice = any(${withdrawn}) limit 1`.execute(work.db);
   if (used)
     throw invalid(

@@ -1,14 +1,23 @@
 import { conflict } from '@haulyard/core/contract/errors';
 import { OPEN } from '@haulyard/core/orders/lifecycle';
+import { notEnded } from '../recurring/queries';
 import type { Work } from '../runtime/work';
 
 /** Nothing can be ordered for an archived customer or site, so a container left there could never be collected. */
 export async function checkIdle(
-  { db }: Work,
+  work: Work,
   name: string,
   column: 'customerId' | 'siteId',
   id: string,
 ): Promise<void> {
+  const { db } = work;
+  const service = await db
+    .selectFrom('recurringServices')
+    .select('id')
+    .where(column, '=', id)
+    .where(notEnded(work))
+    .executeTakeFirst();
+  if (service) throw conflict(`${name} has a recurring service. End it first.`);
   const order = await db
     .selectFrom('orders')
     .select('number')

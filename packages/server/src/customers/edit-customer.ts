@@ -2,6 +2,7 @@ import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import type { Customer, customersApi } from '@haulyard/core/customers/api';
 import { audit, auditEdit } from '../audit/audit';
 import { deleteUnused, editRecord, verbOf } from '../database/records';
+import { followTimetables } from '../recurring/follow-timetable';
 import type { Work } from '../runtime/work';
 import { checkIdle } from './check-idle';
 
@@ -14,6 +15,8 @@ export async function updateCustomer(
   await auditEdit(work, 'customers', id, `${verbOf(before, after)} the customer ${after.name}`, before, edit);
   work.changed('customers', id, { customerId: id });
   if (after.name !== before.name) work.changed('orders', undefined, { roles: ['driver'] });
+  if (after.creditHold !== before.creditHold || after.requiresPo !== before.requiresPo)
+    await followTimetables(work, id);
   return after;
 }
 
