@@ -78,8 +78,8 @@ create table orders (
 create index on orders (company_id, requested_date, number);
 create index on orders (company_id, status, requested_date, number);
 create index on orders (company_id, customer_id, requested_date, number);
-create index on orders (company_id, truck_id, requested_date);
-create index on orders (company_id, site_id);
+create index on orders (company_id, truck_id, requested_date, number);
+create index on orders (company_id, site_id, requested_date, number);
 create index on orders (company_id, rental_id);
 call confine_to_company('orders');
 
