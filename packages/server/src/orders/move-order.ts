@@ -1,9 +1,11 @@
 import { conflict } from '@haulyard/core/contract/errors';
+import { noticeKindOf } from '@haulyard/core/notices/notice';
 import { canMove, ENDED, type OrderStatus, STATUS_NAMES, UNASSIGNED } from '@haulyard/core/orders/lifecycle';
 import type { Updateable } from 'kysely';
 import { resolveAlert } from '../alerts/alerts';
 import { nextVersion } from '../database/versions';
 import { routeChanged } from '../fleet/etas';
+import { notify } from '../notices/notify';
 import { followDelivery } from '../rentals/advance-rental';
 import type { Work } from '../runtime/work';
 import { keepTrackingLink } from '../tracking/links';
@@ -71,5 +73,6 @@ export async function recordStatus(
   await keepTrackingLink(work, from, order);
   if (from === null || from === 'cancelled' || order.status === 'cancelled')
     await followDelivery(work, order);
+  await notify(work, order, noticeKindOf(from, order.status), { at, reason });
   await orderChanged(work, order);
 }

@@ -1,8 +1,9 @@
 import { conflict } from '@haulyard/core/contract/errors';
 import type { NewDate } from '@haulyard/core/orders/api';
-import { ON_A_TRUCK } from '@haulyard/core/orders/lifecycle';
+import { ON_A_TRUCK, OPEN } from '@haulyard/core/orders/lifecycle';
 import { auditEdit } from '../audit/audit';
 import { lock } from '../database/locks';
+import { notify } from '../notices/notify';
 import { rentalForOrder } from '../rentals/rental-for-order';
 import type { Work } from '../runtime/work';
 import { checkNotPast } from './create-order';
@@ -29,9 +30,11 @@ export async function changeSlot(
   });
   const asked = newDay && (askedByCustomer || work.actor?.role === 'customer');
   const set = { requestedDate, window, askedFor: asked ? requestedDate : order.askedFor };
-  return newDay && ON_A_TRUCK.includes(order.status)
-    ? moveOrder(work, order, 'scheduled', { set })
-    : saveOrder(work, order, set);
+  if (newDay && ON_A_TRUCK.includes(order.status)) return moveOrder(work, order, 'scheduled', { set });
+  const moved = await saveOrder(work, order, set);
+  // A rebooking tells the customer once, when the order is scheduled again.
+  if (OPEN.includes(moved.status)) await notify(work, moved, 'moved');
+  return moved;
 }
 
 /** Confirms an order for a date, which rebooks a failed or cancelled one. `order` comes from `lockOrder`. */

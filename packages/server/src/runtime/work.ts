@@ -26,6 +26,8 @@ export interface Work {
   /** The company's date at `now`. */
   today: string;
   services: Services;
+  /** Customers get no notice of what it does to their orders, as in an import. */
+  quiet?: boolean;
   /** After the commit, tells the office and `audience` to fetch `topic` again. */
   changed(topic: Topic, id?: string, audience?: Audience): void;
   /** After the commit, sends the office and `audience` the change itself. */
