@@ -166,6 +166,11 @@ create table sensors (
 );
 call confine_to_company('sensors');
 
+alter table containers
+  add column sensor_id uuid,
+  add unique (company_id, sensor_id),
+  add foreign key (company_id, sensor_id) references sensors;
+
 create table sensor_readings (
   company_id uuid not null default current_company(),
   sensor_id uuid not null,

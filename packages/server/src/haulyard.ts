@@ -39,6 +39,14 @@ program
   .action(async (from, to) => (await import('./maps/commands')).printRoute(from, to));
 
 program
+  .command('decode <device> <hex...>')
+  .description('read a frame from a teltonika tracker, or a milesight, dragino or dingtek sensor')
+  .option('--port <number>', "the LoRaWAN port that a sensor's frame came on")
+  .action(async (device, hex, options) =>
+    (await import('./fleet/command')).printDecoded(device, hex, options),
+  );
+
+program
   .command('reset-password <email>')
   .description("print a link that sets a user's password")
   .action(async (email) => (await import('./accounts/command')).printResetLink(email));

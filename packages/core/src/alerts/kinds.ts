@@ -4,6 +4,7 @@ export const AlertKind = z.enum([
   'readyForPickup',
   'sensorOffline',
   'lowBattery',
+  'gpsRefused',
   'vehicleDefect',
   'heldReport',
   'stopFailed',

@@ -39,6 +39,7 @@ export const Container = z.object({
   status: ContainerStatus,
   siteId: Id.nullable(),
   truckId: Id.nullable(),
+  sensorId: Id.nullable(),
   /** Full, and not yet tipped. */
   loaded: z.boolean(),
   movedAt: Instant.nullable(),

@@ -1,5 +1,6 @@
 import { getDistance, getGreatCircleBearing } from 'geolib';
 import type { Point } from '../contract/fields';
+import type { TrailPoint } from './api';
 
 /** One position, as every source's message is reduced to. */
 export interface Fix extends Point {
@@ -26,6 +27,10 @@ export type Origin = 'phone' | 'tracker' | (string & {});
 
 export interface SourcedFix extends Fix {
   origin: Origin;
+}
+
+export function shownFix({ lat, lon, speedKph, heading, at }: Fix): TrailPoint {
+  return { lat, lon, speedKph, heading, recordedAt: new Date(at).toISOString() };
 }
 
 export function metersBetween(from: Point, to: Point): number {

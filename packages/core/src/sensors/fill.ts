@@ -5,6 +5,8 @@ export const READY_PCT = 85;
 export const EMPTIED_PCT = 50;
 export const OFFLINE_AFTER_MS = 48 * 3_600_000;
 export const LOW_BATTERY_PCT = 15;
+/** A battery reads higher on a warm afternoon. Only a new one reads above this. */
+const NEW_BATTERY_PCT = 30;
 /** An echo from this many times the container's depth came from something else. */
 const FURTHEST_ECHO = 1.5;
 
@@ -45,8 +47,9 @@ export function isReady(wasReady: boolean, fillPct: number): boolean {
 }
 
 /** Null where the message says nothing of the battery. */
-export function isBatteryLow({ batteryPct, batteryLow }: Measurement): boolean | null {
-  return batteryPct == null ? (batteryLow ?? null) : batteryPct <= LOW_BATTERY_PCT;
+export function isBatteryLow({ batteryPct, batteryLow }: Measurement, wasLow = false): boolean | null {
+  if (batteryPct == null) return batteryLow ?? null;
+  return batteryPct <= (wasLow ? NEW_BATTERY_PCT : LOW_BATTERY_PCT);
 }
 
 /** `silentSince` is its last message, or when it was linked. */

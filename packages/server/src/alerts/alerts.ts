@@ -21,9 +21,11 @@ export async function raiseAlert(work: Work, alert: NewAlert): Promise<void> {
     .insertInto('alerts')
     .values({ ...alert, raisedAt: work.now })
     .onConflict((clash) => clash.doNothing())
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
-  if (raised) work.changed('alerts', raised.id);
+  if (!raised) return;
+  work.changed('alerts', raised.id);
+  work.send('alerts', raised);
 }
 
 export async function resolveAlert(work: Work, kind: AlertKind, subjectId: string): Promise<void> {

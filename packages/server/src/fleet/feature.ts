@@ -1,11 +1,20 @@
 import { fleetApi } from '@haulyard/core/fleet/api';
+import { fleetMapApi } from '@haulyard/core/fleet/map-api';
+import { sourcesApi } from '@haulyard/core/fleet/sources-api';
 import { openRoute, route } from '../http/route';
 import type { Feature } from '../runtime/feature';
-import { refreshEtas } from './etas';
+import { forgetStaleEtas, refreshEtas } from './etas';
 import { expirePings, recountDistance, trailOf } from './history';
+import { mapContainers, mapTrucks } from './map';
 import { receive } from './pipeline/receive';
 import { fromPing } from './protocols/message';
 import { latestPositions } from './queries';
+import { routeAhead } from './route-ahead';
+import { linkDevice, listDevices, removeDevice } from './sources/devices';
+import { inboundRoutes } from './sources/inbound';
+import { addSource, removeSource, replaceKey } from './sources/keys';
+import { pollProvider, resumePolls } from './sources/poll';
+import { openTrackerPort, trackerAddress } from './sources/tracker-port';
 
 export const fleet: Feature = {
   routes: [
@@ -17,7 +26,24 @@ export const fleet: Feature = {
     ),
     route(fleetApi.positions, async (work) => ({ positions: await latestPositions(work) })),
     route(fleetApi.trail, trailOf),
+    route(fleetMapApi.trucks, mapTrucks),
+    route(fleetMapApi.containers, mapContainers),
+    openRoute(fleetMapApi.route, ({ services, caller }, { truckId }) =>
+      routeAhead(services, caller!.companyId, truckId),
+    ),
+    ...inboundRoutes,
+    route(sourcesApi.list, async ({ db, services }) => ({
+      sources: await db.selectFrom('sources').selectAll().orderBy('createdAt').orderBy('name').execute(),
+      trackerPort: trackerAddress(services),
+    })),
+    route(sourcesApi.add, addSource),
+    route(sourcesApi.replaceKey, replaceKey),
+    route(sourcesApi.remove, removeSource),
+    route(sourcesApi.devices, listDevices),
+    route(sourcesApi.linkDevice, linkDevice),
+    route(sourcesApi.removeDevice, removeDevice),
   ],
-  jobs: [refreshEtas, recountDistance],
-  schedules: [expirePings],
+  jobs: [refreshEtas, recountDistance, pollProvider],
+  schedules: [expirePings, forgetStaleEtas, resumePolls],
+  start: openTrackerPort,
 };

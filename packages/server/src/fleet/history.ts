@@ -1,7 +1,7 @@
 import { addDays, momentAt } from '@haulyard/core/calendar/dates';
 import type { TrailPoint } from '@haulyard/core/fleet/api';
 import { HISTORY_DAYS } from '@haulyard/core/fleet/filter';
-import type { Fix } from '@haulyard/core/fleet/fix';
+import { shownFix } from '@haulyard/core/fleet/fix';
 import { follow, type Step } from '@haulyard/core/fleet/follow';
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -16,10 +16,6 @@ const REPLAY_STEP_MS = 5000;
 interface TruckDay {
   truckId: string;
   date: string;
-}
-
-export function shownFix({ lat, lon, speedKph, heading, at }: Fix): TrailPoint {
-  return { lat, lon, speedKph, heading, recordedAt: new Date(at).toISOString() };
 }
 
 /** The way that the marker would have gone, had every ping come on time. */

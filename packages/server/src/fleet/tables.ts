@@ -2,7 +2,7 @@ import type { TruckPosition } from '@haulyard/core/fleet/api';
 import type { Drops } from '@haulyard/core/fleet/filter';
 import type { Origin } from '@haulyard/core/fleet/fix';
 import type { SourceKind, SpeedUnit } from '@haulyard/core/fleet/sources';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { CompanyRecord, CompanyRow, DefaultJson, Timestamp } from '../database/columns';
 
 type PingRow = CompanyRow & Omit<TruckPosition, 'recordedAt'> & { recordedAt: Timestamp; origin: Origin };
@@ -30,3 +30,5 @@ export interface FleetTables {
   truckPositions: PingRow & Record<'nearSince' | 'etasAskedAt', Timestamp | null>;
   truckDistances: CompanyRow & { date: string; truckId: string; meters: number };
 }
+
+export type SourceRow = Selectable<FleetTables['sources']>;

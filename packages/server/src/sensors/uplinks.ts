@@ -24,6 +24,25 @@ const Moment = z.iso.datetime({ offset: true }).transform(Date.parse).optional()
 // Both networks leave out a field whose value is zero.
 const Port = z.int().default(0);
 
+const Percentage = z.number().min(0).max(100).transform(Math.round);
+
+const OwnReading = z.object({
+  deviceId: DeviceId,
+  recordedAt: Moment,
+  fillPct: Percentage.nullish(),
+  distanceMm: z.number().min(0).max(65_535).transform(Math.round).nullish(),
+  battery: Percentage.nullish().catch(null),
+  lat: z.number().nullish().catch(null),
+  lon: z.number().nullish().catch(null),
+});
+
+export function readOwnReading(item: unknown): Uplink | null {
+  const reading = OwnReading.safeParse(item).data;
+  if (!reading) return null;
+  const { deviceId, recordedAt, battery, ...measured } = reading;
+  return { deviceId, at: recordedAt, measurement: { ...measured, batteryPct: battery } };
+}
+
 const ThingsStackMessage = z.object({
   end_device_ids: z.object({ dev_eui: DeviceId, device_id: DeviceName }),
   received_at: Moment,

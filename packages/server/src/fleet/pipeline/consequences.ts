@@ -1,13 +1,13 @@
 import type { TruckPosition } from '@haulyard/core/fleet/api';
 import { dwell } from '@haulyard/core/fleet/arrival';
 import { ETA_EVERY_MS } from '@haulyard/core/fleet/eta';
+import { shownFix } from '@haulyard/core/fleet/fix';
 import { UNDER_WAY } from '@haulyard/core/orders/lifecycle';
 import { enqueue } from '../../jobs/job';
 import { moveOrder } from '../../orders/move-order';
 import { lockOrder } from '../../orders/queries';
 import type { Work } from '../../runtime/work';
 import { refreshEtas } from '../etas';
-import { shownFix } from '../history';
 import type { Move } from './markers';
 
 /** Only the stop that the driver has started can arrive. */

@@ -2,7 +2,7 @@ import { DeviceId } from '@haulyard/core/fleet/device-id';
 import type { SpeedUnit } from '@haulyard/core/fleet/sources';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
-import { type Message, parseJson, toKph } from './message';
+import { itemsOf, type Message, parseJson, toKph } from './message';
 
 const LAST_SECOND = 2_147_483_647;
 
@@ -52,7 +52,7 @@ export function readOsmAnd({ query, body, speedUnit, now }: OsmAndRequest): Mess
   if (!/^\s*[[{]/.test(body))
     return [fromFields({ ...Object.fromEntries(new URLSearchParams(body)), ...query })];
   const json = parseJson(body);
-  return Array.isArray(json) ? json.map(fromFields) : [readClientJson(json)];
+  return Array.isArray(json) ? itemsOf(json).map(fromFields) : [readClientJson(json)];
 }
 
 function readFields(input: unknown, speedUnit: SpeedUnit, now: number): Message {

@@ -9,10 +9,11 @@ const CRC_BYTES = 4;
 const GPS_BYTES = 24;
 const IMEI_DIGITS = 15;
 /** Devices send at most 1,280 bytes. The margin is for firmware that counts differently. */
-export const MAX_FRAME_BYTES = 4096;
+const MAX_FRAME_BYTES = 4096;
 
 /** The bytes are not what the protocol allows. */
 export class BadFrame extends Error {}
+export class BadChecksum extends BadFrame {}
 
 /** Something whole from the front of the stream, and its length. */
 export type Piece = { length: number } & (
@@ -44,27 +45,31 @@ export function readFrame(bytes: Buffer): Piece | null {
 }
 
 /** The part of a whole frame that its checksum covers: the codec, the count, the records, and the count again. */
-export function checkedBody(frame: Buffer): Buffer {
+function checkedBody(frame: Buffer): Buffer {
   const body = frame.subarray(HEADER_BYTES, -CRC_BYTES);
   if (crc16(body) !== frame.readUInt32BE(frame.length - CRC_BYTES))
-    throw new BadFrame('The checksum does not match');
+    throw new BadChecksum('The checksum does not match');
   if (body.length < 3) throw new BadFrame('The frame is empty');
   return body;
 }
 
 /** How many records the device waits to hear acknowledged. */
-export function recordCount(body: Buffer): number {
-  return body[1]!;
+export function claimedRecords(frame: Buffer): number {
+  return frame[HEADER_BYTES + 1]!;
 }
 
-export function decodeRecords(body: Buffer): Report[] {
-  const codec = body[0]!;
+export function acknowledgement(records: number): Buffer {
+  return Buffer.of(0, 0, 0, records);
+}
+
+function decodeRecords(body: Buffer): Report[] {
+  const [codec, count] = [body[0]!, body[1]!];
   if (codec !== CODEC_8 && codec !== CODEC_8E) {
     throw new BadFrame(
       `Codec ${codec.toString(16).toUpperCase().padStart(2, '0')} is not supported; use Codec 8 or 8 Extended`,
     );
   }
-  if (body.at(-1) !== recordCount(body)) throw new BadFrame('The two record counts differ');
+  if (body.at(-1) !== count) throw new BadFrame('The two record counts differ');
 
   const records = body.subarray(2, -1);
   const width = codec === CODEC_8E ? 2 : 1;
@@ -76,7 +81,7 @@ export function decodeRecords(body: Buffer): Report[] {
   };
   const takeCount = (): number => records.readUIntBE(take(width), width);
 
-  const reports = Array.from({ length: recordCount(body) }, () => {
+  const reports = Array.from({ length: count }, () => {
     const report = reportAt(records, take(GPS_BYTES));
     // The event's id and the total come first, then inputs and outputs in groups by size. None is needed.
     take(2 * width);
