@@ -1,4 +1,4 @@
-// Runs the unit and server tests (`unit`), the browser tests (`e2e`), both (`all`) or the benchmarks (`bench`).
+// Runs Jest (`unit`), the browser tests (`e2e`), both and the phone bundles (`all`), or the benchmarks (`bench`).
 import { build, HEADLESS, install, run } from './prepare.mjs';
 
 const [what, ...args] = process.argv.slice(2);
@@ -8,4 +8,5 @@ install();
 build(what === 'unit' ? HEADLESS : undefined);
 if (what === 'unit' || what === 'all') npx('jest');
 if (what === 'e2e' || what === 'all') npx('playwright', 'test');
+if (what === 'all') run('npm', ['run', '-s', 'native', '-w', 'packages/app'], { stdio: 'inherit' });
 if (what === 'bench') npx('tsx', 'bench/run.ts');
