@@ -77,3 +77,7 @@ call make_searchable('sites', '{label, address, contact_name}', '{contact_phone}
 call make_searchable('orders', '{}', '{po_number}');
 call make_searchable('containers', '{}', '{code}');
 call make_searchable('tickets', '{}', '{number}');
+
+-- For the change log's filters.
+create index on audit_entries (company_id, user_id, id);
+create index on audit_entries (company_id, record_table, id);

@@ -7,7 +7,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useApi, useDebounced, useSession } from '../api';
-import { type Draft, type FieldProps, Suggest } from '../forms';
+import { type Draft, type FieldProps, Suggest, type Suggestion } from '../forms';
 import { useInputStyles } from '../forms/input-styles';
 import { Button, Dialog, Icon, IconButton, Text } from '../ui';
 import { MapView } from './MapView';
@@ -16,6 +16,8 @@ export interface AddressFieldProps extends FieldProps {
   /** Until a suggestion is picked or a pin is dropped it has only `address`, which `Place` refuses. */
   value: Draft<Place> | null | undefined;
   onChange: (value: Draft<Place> | null) => void;
+  /** Places on record, offered before the map's. */
+  known?: Suggestion[];
   /** Where suggestions come from, for a page with no sign-in. */
   useSuggestions?: (query: string | null) => {
     data?: { results: GeocodeResult[] };
@@ -38,6 +40,7 @@ const pointOf = ({ center: [lon, lat] }: GeocodeResult): Point => ({ lat, lon })
 export function AddressField({
   value,
   onChange,
+  known = [],
   useSuggestions = useGeocoder,
   ...field
 }: AddressFieldProps): ReactNode {
@@ -88,10 +91,10 @@ export function AddressField({
             />
           ) : null
         }
-        suggestions={wanted ? [...suggestions, dropPin] : []}
-        notice={wanted && results.length === 0 ? nothing : undefined}
-        loading={loading}
-        pickOnTab={results.length > 0}
+        suggestions={wanted ? [...known, ...suggestions, dropPin] : known}
+        notice={wanted && known.length + results.length === 0 ? nothing : undefined}
+        loading={loading && known.length === 0}
+        pickOnTab={known.length + results.length > 0}
       />
       {pinning && (
         <PinDialog

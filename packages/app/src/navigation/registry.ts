@@ -1,6 +1,7 @@
 import { accounting } from '../accounting/screens';
 import { accounts } from '../accounts/screens';
 import { alerts } from '../alerts/screens';
+import { audit } from '../audit/screens';
 import { billing } from '../billing/screens';
 import { booking } from '../booking/screens';
 import { company } from '../company/screens';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   accounting,
   accounts,
   alerts,
+  audit,
   billing,
   booking,
   company,

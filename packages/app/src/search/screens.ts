@@ -1,3 +1,13 @@
-import type { Feature } from '../navigation/feature';
+import { OFFICE } from '@haulyard/core/accounts/roles';
+import { type Feature, load } from '../navigation/feature';
 
-export const search: Feature = { screens: [] };
+const openers = () => import('./SearchOpeners');
+
+export const search: Feature = {
+  screens: [],
+  extras: [
+    { roles: OFFICE, slot: 'root', component: load(openers, 'SearchHost') },
+    { roles: OFFICE, slot: 'sidebar', component: load(openers, 'SidebarSearch') },
+    { roles: OFFICE, slot: 'header', component: load(openers, 'HeaderSearch') },
+  ],
+};

@@ -2,6 +2,7 @@
 export type Topic =
   | 'accounting'
   | 'alerts'
+  | 'changes'
   | 'company'
   | 'containers'
   | 'customers'

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { OFFICE } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
-import { CalendarDate, Download, Id, Nothing, ref } from '../contract/fields';
+import { CalendarDate, Download, Id, Latitude, Longitude, Nothing, ref } from '../contract/fields';
 import { LonLat } from '../maps/api';
 import { Board } from './board';
 
-export const MAX_ROAD_STOPS = 60;
+export const MAX_ROAD_POINTS = 120;
 
 export const TruckRoute = z.object({
   truckId: ref('trucks'),
@@ -61,11 +61,21 @@ export const dispatchApi = {
   road: endpoint({
     method: 'GET',
     path: '/api/dispatch/road',
-    summary: "Get a truck's way by road from the yard through some sites",
+    summary: "Get a truck's way by road through some points",
     access: OFFICE,
-    topics: ['customers', 'company', 'maps'],
-    input: z.object({ truckId: ref('trucks'), siteIds: z.array(ref('sites')).min(1).max(MAX_ROAD_STOPS) }),
-    output: z.object({ legs: z.array(z.object({ line: z.array(LonLat), byRoad: z.boolean() })) }),
+    topics: ['trucks', 'maps'],
+    input: z
+      .object({
+        truckId: ref('trucks'),
+        lats: z.array(Latitude).min(2).max(MAX_ROAD_POINTS),
+        lons: z.array(Longitude).min(2).max(MAX_ROAD_POINTS),
+      })
+      .refine(({ lats, lons }) => lats.length === lons.length, 'Give a longitude for each latitude'),
+    output: z.object({
+      legs: z.array(
+        z.object({ line: z.array(LonLat), byRoad: z.boolean(), meters: z.number(), seconds: z.number() }),
+      ),
+    }),
   }),
   routeSheet: endpoint({
     method: 'GET',

@@ -13,6 +13,7 @@ export const BoardStop = Order.pick({
   material: true,
   customerName: true,
   siteId: true,
+  facilityId: true,
   requestedDate: true,
   window: true,
   poNumber: true,

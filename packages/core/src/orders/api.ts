@@ -49,6 +49,11 @@ export const SiteAccess = SiteFields.pick({
 }).partial();
 export type SiteAccess = z.infer<typeof SiteAccess>;
 
+/** Reported beside any other faults, where a refinement would wait until those are fixed. */
+function required(field: string, error: string): z.core.$ZodCustomParams {
+  return { path: [field], error, when: ({ value }) => typeof value === 'object' && value !== null };
+}
+
 /** An order as the office takes it on the phone: its customer and its site may each be new. */
 export const PhoneOrder = NewOrder.extend({
   customerId: ref('customers', 'Choose a customer').nullish(),
@@ -56,7 +61,9 @@ export const PhoneOrder = NewOrder.extend({
   siteId: NewOrder.shape.siteId.nullish(),
   newSite: Place.nullish(),
   access: SiteAccess.optional(),
-});
+})
+  .refine((order) => order.customerId || order.newCustomer, required('customerId', 'Choose a customer'))
+  .refine((order) => order.siteId || order.newSite, required('siteId', 'Choose a site, or enter an address'));
 export type PhoneOrder = z.infer<typeof PhoneOrder>;
 
 /** Whether the customer wanted the new date. Rent can end on the date they asked for, however late the hauler comes. */

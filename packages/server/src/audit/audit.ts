@@ -1,13 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { FieldChange } from '@haulyard/core/audit/words';
 import type { Generated } from 'kysely';
 import type { CompanyRow, Json, Timestamp } from '../database/columns';
 import type { Work } from '../runtime/work';
-
-export interface FieldChange {
-  field: string;
-  from: unknown;
-  to: unknown;
-}
 
 export interface AuditTables {
   auditEntries: CompanyRow & {
@@ -40,6 +35,7 @@ export async function audit(
       changes: JSON.stringify(changes),
     })
     .execute();
+  work.changed('changes');
 }
 
 /** Logs the fields of `edit` that differ from `before`, if any do. */

@@ -3,6 +3,7 @@ import { cannotCarry } from '@haulyard/core/dispatch/board';
 import { ON_A_TRUCK } from '@haulyard/core/orders/lifecycle';
 import type { Truck } from '@haulyard/core/trucks/api';
 import { audit } from '../audit/audit';
+import { routeChanged } from '../fleet/etas';
 import { moveOrder } from '../orders/move-order';
 import { orderChanged } from '../orders/order-changed';
 import type { OrderRow } from '../orders/tables';
@@ -51,6 +52,7 @@ export async function putOnTruck(
     // The status stays, so the customer is not told again that a truck is booked.
     await row.set({ ...set, etaAt: null }).execute();
     await audit(work, 'orders', order.id, `Moved order ${order.number} to ${truck.name}`);
+    for (const truckId of [order.truckId!, truck.id]) await routeChanged(work, truckId);
     return orderChanged(work, order);
   }
   const unconfirmed = order.status === 'requested' || order.status === 'failed';

@@ -1,7 +1,10 @@
+import { formatFor } from '@haulyard/core/company/format';
 import { changedMeanwhile, invalid } from '@haulyard/core/contract/errors';
 import type { NewRoutes, TruckRoute } from '@haulyard/core/dispatch/api';
 import { isFinished, remaining } from '@haulyard/core/dispatch/board';
+import { audit } from '../audit/audit';
 import { lock } from '../database/locks';
+import { routeChanged } from '../fleet/etas';
 import { moveOrder } from '../orders/move-order';
 import { scheduleOrder } from '../orders/schedule-orders';
 import type { OrderRow } from '../orders/tables';
@@ -40,6 +43,8 @@ export async function setRoutes(
   if (incoming.length < newIds.length) throw changedMeanwhile('board');
   const lanes = routes.map((route) => laneFor(route, present));
   const guarded = routes.some(({ was }) => was);
+  const ended = new Set(present.filter(isFinished).map(({ id }) => id));
+  if (lanes.some(({ orderIds }) => orderIds.some((id) => ended.has(id)))) throw changedMeanwhile('order');
   for (const order of incoming) {
     const leftover = order.requestedDate < work.today;
     if (!leftover && (order.requestedDate !== date || (guarded && order.truckId)))
@@ -61,6 +66,15 @@ export async function setRoutes(
           .execute();
     for (const [at, id] of orderIds.entries())
       await putOnTruck(work, orders.get(id)!, truck, finished.length + at + 1);
+    const kept = present.filter((order) => order.truckId === truckId && orderIds.includes(order.id));
+    if (kept.length === orderIds.length && kept.some(({ id }, at) => id !== orderIds[at]))
+      await audit(
+        work,
+        'trucks',
+        truckId,
+        `Reordered ${truck.name}'s route for ${formatFor(work.company).date(date)}`,
+      );
+    await routeChanged(work, truckId);
   }
   return { version: await boardVersion(work, date) };
 }

@@ -7,25 +7,14 @@ type Road = typeof dispatchApi.road;
 /** Routes outside the transaction, so that a long route holds no database connection. */
 export async function traceRoad(
   { services, asCaller }: Exchange,
-  { truckId, siteIds }: ParsedInputOf<Road>,
+  { truckId, lats, lons }: ParsedInputOf<Road>,
 ): Promise<OutputOf<Road>> {
-  const { truck, points } = await asCaller(async ({ db, company: { yard } }) => {
-    const sites = await db
-      .selectFrom('sites')
-      .select(['id', 'lat', 'lon'])
-      .where('id', 'in', siteIds)
-      .execute();
-    return {
-      truck: await db
-        .selectFrom('trucks')
-        .select(['heightMeters', 'weightKg'])
-        .where('id', '=', truckId)
-        .executeTakeFirst(),
-      points: [yard, ...siteIds.map((id) => sites.find((site) => site.id === id))].filter((point) => !!point),
-    };
-  });
+  const truck = await asCaller(({ db }) =>
+    db.selectFrom('trucks').select(['heightMeters', 'weightKg']).where('id', '=', truckId).executeTakeFirst(),
+  );
+  const points = lats.map((lat, at) => ({ lat, lon: lons[at]! }));
   const trips = await Promise.all(
     points.slice(1).map((to, at) => services.maps.route(points[at]!, to, truck)),
   );
-  return { legs: trips.map(({ line, source }) => ({ line, byRoad: source === 'road' })) };
+  return { legs: trips.map((trip) => ({ ...trip, byRoad: trip.source === 'road' })) };
 }

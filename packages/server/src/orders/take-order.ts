@@ -10,8 +10,7 @@ import type { OrderRow } from './tables';
 /** One transaction, so that a refused order leaves no customer or site behind to be made again on the next try. */
 export async function takeOrder(work: Work, input: PhoneOrder): Promise<OrderRow> {
   const { customerId: knownId, newCustomer, siteId, newSite, access, ...order } = input;
-  const customerId = newCustomer ? (await createCustomer(work, newCustomer)).id : knownId;
-  if (!customerId) throw invalid('customerId', 'Choose a customer');
+  const customerId = newCustomer ? (await createCustomer(work, newCustomer)).id : knownId!;
   if (newSite) {
     const site = await addSite(work, { ...newSite, ...access, customerId });
     return createOrder(work, { ...order, siteId: site.id });

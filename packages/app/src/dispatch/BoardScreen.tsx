@@ -1,0 +1,87 @@
+import { CalendarDate } from '@haulyard/core/contract/fields';
+import { dispatchApi } from '@haulyard/core/dispatch/api';
+import { matching, type StopTest } from '@haulyard/core/dispatch/problems';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import LayoutList from 'lucide-react-native/icons/layout-list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useApi, useToday } from '../api';
+import { urlOf, useParams, useSetParams } from '../navigation';
+import { Button, IconButton, Menu, Page, QueryView, useTheme } from '../ui';
+import { BoardToolbar } from './BoardToolbar';
+import { BoardView } from './BoardView';
+import { printRouteSheet } from './route-sheet';
+import { type Problems, useProblems } from './useProblems';
+
+export function BoardScreen(): ReactNode {
+  const { wide } = useTheme();
+  const today = useToday();
+  const params = useParams<{ date?: string; show?: keyof Problems; map?: string; completed?: string }>();
+  const setParams = useSetParams();
+  const date = CalendarDate.safeParse(params.date).data ?? today;
+  const board = useApi(dispatchApi.board, { date });
+  const problems = useProblems(board.data, date);
+  const [typed, setTyped] = useState('');
+
+  const words = useDeferredValue(typed.trim());
+  const hasProblem = params.show && problems[params.show]?.test;
+  const filter = useMemo((): StopTest | undefined => {
+    const found = matching(words);
+    return words ? (stop) => found(stop) && (hasProblem?.(stop) ?? true) : hasProblem;
+  }, [words, hasProblem]);
+
+  const hidesCompleted = params.completed === 'hidden';
+  const showsMap = params.map ? params.map === 'on' : wide;
+  const showMap = useCallback(() => setParams({ map: 'on' }), [setParams]);
+  return (
+    <Page
+      fill
+      title="Dispatch"
+      actions={
+        <>
+          <Menu
+            label="Board actions"
+            items={[
+              { label: 'Print route sheets', icon: Printer, onPress: () => printRouteSheet(date) },
+              {
+                label: hidesCompleted ? 'Show completed stops' : 'Hide completed stops',
+                icon: hidesCompleted ? Eye : EyeOff,
+                onPress: () => setParams({ completed: hidesCompleted ? undefined : 'hidden' }),
+              },
+            ]}
+          />
+          <Button
+            kind="main"
+            icon={Plus}
+            title={wide ? 'New order' : undefined}
+            aria-label="New order"
+            to={urlOf('/orders/new', { date: date > today ? date : undefined })}
+          />
+        </>
+      }
+    >
+      <BoardToolbar {...{ date, problems, typed }} shown={params.show} onType={setTyped}>
+        <IconButton
+          kind="plain"
+          icon={showsMap ? LayoutList : MapIcon}
+          label={showsMap ? 'Hide the map' : 'Show the map'}
+          onPress={() => setParams({ map: showsMap ? 'off' : 'on' })}
+        />
+      </BoardToolbar>
+      <QueryView query={board}>
+        {(saved) => (
+          <BoardView
+            key={date}
+            board={saved}
+            locked={date < today}
+            isLate={problems.late.test}
+            {...{ filter, hidesCompleted, showsMap, showMap }}
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+}

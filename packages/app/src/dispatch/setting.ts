@@ -1,0 +1,18 @@
+import type { Format } from '@haulyard/core/company/format';
+import { createContext, use } from 'react';
+
+/** What every card needs to know, and seldom changes. */
+export interface Setting {
+  date: string;
+  today: string;
+  format: Format;
+  locked: boolean;
+  /** Of the board, less the map. */
+  width: number;
+}
+
+export const SettingContext = createContext<Setting | null>(null);
+
+export function useSetting(): Setting {
+  return use(SettingContext)!;
+}

@@ -1,0 +1,90 @@
+import { siteName } from '@haulyard/core/customers/site';
+import { ordersApi } from '@haulyard/core/orders/api';
+import { jobName } from '@haulyard/core/orders/service';
+import { WINDOW_NAMES } from '@haulyard/core/orders/window';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useFormat, usePages, useToday } from '../api';
+import { useParams, useSetParams } from '../navigation';
+import { Button, Empty, Page, QueryView, Table, Text, useTheme } from '../ui';
+import { OrderFilters, useOrderFilter } from './OrderFilters';
+import { StatusBadge } from './StatusBadge';
+
+export function OrdersScreen(): ReactNode {
+  const { wide } = useTheme();
+  const format = useFormat();
+  const today = useToday();
+  const setParams = useSetParams();
+  const descending = useParams().direction !== 'asc';
+  const { filter, active, clear } = useOrderFilter();
+  const orders = usePages(ordersApi.list, { ...filter, direction: descending ? 'desc' : 'asc' });
+  const empty =
+    active > 0 ? (
+      <Empty title="No orders match" action={<Button title="Clear the filters" onPress={clear} />} />
+    ) : (
+      <Empty
+        icon={ClipboardList}
+        title="No orders yet — create your first order"
+        action={<Button title="Create an order" to="/orders/new" />}
+      />
+    );
+  return (
+    <Page
+      fill
+      title="Orders"
+      toolbar={<OrderFilters />}
+      actions={
+        <Button
+          kind="main"
+          icon={Plus}
+          title={wide ? 'New order' : undefined}
+          aria-label="New order"
+          to="/orders/new"
+        />
+      }
+    >
+      <QueryView query={orders}>
+        {(rows) => (
+          <Table
+            fill
+            label="Orders"
+            {...{ rows, empty }}
+            more={orders}
+            to={({ id }) => `/orders/${id}`}
+            sort={{ key: 'date', descending }}
+            onSort={(sort) => setParams({ direction: sort.descending ? undefined : 'asc' })}
+            columns={[
+              { title: 'Order', width: 80, mono: true, cell: (order) => order.number },
+              {
+                title: 'Date',
+                width: 116,
+                sortKey: 'date',
+                cell: (order) => format.day(order.requestedDate, today),
+              },
+              { title: 'Window', width: 88, muted: true, cell: (order) => WINDOW_NAMES[order.window] },
+              { title: 'Job', flex: 3, cell: jobName },
+              { title: 'Customer', flex: 4, cell: (order) => order.customerName },
+              { title: 'Site', flex: 4, muted: true, cell: (order) => siteName(order.site) },
+              { title: 'PO', flex: 2, mono: true, muted: true, cell: (order) => order.poNumber },
+              { title: 'Truck', flex: 2, cell: (order) => order.truckName },
+              { title: 'Status', width: 100, cell: (order) => <StatusBadge status={order.status} /> },
+            ]}
+            phone={(order) => ({
+              title: order.customerName,
+              subtitle: `${jobName(order)} · ${siteName(order.site)}`,
+              trailing: (
+                <>
+                  <StatusBadge status={order.status} />
+                  <Text variant="caption" muted>
+                    {format.day(order.requestedDate, today)}
+                  </Text>
+                </>
+              ),
+            })}
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+}
