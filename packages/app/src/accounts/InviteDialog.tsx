@@ -15,9 +15,11 @@ export function InviteDialog({
   onClose: () => void;
 }): ReactNode {
   const [made, setMade] = useState<{ name: string; issued: IssuedCode }>();
-  const trucks = useApi(trucksApi.list, customerId ? null : {}).data ?? [];
+  const trucks =
+    useApi(trucksApi.list, customerId ? null : {}).data?.filter(({ archived }) => !archived) ?? [];
+  const truckId = trucks.length === 1 && !trucks[0]!.driverId ? trucks[0]!.id : null;
   const form = useApiForm(usersApi.invite, {
-    values: { role: customerId ? 'customer' : 'driver', name: '', email: '', customerId },
+    values: { role: customerId ? 'customer' : 'driver', name: '', email: '', customerId, truckId },
     prepare: (values) => (values.role === 'driver' ? values : { ...values, truckId: null }),
     onDone: (issued, { name }) => setMade({ name, issued }),
   });

@@ -2,6 +2,7 @@ import { accountsApi } from '@haulyard/core/accounts/api';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
 import { Form, PasswordField, SelectField, SubmitButton, TextField, useApiForm } from '../forms';
+import { launch } from '../navigation/go';
 import { Columns, Divider, Link } from '../ui';
 import { Doorway } from './Doorway';
 import { enter } from './enter';
@@ -13,7 +14,10 @@ export function SignUpScreen(): ReactNode {
   const form = useApiForm(accountsApi.signUp, {
     values: { name: '', email: '', password: '', company: { name: '', ...guess } },
     guard: false,
-    onDone: enter,
+    onDone(tokens) {
+      launch.wanted = '/set-up';
+      return enter(tokens);
+    },
   });
   const { company } = form.values;
   return (

@@ -17,7 +17,7 @@ export const NewCompany = z.object({
 });
 
 /** A container's size, in cubic yards. */
-export const Size = z.int('Choose a size').min(1).max(200);
+export const Size = z.int('Choose a size').min(1, 'Enter 1 to 200').max(200, 'Enter 1 to 200');
 
 export const Place = z.object({ address: text(300), lat: Latitude, lon: Longitude });
 export type Place = z.infer<typeof Place>;

@@ -68,6 +68,19 @@ export const Availability = z.object({
 });
 export type Availability = z.infer<typeof Availability>;
 
+export const SiteStock = Site.pick({ id: true, label: true, address: true, lat: true, lon: true }).extend({
+  /** Each is a numbered container, or else a rental whose container has no known number. */
+  held: z.array(
+    z.object({
+      size: z.int(),
+      code: z.string().nullable(),
+      containerId: Id.nullable(),
+      rentalId: Id.nullable(),
+    }),
+  ),
+});
+export type SiteStock = z.infer<typeof SiteStock>;
+
 export const containersApi = {
   list: endpoint({
     method: 'GET',
@@ -111,6 +124,15 @@ export const containersApi = {
     topics: ['containers', 'rentals', 'orders', 'company'],
     input: z.object({ date: CalendarDate }),
     output: z.array(Availability),
+  }),
+  onSites: endpoint({
+    method: 'GET',
+    path: '/api/containers/on-sites',
+    summary: 'List the sites that hold containers, for the map',
+    access: OFFICE,
+    topics: ['containers', 'rentals', 'customers'],
+    input: z.object({ size: Size.optional() }),
+    output: z.array(SiteStock),
   }),
   setOwned: endpoint({
     method: 'PUT',

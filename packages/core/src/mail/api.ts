@@ -33,7 +33,7 @@ export const mailApi = {
     summary: 'List outgoing mail, newest first, or that about one invoice or order',
     access: OFFICE,
     topics: ['mail'],
-    input: z.object({ aboutId: Id.optional(), ...pageInput }),
+    input: z.object({ aboutId: Id.optional(), unsent: z.boolean().optional(), ...pageInput }),
     output: pageOf(Mail).extend({ hasMailServer: z.boolean() }),
   }),
   retry: endpoint({

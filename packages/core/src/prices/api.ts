@@ -39,6 +39,14 @@ export const pricesApi = {
     input: z.object({ customerId: ref('customers').optional(), rows: z.array(PriceEdit).min(1).max(1000) }),
     output: Nothing,
   }),
+  saveOne: endpoint({
+    method: 'POST',
+    path: '/api/prices',
+    summary: 'Add or replace one price row',
+    access: OFFICE,
+    input: PriceEdit.extend({ customerId: ref('customers').optional() }),
+    output: Nothing,
+  }),
   remove: endpoint({
     method: 'DELETE',
     path: '/api/prices/:id',

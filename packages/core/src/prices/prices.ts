@@ -54,3 +54,19 @@ export function quoteFrom(
 export function priceName(row: Pick<PriceRow, 'serviceType' | 'size' | 'material'>): string {
   return row.material ? `${jobName(row)}, ${row.material}` : jobName(row);
 }
+
+/** By size, then in the order of a rental's life, with a material's own price after the general one. */
+export function inListOrder<Row extends PriceRow>(rows: readonly Row[]): Row[] {
+  const step = ({ serviceType }: Row): number => ServiceType.options.indexOf(serviceType);
+  return [...rows].sort(
+    (a, b) => a.size - b.size || step(a) - step(b) || (a.material ?? '').localeCompare(b.material ?? ''),
+  );
+}
+
+/** The names of the jobs that can be ordered but have no price for any material. */
+export function unpricedJobs(rows: readonly PriceRow[], sizes: readonly number[]): string[] {
+  const priced = new Set(rows.map(jobName));
+  return sizes
+    .flatMap((size) => ServiceType.options.map((serviceType) => jobName({ serviceType, size })))
+    .filter((name) => !priced.has(name));
+}

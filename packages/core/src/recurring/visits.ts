@@ -44,6 +44,10 @@ export interface Visit {
   date: string;
 }
 
+export function hasEnded({ endsOn }: Pick<Timetable, 'endsOn'>, today: string): boolean {
+  return endsOn !== null && endsOn < today;
+}
+
 export function pauseOn({ pauses }: Pick<Timetable, 'pauses'>, date: string): Pause | undefined {
   return pauses.find(({ from, to }) => from <= date && date <= (to ?? date));
 }

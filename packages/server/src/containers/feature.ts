@@ -7,6 +7,7 @@ import { availabilityOn, setOwned } from './availability';
 import { correctPlace } from './correct-place';
 import { deleteContainer, updateContainer } from './edit-container';
 import { listMismatches, listMoves } from './list-moves';
+import { onSites } from './on-sites';
 import { printLabels } from './print-labels';
 import { listContainers, selectContainers } from './queries';
 import { settleMismatch } from './settle-mismatch';
@@ -18,6 +19,7 @@ export const containers: Feature = {
       db.selectFrom('containers').selectAll().where('archived', '=', false).orderBy('sortCode').execute(),
     ),
     route(containersApi.availability, (work, { date }) => availabilityOn(work, date)),
+    route(containersApi.onSites, onSites),
     route(containersApi.setOwned, setOwned),
     route(containersApi.get, (work, { id }) =>
       selectContainers(work).where('id', '=', id).executeTakeFirstOrThrow(),

@@ -10,11 +10,12 @@ import { deliverMail, letterIn } from './send-mail';
 export const mail: Feature = {
   jobs: [deliverMail],
   routes: [
-    route(mailApi.list, async ({ db, services, company }, { aboutId, ...page }) => {
+    route(mailApi.list, async ({ db, services, company }, { aboutId, unsent, ...page }) => {
       const query = db
         .selectFrom('mails')
         .selectAll()
-        .$if(Boolean(aboutId), (all) => all.where('aboutId', '=', aboutId!));
+        .$if(Boolean(aboutId), (all) => all.where('aboutId', '=', aboutId!))
+        .$if(Boolean(unsent), (all) => all.where('status', 'in', ['failed', 'notDelivered']));
       const { items, nextCursor } = await paged(query, { by: ['createdAt', 'id'], direction: 'desc' }, page);
       return {
         items: items.map((item) => {

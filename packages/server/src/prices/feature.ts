@@ -10,6 +10,7 @@ export const prices: Feature = {
     route(pricesApi.list, (work, { customerId = null }) => priceList(work, customerId)),
     route(pricesApi.offered, (work, { customerId }) => offeredPrices(work, customerId)),
     route(pricesApi.save, savePrices),
+    route(pricesApi.saveOne, (work, { customerId, ...row }) => savePrices(work, { customerId, rows: [row] })),
     route(pricesApi.remove, removePrice),
     route(pricesApi.setUp, setUpPrices),
   ],

@@ -1,4 +1,4 @@
-import { changedMeanwhile } from '@haulyard/core/contract/errors';
+import { changedMeanwhile, conflict } from '@haulyard/core/contract/errors';
 import type { PriceEdit } from '@haulyard/core/prices/api';
 import { priceName } from '@haulyard/core/prices/prices';
 import { audit, auditEdit } from '../audit/audit';
@@ -28,6 +28,8 @@ export async function savePrices(
     checkSize(work, size);
     if (material) checkMaterial(work, material);
     const before = saved.get(priceName(row));
+    if (startedFrom === null && before)
+      throw conflict(`${priceName(row)} already has a price. Change that one instead.`);
     if (startedFrom !== undefined && startedFrom !== (before?.version ?? null))
       throw changedMeanwhile('price');
     await work.db

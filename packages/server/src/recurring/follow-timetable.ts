@@ -2,7 +2,13 @@ import { addDays } from '@haulyard/core/calendar/dates';
 import { ApiError } from '@haulyard/core/contract/errors';
 import { cannotCarry } from '@haulyard/core/dispatch/board';
 import { NOT_STARTED } from '@haulyard/core/orders/lifecycle';
-import { DAYS_AHEAD, FURTHEST_MOVE, type Visit, visitsBetween } from '@haulyard/core/recurring/visits';
+import {
+  DAYS_AHEAD,
+  FURTHEST_MOVE,
+  hasEnded,
+  type Visit,
+  visitsBetween,
+} from '@haulyard/core/recurring/visits';
 import { raiseAlert, resolveAlert } from '../alerts/alerts';
 import { lock } from '../database/locks';
 import { assignOrders } from '../dispatch/assign-orders';
@@ -44,9 +50,9 @@ export async function followTimetable(work: Work, id: string): Promise<void> {
   await reviseOrders(work, service, visits);
 
   let problem: string | null;
-  if (service.endsOn && service.endsOn < work.today) problem = null;
+  if (hasEnded(service, work.today)) problem = null;
   else if (gone) problem = 'Its container was picked up. Order a delivery, or end the service.';
-  else if (customer.creditHold) problem = `${customer.name} is on credit hold, so no new orders are made.`;
+  else if (customer.creditHold) problem = `${customer.name} is on credit hold.`;
   else problem = await makeOrders(work, service, visits);
   await noteProblem(work, service, customer.name, problem);
 }

@@ -6,7 +6,7 @@ import { cannotCarry } from '@haulyard/core/dispatch/board';
 import { jobName } from '@haulyard/core/orders/service';
 import type { NewRecurring, recurringApi } from '@haulyard/core/recurring/api';
 import { patternText } from '@haulyard/core/recurring/pattern';
-import { ON_HOLIDAY_NAMES, pauseText } from '@haulyard/core/recurring/visits';
+import { hasEnded, ON_HOLIDAY_NAMES, pauseText } from '@haulyard/core/recurring/visits';
 import { audit, auditEdit } from '../audit/audit';
 import { checkMaterial, checkSize } from '../company/offered';
 import { siteInUse } from '../customers/queries';
@@ -60,7 +60,7 @@ export async function updateRecurring(
   };
   const { before, after } = await editRecord(work, 'recurringServices', { id, version }, columns);
   // Nothing may stand in the way of ending a service.
-  if (!after.endsOn || after.endsOn >= work.today) await checkService(work, after);
+  if (!hasEnded(after, work.today)) await checkService(work, after);
   await auditEdit(
     work,
     'recurring_services',

@@ -1,0 +1,125 @@
+import { count } from '@haulyard/core/company/format';
+import { CONTAINER_STATUS_NAMES, containersApi, ContainerStatus } from '@haulyard/core/containers/api';
+import ContainerIcon from 'lucide-react-native/icons/container';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useDebounced, useFormat, usePages, useToday } from '../api';
+import { printDownload } from '../files';
+import { SearchField } from '../forms';
+import { useParams, useSetParams } from '../navigation';
+import { AddButton, dotted, FlagChip, SizeChips, useFlag, useSizeFilter } from '../records/lists';
+import { Button, Chip, Empty, QueryView, Spacer, Table, useTheme } from '../ui';
+import { Filters } from './Filters';
+import { containerBadge, placeText } from './whereabouts';
+
+export function ContainerList(): ReactNode {
+  const { wide } = useTheme();
+  const format = useFormat();
+  const today = useToday();
+  const setParams = useSetParams();
+  const [typed, setTyped] = useState('');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const q = useDebounced(typed.trim().slice(0, 30)) || undefined;
+  const status = ContainerStatus.safeParse(useParams().status).data;
+  const size = useSizeFilter();
+  const [archived] = useFlag('archived');
+  const containers = usePages(containersApi.list, { q, status, size, archived, limit: 100 }, { persist: !q });
+
+  const controls = (
+    <>
+      {ContainerStatus.options.map((one) => (
+        <Chip
+          key={one}
+          label={CONTAINER_STATUS_NAMES[one]}
+          selected={one === status}
+          onPress={() => setParams({ status: one === status ? undefined : one })}
+        />
+      ))}
+      <SizeChips />
+      <FlagChip name="archived" label="Archived" />
+      <Spacer />
+      <Button
+        icon={QrCode}
+        title={
+          ticked.length > 0
+            ? `Print ${count(ticked.length, 'label')}`
+            : `Print ${size ? `${size} yd` : 'all'} labels`
+        }
+        onPress={() =>
+          void printDownload(
+            containersApi.labels,
+            ticked.length > 0 ? { ids: ticked } : { size },
+            'container-labels.pdf',
+          )
+        }
+      />
+    </>
+  );
+  const empty =
+    q || status || size || archived ? (
+      <Empty
+        icon={ContainerIcon}
+        title="No containers match"
+        message="Try another number, or turn a filter off."
+      />
+    ) : (
+      <Empty
+        icon={ContainerIcon}
+        title="No containers yet"
+        message="Add a whole numbered range at once, then print their QR labels."
+        action={<AddButton title="Add your first containers" />}
+      />
+    );
+  return (
+    <>
+      <Filters>
+        <SearchField
+          label="Container number"
+          width={wide ? 180 : undefined}
+          value={typed}
+          onChange={setTyped}
+        />
+        {wide ? (
+          controls
+        ) : (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
+            {controls}
+          </ScrollView>
+        )}
+      </Filters>
+      <QueryView query={containers}>
+        {(rows) => (
+          <Table
+            fill
+            label="Containers"
+            rows={rows}
+            more={containers}
+            selected={ticked}
+            onSelect={wide ? setTicked : undefined}
+            to={({ id }) => `/containers/${id}`}
+            columns={[
+              { title: 'Number', width: 110, mono: true, cell: ({ code }) => code },
+              { title: 'Size', width: 72, cell: (container) => `${container.size} yd` },
+              { title: 'Status', width: 150, cell: containerBadge },
+              { title: 'Where', flex: 3, cell: placeText },
+              { title: 'Customer', flex: 2, muted: true, cell: ({ site }) => site?.customerName },
+              {
+                title: 'Since',
+                width: 120,
+                muted: true,
+                cell: ({ movedAt }) => movedAt && format.day(movedAt, today),
+              },
+            ]}
+            phone={(container) => ({
+              title: dotted(container.code, `${container.size} yd`),
+              subtitle: dotted(container.site?.customerName, placeText(container)),
+              trailing: containerBadge(container),
+            })}
+            empty={empty}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { count } from '@haulyard/core/company/format';
+import { customersApi } from '@haulyard/core/customers/api';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { useDebounced, usePages } from '../api';
+import { SearchField } from '../forms';
+import { AddButton, dotted, FlagChip, useFlag } from '../records/lists';
+import { Empty, Page, QueryView, Table } from '../ui';
+import { CustomerDialog } from './CustomerDialog';
+import { standingBadge } from './standing';
+
+export function CustomersScreen(): ReactNode {
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim().slice(0, 200));
+  const [archived] = useFlag('archived');
+  const [creditHold] = useFlag('hold');
+  const [adding, setAdding] = useFlag('add');
+  const customers = usePages(customersApi.list, { q: q || undefined, archived, creditHold }, { persist: !q });
+  const empty =
+    q || archived || creditHold ? (
+      <Empty icon={Users} title="No customers match" message="Try another word, or turn a filter off." />
+    ) : (
+      <Empty
+        icon={Users}
+        title="No customers yet"
+        message="Add one here, or as you take their first order."
+        action={<AddButton title="Add your first customer" />}
+      />
+    );
+  return (
+    <Page
+      fill
+      title="Customers"
+      actions={<AddButton kind="main" title="Add customer" />}
+      toolbar={
+        <>
+          <SearchField label="Name, email or phone" value={typed} onChange={setTyped} />
+          <FlagChip name="hold" label="On credit hold" />
+          <FlagChip name="archived" label="Archived" />
+        </>
+      }
+    >
+      <QueryView query={customers}>
+        {(rows) => (
+          <Table
+            fill
+            label="Customers"
+            rows={rows}
+            more={customers}
+            to={({ id }) => `/customers/${id}`}
+            columns={[
+              { title: 'Name', flex: 2, cell: ({ name }) => name },
+              { title: 'Billing email', flex: 2, muted: true, cell: ({ billingEmail }) => billingEmail },
+              { title: 'Phone', width: 160, muted: true, cell: ({ phone }) => phone },
+              { title: 'Standing', width: 120, cell: standingBadge },
+              { title: 'Sites', width: 80, align: 'right', cell: ({ siteCount }) => siteCount },
+              {
+                title: 'Containers out',
+                width: 130,
+                align: 'right',
+                cell: ({ containersOut }) => containersOut,
+              },
+            ]}
+            phone={(customer) => ({
+              title: customer.name,
+              subtitle: dotted(
+                customer.phone,
+                count(customer.siteCount, 'site'),
+                customer.containersOut > 0 && `${customer.containersOut} out`,
+              ),
+              trailing: standingBadge(customer),
+            })}
+            empty={empty}
+          />
+        )}
+      </QueryView>
+      {adding && <CustomerDialog onClose={() => setAdding(false)} />}
+    </Page>
+  );
+}
