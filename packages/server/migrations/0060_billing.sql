@@ -53,6 +53,7 @@ create table billed_work (
   -- The settings when it was first billed.
   terms jsonb not null,
   due jsonb not null,
+  through date not null,
   primary key (company_id, subject_id)
 );
 call confine_to_company('billed_work');

@@ -13,7 +13,8 @@ create table payments (
   method text not null check (method in ('cheque', 'transfer', 'cash', 'card', 'bankDebit', 'other')),
   source text not null check (source in ('office', 'accounting', 'bundled', 'stripe')),
   provider_payment_id text,
-  -- The provider's hosted page.
+  -- The provider's hosted page, and a fingerprint of what it was asked for.
+  request_hash text,
   authorisation_id text,
   sealed_url text,
   reference text not null default '',
@@ -31,6 +32,7 @@ create index on payments (company_id, date, position);
 create index on payments (company_id, status, date, position);
 create index on payments (company_id, customer_id, date, position);
 create index on payments (company_id, customer_id) where unapplied > 0;
+create index on payments (company_id, customer_id) where status = 'started';
 create index on payments (company_id, invoice_id);
 call confine_to_company('payments');
 

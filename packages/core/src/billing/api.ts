@@ -58,7 +58,7 @@ export const invoicesApi = {
     summary:
       'List invoices and credit notes, newest first; unpaid ones by due date. A customer gets their own, without drafts',
     access: OFFICE_OR_CUSTOMER,
-    topics: ['invoices'],
+    topics: ['invoices', 'mail'],
     input: z.object({
       ...pageInput,
       status: InvoiceView.optional(),
@@ -73,7 +73,7 @@ export const invoicesApi = {
     path: '/api/invoices/:id',
     summary: 'Get an invoice with its lines and payments',
     access: OFFICE_OR_CUSTOMER,
-    topics: ['invoices', 'customers'],
+    topics: ['invoices', 'customers', 'mail'],
     input: one,
     output: InvoiceDetail,
   }),

@@ -3,7 +3,7 @@ import { count } from '../company/format';
 import { Amount, Id, Version } from '../contract/fields';
 import { MailStatus } from '../mail/api';
 import { ChargeKind, Tax } from './charge';
-import { TaxTotal } from './totals';
+import { taxLabel, TaxTotal } from './totals';
 import { Review } from './work-charges';
 
 /** A credit note, a write-off and an opening balance in the customer's favour have negative amounts. */
@@ -106,6 +106,8 @@ export const InvoiceDetail = Invoice.extend({
   against: z.object({ id: Id, number: z.string() }).nullable(),
   credits: z.array(z.object({ id: Id, kind: InvoiceKind, number: z.string(), total: Amount })),
   settlements: z.array(Settlement),
+  /** What the customer has said is on its way by cheque or transfer. */
+  announced: Amount,
 });
 export type InvoiceDetail = z.infer<typeof InvoiceDetail>;
 
@@ -119,6 +121,30 @@ export function statusOn(
 
 export function invoiceTitle({ kind, number }: Pick<Invoice, 'kind' | 'number'>): string {
   return number ? `${INVOICE_KIND_NAMES[kind]} ${number}` : 'Draft invoice';
+}
+
+export type Sums = Pick<InvoiceDetail, 'status' | 'subtotal' | 'taxes' | 'total' | 'balance'>;
+
+/** The sums beneath an invoice's lines: the same on screen, on the pay page and in the PDF. */
+export function sumsOf({
+  status,
+  subtotal,
+  taxes,
+  total,
+  balance,
+}: Sums): { label: string; amount: number; strong?: boolean }[] {
+  const isPartSettled = total > 0 && status !== 'draft' && status !== 'void' && balance !== total;
+  return [
+    ...(taxes.length > 0 ? [{ label: 'Subtotal', amount: subtotal }] : []),
+    ...taxes.map((tax) => ({ label: taxLabel(tax), amount: tax.amount })),
+    { label: 'Total', amount: total, strong: !isPartSettled },
+    ...(isPartSettled
+      ? [
+          { label: 'Paid or credited', amount: balance - total },
+          { label: 'Balance due', amount: balance, strong: true },
+        ]
+      : []),
+  ];
 }
 
 /** Heads the lines of one job: "Order 1042 · 120 Quarry Rd · PO 778". */
@@ -139,7 +165,10 @@ export function byJob(lines: readonly InvoiceLine[]): { heading: string; lines: 
     const heading = jobHeading(line);
     if (!jobs.get(heading)?.push(line)) jobs.set(heading, [line]);
   }
-  return [...jobs].map(([heading, own]) => ({ heading, lines: own }));
+  return [...jobs].map(([heading, own], index) => ({
+    heading: heading || (index > 0 ? 'Other charges' : ''),
+    lines: own,
+  }));
 }
 
 /** What an invoice is for, in a few words. */

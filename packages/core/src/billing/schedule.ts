@@ -24,10 +24,11 @@ export function invoiceDay(schedule: Schedule, date: string): string | null {
 
 /** Whether an invoice has passed one of `reminderDays` after its due date since it was last reminded of. */
 export function reminderIsDue(
-  { dueDate, remindedOn }: { dueDate: string; remindedOn: string | null },
+  { dueDate, remindedOn }: { dueDate: string | null; remindedOn: string | null },
   reminderDays: readonly number[],
   today: string,
 ): boolean {
+  if (!dueDate) return false;
   return reminderDays
     .map((days) => addDays(dueDate, days))
     .some((day) => day <= today && day > (remindedOn ?? ''));

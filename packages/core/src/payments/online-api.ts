@@ -3,7 +3,7 @@ import { ADMIN, OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
 import { InvoiceDetail } from '../billing/invoice';
 import { CompanyProfile } from '../company/company';
 import { endpoint } from '../contract/endpoint';
-import { Amount, Download, Id, Nothing, optionalText, ref, text } from '../contract/fields';
+import { Download, Id, Nothing, optionalText, ref, text } from '../contract/fields';
 import { PositiveAmount } from './api';
 import { ProviderName } from './payment';
 
@@ -101,9 +101,8 @@ export const payLinkApi = {
         total: true,
         balance: true,
         processing: true,
+        announced: true,
       }),
-      /** What the customer has said is on its way by cheque or transfer. */
-      announced: Amount,
     }),
   }),
   pdf: endpoint({
@@ -147,7 +146,12 @@ export const ProviderStatus = z.object({
 });
 export type ProviderStatus = z.infer<typeof ProviderStatus>;
 
-const bundledPage = z.object({ companyId: Id, paymentId: Id, signature: z.string().max(100) });
+const bundledPage = z.object({
+  companyId: Id,
+  paymentId: Id,
+  signature: z.string().max(100),
+  back: z.string().max(1000),
+});
 
 export const providersApi = {
   status: endpoint({

@@ -27,6 +27,9 @@ export type PaymentSource = z.infer<typeof PaymentSource>;
 export const PaymentStatus = z.enum(['started', 'abandoned', 'pending', 'confirmed', 'failed', 'refunded']);
 export type PaymentStatus = z.infer<typeof PaymentStatus>;
 
+/** A bank debit takes four business days, and Stripe repeats a webhook for three more. */
+export const LONGEST_DEBIT_DAYS = 10;
+
 export const ReturnKind = z.enum(['refund', 'bounce', 'dispute']);
 export type ReturnKind = z.infer<typeof ReturnKind>;
 

@@ -13,7 +13,7 @@ import { haulerWithBooks } from './testing/books';
 
 const server = serverForFile();
 
-test('M1: 3.2 t with 2 included at $60 a ton bills exactly $72.00', async () => {
+test('3.2 t with 2 included at $60 a ton bills exactly $72.00', async () => {
   const books = await haulerWithBooks(server);
   const order = await books.completed({ tons: '3.2', poNumber: '778' });
   expect(await books.invoices()).toMatchObject([
@@ -32,7 +32,7 @@ test('M1: 3.2 t with 2 included at $60 a ton bills exactly $72.00', async () => 
   ]);
 });
 
-test('M2: gross 41,260 lb less tare 34,780 lb bills $74.40 of overage', async () => {
+test('gross 41,260 lb less tare 34,780 lb bills $74.40 of overage', async () => {
   const books = await haulerWithBooks(server);
   const { id } = await books.assigned();
   await books.call(stopsApi.complete, { id, ticket: { gross: '41260', tare: '34780', unit: 'lb' } });
@@ -51,7 +51,7 @@ test('a load with no ticket waits for review, and goes out when the ticket comes
   expect(await books.invoices()).toMatchObject([{ status: 'sent', total: 41_000, reviews: [] }]);
 });
 
-test('M5: a lower weight makes a credit with its tax and a higher one a further charge, leaving the invoice alone', async () => {
+test('a lower weight makes a credit with its tax and a higher one a further charge, leaving the invoice alone', async () => {
   const books = await haulerWithBooks(server);
   await books.call(companyApi.update, { taxRate: '10' });
   const { id } = await books.completed({ tons: '3.2' });
@@ -85,7 +85,7 @@ test('with auto-send off, a corrected weight changes the draft in place', async 
   }
 });
 
-test('M11: with no price for a 30 yd swap, a draft names it, and bulk issue leaves it', async () => {
+test('with no price for a 30 yd swap, a draft names it, and bulk issue leaves it', async () => {
   const books = await haulerWithBooks(server);
   const order = await books.completed({ size: 30, tons: '4' });
   const [draft] = await books.invoices({ orderId: order.id });
@@ -101,7 +101,7 @@ test('M11: with no price for a 30 yd swap, a draft names it, and bulk issue leav
   expect(await books.invoices()).toMatchObject([{ id: draft!.id, status: 'sent', total: 51_000 }]);
 });
 
-test('M12: 50 completions at once, some rolled back, leave no gap or repeat in the numbers', async () => {
+test('50 completions at once, some rolled back, leave no gap or repeat in the numbers', async () => {
   const books = await haulerWithBooks(server);
   const sites = [books.site, (await books.addCustomer('B')).site, (await books.addCustomer('C')).site];
   const orders = [];
@@ -124,7 +124,7 @@ test('M12: 50 completions at once, some rolled back, leave no gap or repeat in t
 test.each([
   ['3', [40_000, 38_000, 6000]],
   ['1.5', [40_000, 38_000]],
-])('M14: a flat-rate rental whose free pickup weighs %s t', async (tons, totals) => {
+])('a flat-rate rental whose free pickup weighs %s t', async (tons, totals) => {
   const books = await haulerWithBooks(server);
   const rows = [
     priceRow({ serviceType: 'delivery', price: 40_000 }),
@@ -140,7 +140,7 @@ test.each([
 });
 
 test.each([true, false])(
-  'W3: a dry-run fee waits for review, without holding up the second attempt (charged: %s)',
+  'a dry-run fee waits for review, without holding up the second attempt (charged: %s)',
   async (charge) => {
     const books = await haulerWithBooks(server);
     await books.call(billingSettingsApi.update, { dryRunFee: 9500 });

@@ -10,6 +10,7 @@ import { sum } from '@haulyard/core/money/money';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 import { allocate, applyCredit } from './allocations';
+import { mailInvoice } from './documents/mail-documents';
 import { addLines, type NewInvoiceLine, startDraft } from './drafts';
 import { originOf } from './edit-draft';
 import { enterInBooks } from './issue';
@@ -62,6 +63,7 @@ export async function creditLines(
   if (writeOffs[0] && (await lockInvoice(work, id)).balance > 0)
     await writeOff(work, { id, reason: writeOffs[0].note });
   await applyCredit(work, invoice.customerId);
+  if (work.company.autoSend) await mailInvoice(work, credit);
   return credit;
 }
 

@@ -6,6 +6,7 @@ import { type Insertable, sql } from 'kysely';
 import { nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
 import { accountChanged, lockAccounts } from './ledger';
+import { billedCustomer } from './queries';
 import { billingSettings } from './settings';
 import type { BillingTables, InvoiceRow } from './tables';
 
@@ -54,11 +55,7 @@ export interface Draft extends InvoiceRow {
 export async function refreshDraft(work: Work, { id, customerId }: DraftRef): Promise<Draft> {
   const { db } = work;
   const { taxableKinds } = await billingSettings(work);
-  const customer = await db
-    .selectFrom('customers')
-    .select('taxExempt')
-    .where('id', '=', customerId)
-    .executeTakeFirstOrThrow();
+  const customer = await billedCustomer(work, customerId);
   const reviews = await db.selectFrom('invoiceReviews').selectAll().where('invoiceId', '=', id).execute();
   const lines = await db
     .selectFrom('invoiceLines')

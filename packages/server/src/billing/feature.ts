@@ -1,15 +1,24 @@
 import { invoicesApi } from '@haulyard/core/billing/api';
+import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import { billingSettingsApi, extraItemsApi, taxRatesApi } from '@haulyard/core/billing/settings-api';
-import { route } from '../http/route';
+import { openRoute, route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { priceOrder } from './bill-order';
+import { billingRun } from './billing-run';
 import { setPreferences, setSiteBilling, updateBillingSettings } from './change-settings';
 import { creditLines, writeOff } from './credit';
+import { invoicePdf } from './documents/invoice-pdf';
+import { mailInvoicePdf, sendInvoice, sendStatement } from './documents/mail-documents';
+import { statementPdf } from './documents/statement-pdf';
+import { earningsOf } from './earnings';
 import { createDraft, decideReview, editDraft, removeDraft } from './edit-draft';
 import { archiveExtraItem, saveExtraItem } from './extra-items';
 import { getInvoice } from './get-invoice';
 import { issueInvoice, issueMany } from './issue-by-hand';
 import { listInvoices } from './list-invoices';
+import { payLinkOf, revokePayLink } from './pay-links';
+import { accountOf, listDebtors, listLedger, overview } from './receivables';
+import { remindNow } from './reminders';
 import { retaxDrafts } from './retax-drafts';
 import { billingSettings, siteBilling } from './settings';
 import { removeTaxRate, saveTaxRate } from './tax-rates';
@@ -31,6 +40,19 @@ export const billing: Feature = {
     route(invoicesApi.void, voidInvoice),
     route(invoicesApi.credit, async (work, input) => getInvoice(work, (await creditLines(work, input)).id)),
     route(invoicesApi.writeOff, async (work, input) => getInvoice(work, (await writeOff(work, input)).id)),
+    openRoute(invoicesApi.pdf, ({ asCaller }, { id }) => invoicePdf(asCaller, id)),
+    route(invoicesApi.send, sendInvoice),
+    route(invoicesApi.payLink, async (work, { id }) => ({ url: await payLinkOf(work, id) })),
+    route(invoicesApi.revokePayLink, revokePayLink),
+    route(invoicesApi.earnings, earningsOf),
+
+    route(receivablesApi.overview, overview),
+    route(receivablesApi.ageing, listDebtors),
+    route(receivablesApi.account, accountOf),
+    route(receivablesApi.ledger, listLedger),
+    openRoute(receivablesApi.statement, ({ asCaller }, range) => statementPdf(asCaller, range)),
+    route(receivablesApi.sendStatement, sendStatement),
+    route(receivablesApi.remind, remindNow),
 
     route(billingSettingsApi.get, billingSettings),
     route(billingSettingsApi.update, updateBillingSettings),
@@ -47,5 +69,6 @@ export const billing: Feature = {
     route(extraItemsApi.save, saveExtraItem),
     route(extraItemsApi.archive, archiveExtraItem),
   ],
-  jobs: [retaxDrafts],
+  jobs: [retaxDrafts, mailInvoicePdf],
+  schedules: [billingRun],
 };

@@ -1,23 +1,29 @@
 import { type InvoiceDetail, invoiceTitle, type Settlement } from '@haulyard/core/billing/invoice';
 import { notFound } from '@haulyard/core/contract/errors';
 import { paymentLabel } from '@haulyard/core/payments/payment';
+import { sql } from 'kysely';
 import type { Work } from '../runtime/work';
 import { addressee } from './issue';
 import { selectInvoices, shown } from './list-invoices';
-import { creditsOn, linesOf } from './queries';
+import { billedCustomer, creditsOn, linesOf } from './queries';
 import type { InvoiceRow } from './tables';
 
-export async function getInvoice(work: Work, id: string): Promise<InvoiceDetail> {
+const announced = sql<number>`(
+  select coalesce(sum(target.amount), 0)::bigint from payment_targets target where target.invoice_id = invoices.id
+    and (select status = 'pending' and source = 'bundled' from payments where id = target.payment_id)
+)`;
+
+export async function getInvoice(
+  work: Work,
+  id: string,
+): Promise<InvoiceDetail & Pick<InvoiceRow, 'sealedPayToken'>> {
   const { db } = work;
   const invoice = await selectInvoices(work)
+    .select(announced.as('announced'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
   if (invoice.status === 'draft' && work.actor?.role === 'customer') throw notFound();
-  const customer = await db
-    .selectFrom('customers')
-    .selectAll()
-    .where('id', '=', invoice.customerId)
-    .executeTakeFirstOrThrow();
+  const customer = await billedCustomer(work, invoice.customerId);
   const against = invoice.againstId
     ? await db
         .selectFrom('invoices')

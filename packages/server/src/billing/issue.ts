@@ -2,10 +2,13 @@ import { invoiceTitle, NUMBER_PREFIXES } from '@haulyard/core/billing/invoice';
 import { addDays } from '@haulyard/core/calendar/dates';
 import { sql } from 'kysely';
 import { nextNumber } from '../database/counters';
+import { autopay } from '../payments/charge-saved-method';
 import type { Work } from '../runtime/work';
 import { applyCredit } from './allocations';
+import { mailInvoice } from './documents/mail-documents';
 import { deleteDraft, type Draft, type DraftRef, refreshDraft, startDraft } from './drafts';
 import { post } from './ledger';
+import { billedCustomer } from './queries';
 import type { InvoiceRow } from './tables';
 
 export function addressee({ name, billingAddress }: { name: string; billingAddress: string }): string {
@@ -19,11 +22,7 @@ export async function enterInBooks(
   issuedOn = work.today,
 ): Promise<InvoiceRow> {
   const { id, customerId, kind, total } = draft;
-  const customer = await work.db
-    .selectFrom('customers')
-    .select(['name', 'billingAddress', 'termsDays'])
-    .where('id', '=', customerId)
-    .executeTakeFirstOrThrow();
+  const customer = await billedCustomer(work, customerId);
   const issued = await work.db
     .updateTable('invoices')
     .set({
@@ -57,7 +56,8 @@ export async function issueDraft(work: Work, draft: Draft, { send = true } = {})
   if (draft.reviews.length > 0) await closeReviews(work, draft);
   const invoice = await enterInBooks(work, draft);
   await applyCredit(work, invoice.customerId);
-  if (send) work.changed('mail');
+  await autopay(work, invoice);
+  if (send) await mailInvoice(work, invoice);
   return invoice;
 }
 

@@ -1,6 +1,7 @@
 import { notFound } from '@haulyard/core/contract/errors';
 import type { Insertable } from 'kysely';
 import { lock } from '../database/locks';
+import { owesLess } from '../payments/close-pages';
 import type { Work } from '../runtime/work';
 import type { BillingTables, InvoiceRow } from './tables';
 
@@ -11,6 +12,7 @@ export async function post(work: Work, ...entries: NewEntry[]): Promise<void> {
   await work.db.insertInto('ledgerEntries').values(entries).execute();
   for (const entry of entries) {
     accountChanged(work, entry.customerId);
+    if (entry.amount < 0) await owesLess(work, entry.customerId);
   }
 }
 

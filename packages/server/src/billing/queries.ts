@@ -1,5 +1,5 @@
 import { invalid } from '@haulyard/core/contract/errors';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database/tables';
 import type { Work } from '../runtime/work';
 import type { InvoiceRow, LineRow } from './tables';
@@ -32,6 +32,10 @@ export function creditsOn({ db }: Work, invoiceId: string): Promise<InvoiceRow[]
     .where('status', '!=', 'void')
     .orderBy('position')
     .execute();
+}
+
+export function billedCustomer({ db }: Work, id: string): Promise<Selectable<Database['customers']>> {
+  return db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export async function siteAsPrinted({ db }: Work, customerId: string, id: string): Promise<string> {

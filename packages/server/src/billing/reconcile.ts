@@ -76,7 +76,11 @@ export async function reconcile(
     drafts.push(...closed.map(({ invoiceId }) => invoiceId));
   }
 
-  const record = { terms: JSON.stringify(terms), due: JSON.stringify(due) };
+  const record = {
+    terms: JSON.stringify(terms),
+    due: JSON.stringify(due),
+    through: subject.origin.serviceDate,
+  };
   await db
     .insertInto('billedWork')
     .values({ subjectId: subject.id, ...record })

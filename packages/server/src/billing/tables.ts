@@ -12,7 +12,7 @@ export interface BillingTables {
   siteBilling: CompanyRow & SiteBilling & { siteId: string };
   taxRates: CompanyRecord & Tax;
   extraItems: CompanyRecord & { name: string; price: number; archived: Generated<boolean> };
-  billedWork: CompanyRow & { subjectId: string; terms: Json<unknown>; due: Json<Due> };
+  billedWork: CompanyRow & { subjectId: string; terms: Json<unknown>; due: Json<Due>; through: string };
   invoices: CompanyRecord &
     Pick<Invoice, 'number' | 'customerId' | 'orderId' | 'collectsUntil' | 'issuedOn' | 'dueDate'> &
     Pick<Invoice, 'accountingId' | 'syncState' | 'syncError'> &

@@ -6,6 +6,7 @@ import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 import { applyCredit, release } from './allocations';
+import { mailInvoice } from './documents/mail-documents';
 import { addLines, refreshDraft, startDraft } from './drafts';
 import { originOf } from './edit-draft';
 import { lockInvoice, post } from './ledger';
@@ -22,6 +23,12 @@ export async function voidInvoice(
   const draftId = redraft && invoice.kind === 'invoice' ? await copyToDraft(work, invoice) : null;
   for (const one of [...(await creditsOn(work, id)), invoice]) await strikeOut(work, one, reason);
   await applyCredit(work, invoice.customerId);
+  const mailed = work.db
+    .selectFrom('mails')
+    .select('id')
+    .where('aboutId', '=', id)
+    .where('status', 'in', ['queued', 'sent']);
+  if (await mailed.executeTakeFirst()) await mailInvoice(work, invoice);
   return { draftId };
 }
 

@@ -81,3 +81,12 @@ export interface Processor extends PaymentProvider {
     request: Sum & { paymentId: string; providerPaymentId: string; returnId: string },
   ): Promise<ReturnEvent>;
 }
+
+export function webhookPath(provider: ProviderName, companyId: string): string {
+  return `/api/webhooks/payments/${provider}/${companyId}`;
+}
+
+/** Stripe keeps a hosted page, and an idempotency key, for 24 hours. */
+export function isRecent(moment: string, now: Date): boolean {
+  return +now - Date.parse(moment) < 23 * 3_600_000;
+}

@@ -32,7 +32,7 @@ export async function addPayment(work: Work, fields: PaymentFields, targets: Sha
 }
 
 /** No more of each share than its invoice still needs. */
-async function stillOwed(
+export async function stillOwed(
   work: Work,
   customerId: string,
   shares: { id: string; amount?: number }[],
@@ -42,6 +42,11 @@ async function stillOwed(
     id,
     amount: Math.min(amount, owed.get(id.toLowerCase()) ?? 0),
   }));
+}
+
+export async function isAllOwed(work: Work, customerId: string, shares: Share[]): Promise<boolean> {
+  const owed = await stillOwed(work, customerId, shares);
+  return owed.every(({ amount }, index) => amount === shares[index]!.amount);
 }
 
 /** The money has arrived: it pays what it was meant for, then the oldest invoices, and the rest is credit. */

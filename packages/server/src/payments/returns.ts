@@ -1,6 +1,5 @@
 import { formatFor } from '@haulyard/core/company/format';
-import { conflict, invalid } from '@haulyard/core/contract/errors';
-import { sum } from '@haulyard/core/money/money';
+import { conflict } from '@haulyard/core/contract/errors';
 import { paymentLabel, returnAdvances, returnName, type ReturnStatus } from '@haulyard/core/payments/payment';
 import { audit } from '../audit/audit';
 import { applyCredit, release } from '../billing/allocations';
@@ -74,23 +73,4 @@ export async function bouncePayment(
     id,
     `Took back a payment of ${formatFor(work.company).money(amount)}: ${reason}`,
   );
-}
-
-export async function refundPayment(
-  work: Work,
-  { id, amount, reason }: { id: string; amount: number; reason: string },
-): Promise<void> {
-  const payment = await lockPayment(work, id);
-  if (payment.status !== 'confirmed') throw conflict('Only a received payment can be refunded.');
-  const { money } = formatFor(work.company);
-  const underWay = await work.db
-    .selectFrom('paymentReturns')
-    .select('amount')
-    .where((eb) => eb.and({ paymentId: id, status: 'pending' }))
-    .execute();
-  const left = payment.amount - payment.returned - sum(underWay.map((one) => one.amount));
-  if (amount > left) throw invalid('amount', `At most ${money(left)} is left to refund.`);
-  const refund = await addReturn(work, payment, { kind: 'refund', amount, reason });
-  await moveReturn(work, refund, 'done');
-  await audit(work, 'payments', id, `Refunded ${money(amount)}: ${reason}`);
 }

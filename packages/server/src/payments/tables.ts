@@ -7,7 +7,10 @@ export interface PaymentTables {
   payments: CompanyRecord &
     Pick<Payment, 'customerId' | 'invoiceId' | 'amount' | 'status' | 'method' | 'source' | 'date'> &
     Defaulted<Pick<Payment, 'returned' | 'unapplied' | 'reference'> & { position: number }> &
-    Record<'providerPaymentId' | 'authorisationId' | 'sealedUrl' | 'failure', string | null> & {
+    Record<
+      'providerPaymentId' | 'requestHash' | 'authorisationId' | 'sealedUrl' | 'failure',
+      string | null
+    > & {
       createdAt: Timestamp;
     };
   paymentTargets: CompanyRow & { paymentId: string; invoiceId: string; amount: number; position: number };

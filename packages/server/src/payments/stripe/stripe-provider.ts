@@ -31,7 +31,14 @@ function explain(error: unknown): never {
     error instanceof Stripe.errors.StripeError &&
     error.rawType !== 'idempotency_error' &&
     [400, 401, 402, 403, 404].includes(error.statusCode ?? 0);
-  throw isRefusal ? new ProviderRefusal(error.message) : error;
+  if (!isRefusal) throw error;
+  // Stripe's words for these quote part of the key, and a customer may read ours.
+  const isAboutKey = error.statusCode === 401 || error.statusCode === 403;
+  throw new ProviderRefusal(
+    isAboutKey
+      ? "Stripe refused the hauler's key: it is wrong, revoked or lacks a permission."
+      : error.message,
+  );
 }
 
 // Stripe debits bank accounts in US dollars only.

@@ -1,0 +1,93 @@
+import { LONG_RENTAL_DAYS } from '@haulyard/core/billing/rent';
+import { firstOfMonth } from '@haulyard/core/billing/schedule';
+import { addDays, momentAt } from '@haulyard/core/calendar/dates';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Database } from '../database/tables';
+import { forEachCompany, type Schedule } from '../jobs/job';
+import { type Transact, transactIn } from '../payments/transact';
+import type { Work } from '../runtime/work';
+import { chargeRent } from './bill-rent';
+import { type DraftRef, lockDraft } from './drafts';
+import { advanceDraft } from './issue';
+import { lockAccounts } from './ledger';
+import { customersToRemind, remindIfDue } from './reminders';
+
+/** Invoices and reminders wait for the company's morning. */
+const OPENS_AT = '06:00';
+
+export const billingRun: Schedule = {
+  name: 'billingRun',
+  cron: '5 * * * *',
+  run: (services) =>
+    forEachCompany(services, async (companyId) => {
+      const transact = transactIn(services, companyId);
+      if (
+        await transact(async ({ company, today, now }) => now >= momentAt(company.timezone, today, OPENS_AT))
+      )
+        await runBilling(transact);
+    }),
+};
+
+/**
+ * Does whatever has fallen due, so a run that was missed or cut short is made up by the next. Each account has a
+ * transaction of its own: completions go on meanwhile, and one failure holds up no other account.
+ */
+export async function runBilling(transact: Transact): Promise<void> {
+  const failures: unknown[] = [];
+  async function forEach<Item>(
+    list: (work: Work) => Promise<Item[]>,
+    step: (work: Work, item: Item) => Promise<void>,
+  ): Promise<void> {
+    for (const item of await transact(list))
+      await transact((work) => step(work, item)).catch((error) => failures.push(error));
+  }
+  // Rent comes first, so that it is on the month's invoice.
+  await forEach(customersOwingRent, chargeMonthsRent);
+  await forEach(draftsFallenDue, async (work, draft) => {
+    if (await lockDraft(work, draft)) await advanceDraft(work, draft);
+  });
+  await forEach(customersToRemind, remindIfDue);
+  if (failures.length > 0)
+    throw new AggregateError(failures.slice(0, 5), `${failures.length} accounts could not be billed`);
+}
+
+const lastMonthEnd = ({ today }: Work): string => addDays(firstOfMonth(today), -1);
+
+function longRentals(work: Work): SelectQueryBuilder<Database, 'rentals', object> {
+  const monthEnd = lastMonthEnd(work);
+  return work.db
+    .selectFrom('rentals')
+    .where('status', '=', 'active')
+    .where('dailyRent', '>', 0)
+    .where('startedOn', '<=', addDays(monthEnd, -LONG_RENTAL_DAYS))
+    .where('createdAt', '<', momentAt(work.company.timezone, firstOfMonth(work.today)).toISOString())
+    .where(
+      sql<boolean>`not exists (select from billed_work where subject_id = rentals.id and through >= ${monthEnd} offset 0)`,
+    );
+}
+
+async function customersOwingRent(work: Work): Promise<string[]> {
+  const rows = await longRentals(work).select('customerId').distinct().execute();
+  return rows.map(({ customerId }) => customerId);
+}
+
+async function chargeMonthsRent(work: Work, customerId: string): Promise<void> {
+  await lockAccounts(work, customerId);
+  const drafts = new Set<string>();
+  for (const rental of await longRentals(work).selectAll().where('customerId', '=', customerId).execute())
+    for (const id of await chargeRent(work, rental, lastMonthEnd(work))) drafts.add(id);
+  for (const id of drafts) await advanceDraft(work, { id, customerId });
+}
+
+async function draftsFallenDue({ db, company, today }: Work): Promise<DraftRef[]> {
+  if (!company.autoSend) return [];
+  return db
+    .selectFrom('invoices')
+    .select(['id', 'customerId'])
+    .where('status', '=', 'draft')
+    .where('collectsUntil', '<=', today)
+    .where('total', '>=', 0)
+    .where(sql<boolean>`not exists (select from invoice_reviews where invoice_id = invoices.id)`)
+    .orderBy('position')
+    .execute();
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { invoiceTitle } from '@haulyard/core/billing/invoice';
+import { formatFor } from '@haulyard/core/company/format';
+import { conflict, invalid } from '@haulyard/core/contract/errors';
+import { audit } from '../../audit/audit';
+import { storeFile } from '../../files/files';
+import { enqueue, type Job } from '../../jobs/job';
+import type { Letter } from '../../mail/letter';
+import { sendMail } from '../../mail/send-mail';
+import { transactIn } from '../../payments/transact';
+import type { Work } from '../../runtime/work';
+import { lockInvoice } from '../ledger';
+import { type ListedInvoice, selectInvoices } from '../list-invoices';
+import { payLinkOf } from '../pay-links';
+import { billedCustomer } from '../queries';
+import type { InvoiceRow } from '../tables';
+import { invoicePdf } from './invoice-pdf';
+import type { Paper } from './paper';
+import { statementPdf, type StatementRange } from './statement-pdf';
+
+export const NO_EMAIL = 'This customer has no billing email.';
+
+/** Mails an issued invoice or credit note, unless there is nobody to mail it to. */
+export async function mailInvoice(
+  work: Work,
+  { id, customerId }: InvoiceRow,
+  given?: string,
+): Promise<string | null> {
+  const to = given ?? (await billedCustomer(work, customerId)).billingEmail;
+  if (!to) return null;
+  // With no mail server no PDF is made for nobody. Should the mail go out later, its link leads to one.
+  if (work.services.mailer)
+    await enqueue(work, mailInvoicePdf, { id, to, fileId: randomUUID() }, { queue: 'invoice mail' });
+  else await writeInvoiceMail(work, id, to);
+  return to;
+}
+
+export async function sendInvoice(work: Work, { id, to }: { id: string; to?: string }): Promise<void> {
+  const invoice = await lockInvoice(work, id);
+  if (invoice.status === 'draft') throw conflict('Issue this draft first.');
+  const sentTo = await mailInvoice(work, invoice, to);
+  if (!sentTo) throw invalid('to', `${NO_EMAIL} Enter an address.`);
+  await audit(work, 'invoices', id, `Asked for ${invoiceTitle(invoice)} to be mailed to ${sentTo}`);
+}
+
+export const mailInvoicePdf: Job<{ id: string; to: string; fileId: string }> = {
+  name: 'mailInvoice',
+  attempts: 6,
+  async run({ services, companyId, lastAttempt }, { id, to, fileId }) {
+    const transact = transactIn(services, companyId);
+    await transact((work) => payLinkOf(work, id));
+    // At the last attempt the mail goes with its link alone, rather than not at all.
+    const paper = lastAttempt ? null : await invoicePdf(transact, id);
+    await transact(async (work) => {
+      const isDone = await work.db
+        .selectFrom('files')
+        .select('id')
+        .where('id', '=', fileId)
+        .executeTakeFirst();
+      if (!isDone) await writeInvoiceMail(work, id, to, paper ? await attach(work, paper, fileId) : []);
+    });
+  },
+};
+
+async function attach(
+  work: Work,
+  { body, contentType, filename }: Paper,
+  id?: string,
+): Promise<Letter['attachments']> {
+  return [{ filename, fileId: await storeFile(work, body, { id, contentType }) }];
+}
+
+function standingOf(work: Work, { status, total, balance, dueDate, processing }: ListedInvoice): string {
+  const { money, date } = formatFor(work.company);
+  if (status === 'void') return 'It has been voided, so there is nothing to pay.';
+  if (total < 0) return 'It has been taken off your balance.';
+  if (balance === 0) return 'It is paid in full. Thank you.';
+  if (processing) return 'Your payment is being processed, so there is nothing for you to do.';
+  return `${money(balance)} is due by ${date(dueDate!)}.`;
+}
+
+async function writeInvoiceMail(
+  work: Work,
+  id: string,
+  to: string,
+  attachments?: Letter['attachments'],
+): Promise<void> {
+  const invoice = await selectInvoices(work).where('id', '=', id).executeTakeFirstOrThrow();
+  const { summary, poNumber, total, balance, processing, status } = invoice;
+  const title = invoiceTitle(invoice);
+  await sendMail(work, {
+    to: [to],
+    aboutId: id,
+    subject: `${title} from ${work.company.name}${status === 'void' ? ' is void' : ''}`,
+    paragraphs: [
+      `${title} comes to ${formatFor(work.company).money(Math.abs(total))}. ${standingOf(work, invoice)}`,
+      [summary, poNumber && `PO ${poNumber}`].filter(Boolean).join('\n'),
+    ],
+    button: {
+      label: balance > 0 && !processing ? 'View and pay' : 'View online',
+      url: await payLinkOf(work, id),
+    },
+    attachments,
+  });
+}
+
+export async function sendStatement(work: Work, range: StatementRange): Promise<void> {
+  const { id, billingEmail } = await billedCustomer(work, range.customerId);
+  if (!billingEmail) throw conflict(NO_EMAIL);
+  const { date, money } = formatFor(work.company);
+  const paper = await statementPdf((operation) => operation(work), range);
+  await sendMail(work, {
+    to: [billingEmail],
+    aboutId: id,
+    subject: `Your statement from ${work.company.name}`,
+    paragraphs: [
+      `Your statement for ${date(range.from)} to ${date(range.to)} is attached.`,
+      paper.closing < 0
+        ? `It ends ${money(-paper.closing)} in credit.`
+        : `It ends with a balance of ${money(paper.closing)}.`,
+    ],
+    attachments: await attach(work, paper),
+  });
+}
