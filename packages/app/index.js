@@ -1,6 +1,7 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
+import './src/device/background';
 import { App } from './src/App';
 
 AppRegistry.registerComponent(name, () => App);

@@ -1,6 +1,7 @@
 import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const server = process.env.HAULYARD_SERVER ?? 'http://127.0.0.1:3000';
@@ -23,8 +24,35 @@ const worklets = () =>
     ],
   });
 
+/** `device/install.web.ts` registers the worker, for drivers. A new version takes over once the app has been closed. */
+const installable = () =>
+  VitePWA({
+    injectRegister: false,
+    manifest: {
+      name: 'Haulyard',
+      short_name: 'Haulyard',
+      theme_color: '#ffffff',
+      background_color: '#131315',
+      icons: [192, 512].flatMap((size) =>
+        ['any', 'maskable'].map((purpose) => ({
+          src: `/icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose,
+        })),
+      ),
+    },
+    workbox: {
+      globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,mjs,css}', 'assets/*-latin-*.woff2'],
+      // The server has pages of its own, such as tracking and payment, which the worker must leave alone.
+      navigateFallbackAllowlist: [/^\/($|\?|(route|stops|loads|shift|inspect|outbox|messages|profile)\b)/],
+      clientsClaim: true,
+      inlineWorkboxRuntime: true,
+    },
+  });
+
 export default defineConfig(({ mode }) => ({
-  plugins: [react(), worklets()],
+  plugins: [react(), worklets(), installable()],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: {

@@ -2,6 +2,7 @@ import { text } from '@haulyard/core/contract/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useSession } from '../api';
+import { ScanButton } from '../device/ScanButton';
 import { Form, SubmitButton, TextField, useForm } from '../forms';
 import { useParams } from '../navigation';
 import { Link } from '../ui';
@@ -33,6 +34,7 @@ export function ServerScreen(): ReactNode {
           {...form.field('address')}
         />
         <SubmitButton form={form} title="Connect" />
+        <ScanButton title="Scan your invite" onScan={(link) => form.set('address', link)} />
       </Form>
     </Doorway>
   );

@@ -1,4 +1,12 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readDir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import type { PickedFile } from '../files/picked-file';
 
 // The picker leaves its photos among the caches, which the system empties when it likes.
@@ -8,6 +16,11 @@ const pathOf = (id: string): string => `${FOLDER}/${id}.jpg`;
 export async function writePhoto(id: string, { uri }: PickedFile): Promise<void> {
   await mkdir(FOLDER);
   await copyFile(decodeURI(uri), pathOf(id));
+}
+
+export async function writeDrawing(id: string, pngBase64: string): Promise<void> {
+  await mkdir(FOLDER);
+  await writeFile(pathOf(id), pngBase64, 'base64');
 }
 
 /** For an `Image`. Undefined once the photo has left the device. */

@@ -11,12 +11,16 @@ interface Kept {
 
 const store = createStore('haulyard-photos', 'photos');
 
-export async function writePhoto(id: string, { blob }: PickedFile): Promise<void> {
+export async function writePhoto(id: string, { blob }: Pick<PickedFile, 'blob'>): Promise<void> {
   await set(
     id,
     { bytes: await blob.arrayBuffer(), type: blob.type, keptAt: Date.now() } satisfies Kept,
     store,
   );
+}
+
+export async function writeDrawing(id: string, pngBase64: string): Promise<void> {
+  await writePhoto(id, { blob: await (await fetch(`data:image/png;base64,${pngBase64}`)).blob() });
 }
 
 export async function photoUri(id: string): Promise<string | undefined> {

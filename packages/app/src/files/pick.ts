@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { askFor } from '../device/permissions';
 import { PHOTO_EDGE, PHOTO_QUALITY, type PhotoSource, type PickedFile } from './picked-file';
 
 async function opened(name: string, uri: string): Promise<PickedFile> {
@@ -28,6 +29,9 @@ const PHOTO_FAILURES = {
 
 /** A downscaled photo, or null when the person cancels. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedFile | null> {
+  // The picker leaves asking to an app whose manifest names the camera.
+  if (source === 'camera' && (await askFor('camera')) === 'denied')
+    throw new Error(PHOTO_FAILURES.permission);
   const { assets, errorCode } = await (source === 'camera' ? launchCamera : launchImageLibrary)({
     mediaType: 'photo',
     maxWidth: PHOTO_EDGE,

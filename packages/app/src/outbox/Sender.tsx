@@ -3,11 +3,13 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { connection } from '../api/connection';
 import { listPhotos, removePhoto } from '../device/photo-files';
-import { readRecords, watchRecords } from '../device/records';
+import { readRecords, removeRecord, watchRecords } from '../device/records';
 import { COMMANDS, ownOutbox } from './outbox';
+import { DRAFTS, type KeptDraft } from './useKeptForm';
 
 const LONGEST_PAUSE_MS = 30_000;
-const ABANDONED_PHOTO_MS = 7 * 86_400_000;
+const ABANDONED_DRAFT_MS = 3 * 86_400_000;
+const ABANDONED_PHOTO_MS = 14 * 86_400_000;
 
 /** Sends the signed-in user's outbox whenever there is a chance that it will go. */
 export function Sender(): ReactNode {
@@ -43,7 +45,7 @@ export function Sender(): ReactNode {
       () => clearTimeout(timer),
     ];
     void outbox.load();
-    void removeAbandonedPhotos();
+    void removeAbandoned();
     void send();
     return () => {
       stopped = true;
@@ -53,8 +55,10 @@ export function Sender(): ReactNode {
   return null;
 }
 
-/** Photos from a form that was never saved. Every user's commands count, since several may share the device. */
-async function removeAbandonedPhotos(): Promise<void> {
+/** Forms that were never saved, and their photos. Every user's commands count, since several may share the device. */
+async function removeAbandoned(): Promise<void> {
+  for (const { key, keptAt } of await readRecords<KeptDraft>(DRAFTS))
+    if (Date.now() - keptAt > ABANDONED_DRAFT_MS) await removeRecord(key);
   const wanted = (await readRecords<Command>(COMMANDS)).flatMap(({ photoIds }) => photoIds ?? []);
   for (const { id, keptAt } of await listPhotos())
     if (!wanted.includes(id) && Date.now() - keptAt > ABANDONED_PHOTO_MS) await removePhoto(id);

@@ -1,2 +1,11 @@
 export { KeptPhoto } from './KeptPhoto';
-export { enqueue, keepPhoto, ownOutbox, useCommands, usePending } from './outbox';
+export {
+  callAs,
+  currentOwner,
+  enqueue,
+  keepDrawing,
+  keepPhoto,
+  ownOutbox,
+  useCommands,
+  usePending,
+} from './outbox';

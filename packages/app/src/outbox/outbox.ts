@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { call } from '../api/call';
 import { newId } from '../api/ids';
 import { session } from '../api/session';
-import { readPhoto, removePhoto, writePhoto } from '../device/photo-files';
+import { readPhoto, removePhoto, writeDrawing, writePhoto } from '../device/photo-files';
 import { readRecords, removeRecord, writeRecord } from '../device/records';
 import type { PickedFile } from '../files/picked-file';
 import { createStore, type Store, useStore } from '../store';
@@ -81,6 +81,13 @@ export function enqueue<E extends Endpoint>(
 export async function keepPhoto(photo: PickedFile): Promise<string> {
   const id = newId();
   await writePhoto(id, photo).catch(notSaved);
+  return id;
+}
+
+/** The same for a signature. */
+export async function keepDrawing(pngBase64: string): Promise<string> {
+  const id = newId();
+  await writeDrawing(id, pngBase64).catch(notSaved);
   return id;
 }
 

@@ -12,8 +12,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'fade'> {
   icon?: IconType;
   /** One `main` to a screen. */
   kind?: 'main' | 'plain' | 'quiet' | 'danger';
-  /** `driver` is 64 px, for gloves. `small` is smaller only where there is a pointer. */
-  size?: 'small' | 'regular' | 'driver';
+  /** `driver` is 64 px and `gloved` 56 px. `small` is smaller only where there is a pointer. */
+  size?: 'small' | 'regular' | 'gloved' | 'driver';
   loading?: boolean;
 }
 
@@ -99,6 +99,7 @@ const useStyles = makeStyles(({ colors, tones, control, wide }) => ({
   danger: { backgroundColor: tones.red.fill },
   small: { minHeight: wide ? 26 : control, minWidth: wide ? 26 : control, paddingHorizontal: wide ? 8 : 12 },
   regular: { minHeight: control, minWidth: control, paddingHorizontal: wide ? 12 : 16 },
+  gloved: { minHeight: 56, minWidth: 56, paddingHorizontal: 16 },
   driver: { minHeight: 64, minWidth: 64, paddingHorizontal: 20, gap: 10 },
   square: { paddingHorizontal: 0 },
   disabled: { opacity: 0.45 },

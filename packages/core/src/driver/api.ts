@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { DRIVER, OFFICE } from '../accounts/roles';
 import { type Endpoint, endpoint } from '../contract/endpoint';
 import { Id, Instant, Nothing, ref, text } from '../contract/fields';
-import { Completion, Failure } from '../stops/report';
+import { Order } from '../orders/api';
+import { Completion, Failure, StopResult } from '../stops/report';
 import { TicketEntry } from '../tickets/ticket';
 import { Choices, Day } from './day';
 import { Ruling } from './outcome';
@@ -78,7 +79,19 @@ export const driverApi = {
   }),
 };
 
+export const HeldReport = StopResult.extend({ order: Order });
+export type HeldReport = z.infer<typeof HeldReport>;
+
 export const heldReportsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/held-reports',
+    summary: "List the drivers' reports that wait for a decision, oldest first",
+    access: OFFICE,
+    topics: ['alerts'],
+    input: Nothing,
+    output: z.array(HeldReport),
+  }),
   settle: endpoint({
     method: 'POST',
     path: '/api/held-reports/:id/settle',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CalendarDate, Id, Instant, Point } from '../contract/fields';
 import { InspectionKind, Part } from '../inspections/inspection';
 import { Order } from '../orders/api';
+import { Leg } from '../planner/legs';
 
 /** An order as its driver sees it: with no price. */
 export const Stop = Order.pick({
@@ -65,6 +66,8 @@ export type DriverTruck = z.infer<typeof DriverTruck>;
 export const Day = z.object({
   date: CalendarDate,
   stops: z.array(Stop),
+  /** Everywhere that is left to go, the yard and the facilities included. */
+  legs: z.array(Leg),
   loads: z.array(Load),
   /** Oldest first: those that reach into the day. */
   shifts: z.array(Shift),

@@ -57,5 +57,11 @@ export function doubtAboutWeight(net: string, unit: WeightUnit, tonUnit: TonUnit
   if (tons > QUERIED_ABOVE_TONS) {
     return { verdict: 'queried', message: `${typed} is very heavy for one load. Is it the net weight?` };
   }
+  if (!TonUnit.safeParse(unit).success && Number(net) > 0 && Number(net) <= QUERIED_ABOVE_TONS) {
+    return {
+      verdict: 'queried',
+      message: `${typed} is very light. Did you mean ${net} ${WEIGHT_UNIT_NAMES[tonUnit]}?`,
+    };
+  }
   return null;
 }

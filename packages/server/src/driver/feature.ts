@@ -2,7 +2,7 @@ import { driverApi, heldReportsApi, stopCommands } from '@haulyard/core/driver/a
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { addTicket } from './add-ticket';
-import { settleReport } from './held-reports';
+import { listHeldReports, settleReport } from './held-reports';
 import { readChoices, readDay } from './read-day';
 import { endShift, startShift } from './shifts';
 import { advanceStop, reportStop, skipStop } from './take-command';
@@ -19,6 +19,7 @@ export const driver: Feature = {
     route(stopCommands.complete, reportStop),
     route(stopCommands.fail, reportStop),
     route(stopCommands.ticket, addTicket),
+    route(heldReportsApi.list, listHeldReports),
     route(heldReportsApi.settle, settleReport),
   ],
 };

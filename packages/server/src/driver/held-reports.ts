@@ -1,14 +1,15 @@
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { conflict } from '@haulyard/core/contract/errors';
-import type { heldReportsApi } from '@haulyard/core/driver/api';
+import type { HeldReport, heldReportsApi } from '@haulyard/core/driver/api';
 import { SERVICE_STEPS } from '@haulyard/core/orders/service';
 import { raiseAlert, resolveAlert } from '../alerts/alerts';
 import { audit } from '../audit/audit';
 import { orderChanged } from '../orders/order-changed';
-import { lockOrder } from '../orders/queries';
+import { lockOrder, selectOrders } from '../orders/queries';
 import type { OrderRow } from '../orders/tables';
 import type { UserWork } from '../runtime/work';
 import { acceptReport } from '../stops/accept-report';
+import { resultsOf } from '../stops/queries';
 import type { ReportRow } from '../stops/tables';
 import { ticketOf } from '../tickets/queries';
 import { recordTicket } from '../tickets/record-ticket';
@@ -20,9 +21,19 @@ export async function holdForDispatch(work: UserWork, order: OrderRow, report: R
     subjectId: order.id,
     title: `A report on order ${order.number} needs a decision`,
     detail: `${work.actor.name} reported it ${report.outcome}, but it had been ${change}.`,
-    link: `/orders/${order.id}`,
+    link: '/held-reports',
   });
+  work.changed('alerts');
   await orderChanged(work, order);
+}
+
+export async function listHeldReports(work: UserWork): Promise<HeldReport[]> {
+  const held = work.db.selectFrom('stopResults').select('orderId').where('standing', '=', 'held');
+  const reports: HeldReport[] = [];
+  for (const order of await selectOrders(work).where('orders.id', 'in', held).execute())
+    for (const report of await resultsOf(work, order.id, null))
+      if (report.standing === 'held') reports.push({ ...report, order });
+  return reports.sort((a, b) => a.completedAt.localeCompare(b.completedAt));
 }
 
 async function setStanding(
@@ -59,6 +70,7 @@ export async function settleReport(
   else await acceptReport(work, order, report);
 
   if (held.length === 1) await resolveAlert(work, 'heldReport', order.id);
+  work.changed('alerts');
   const verb = decision === 'accept' ? 'Accepted' : 'Dismissed';
   await audit(work, 'orders', order.id, `${verb} a held report on order ${order.number}`);
 }

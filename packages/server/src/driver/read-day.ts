@@ -2,9 +2,11 @@ import { addDays, momentAt } from '@haulyard/core/calendar/dates';
 import type { Choices, Day, DriverTruck, Load, Stop } from '@haulyard/core/driver/day';
 import { endOf, LONGEST_SHIFT_MS } from '@haulyard/core/driver/shifts';
 import { UNDER_WAY } from '@haulyard/core/orders/lifecycle';
+import type { Leg } from '@haulyard/core/planner/legs';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectOrders } from '../orders/queries';
+import { truckLegs } from '../planner/truck-legs';
 import type { UserWork } from '../runtime/work';
 
 /** As many as a phone keeps with ease. Any other number can still be typed or scanned. */
@@ -21,9 +23,11 @@ export async function readDay(work: UserWork): Promise<Day> {
     .where('startedAt', '>=', since)
     .orderBy('startedAt')
     .execute();
+  const stops = await stopsOf(work);
   return {
     date: today,
-    stops: await stopsOf(work),
+    stops,
+    legs: await legsOf(work, stops),
     loads: await loadsOf(work),
     trucks: await trucksOf(work),
     shifts: shifts.filter((shift) => endOf(shift) >= midnight),
@@ -76,6 +80,13 @@ async function stopsOf(work: UserWork): Promise<Stop[]> {
     containerCode: order.code,
     phone: order.site.contactPhone || (order.customerPhone ?? ''),
   }));
+}
+
+async function legsOf(work: UserWork, stops: Stop[]): Promise<Leg[]> {
+  const legs: Leg[] = [];
+  for (const truckId of new Set(stops.map((stop) => stop.truckId!)))
+    legs.push(...((await truckLegs(work, work.today, truckId)).get(truckId) ?? []));
+  return legs;
 }
 
 function loadsOf({ db, actor }: UserWork): Promise<Load[]> {

@@ -1,0 +1,118 @@
+import { invalid } from '@haulyard/core/contract/errors';
+import { driverApi } from '@haulyard/core/driver/api';
+import type { Stop } from '@haulyard/core/driver/day';
+import { jobName, SERVICE_STEPS } from '@haulyard/core/orders/service';
+import { Completion } from '@haulyard/core/stops/report';
+import type { ReactNode } from 'react';
+import { useApi, useMe } from '../api';
+import { Field, Form, SelectField, SubmitButton, TextField } from '../forms';
+import { go } from '../navigation';
+import { PhotosField } from '../outbox/PhotosField';
+import { useKeptForm } from '../outbox/useKeptForm';
+import { confirmedWeight } from '../tickets/TicketFields';
+import { confirm, optionsOf, Page, toast } from '../ui';
+import { BigChoice } from './BigChoice';
+import { record } from './commands';
+import { ContainerField } from './ContainerField';
+import { ExtrasField } from './ExtrasField';
+import { WithStop } from './FromDay';
+import { ScaleFields, useBlankTicket } from './ScaleFields';
+import { SignatureField } from './SignatureField';
+import { StopPage } from './StopScreen';
+
+const TIPPED = optionsOf({ later: 'Not tipped yet', now: 'I have the scale ticket' });
+
+export function CompleteScreen(): ReactNode {
+  return <WithStop hold>{(stop) => <CompletePage stop={stop} />}</WithStop>;
+}
+
+/** A container with no number that can be read must not hold the driver up. */
+async function checkNumber(field: 'droppedCode' | 'collectedCode', report: Completion): Promise<void> {
+  const question = {
+    title: `No number for the container you ${field === 'droppedCode' ? 'dropped' : 'collected'}?`,
+    message: "Without it, the office won't know where that container is.",
+    action: 'It has no number',
+    cancel: 'Enter it',
+  };
+  if (!report[field] && !(await confirm(question))) throw invalid(field, 'Scan, pick or type its number');
+}
+
+function CompletePage({ stop }: { stop: Stop }): ReactNode {
+  const { numbersContainers, materials, tonUnit } = useMe().company;
+  const containers = useApi(driverApi.choices, {}).data?.containers ?? [];
+  const blankTicket = useBlankTicket(stop);
+  const { drops, collects } = SERVICE_STEPS[stop.serviceType];
+  const expected =
+    stop.containerCode ?? (collects && stop.codesOnSite.length === 1 ? stop.codesOnSite[0] : null);
+
+  const form = useKeptForm(`complete ${stop.id}`, Completion, {
+    values: {
+      droppedCode: collects ? null : expected,
+      collectedCode: collects ? expected : null,
+      material: stop.material,
+      photoIds: [],
+      // This container has been over the scale by the time that it is back.
+      ticket: stop.serviceType === 'dumpAndReturn' ? blankTicket : null,
+    },
+    async onSubmit(report) {
+      const { droppedCode, collectedCode, photoIds = [], signatureId } = Completion.parse(report);
+      if (droppedCode && droppedCode === collectedCode)
+        throw invalid('droppedCode', 'This is the one that you collected');
+      if (numbersContainers && drops) await checkNumber('droppedCode', report);
+      if (numbersContainers && collects) await checkNumber('collectedCode', report);
+      const ticket = report.ticket && (await confirmedWeight(report.ticket, tonUnit));
+      await record('complete', stop, { ...report, ticket }, [...photoIds, signatureId, ticket?.photoId]);
+      toast('Stop completed');
+      go('/route', { replace: true });
+    },
+  });
+  if (stop.status === 'completed' && !form.dirty) return <StopPage stop={stop} />;
+
+  const free = containers.filter(({ size }) => size === stop.size).map(({ code }) => code);
+  return (
+    <Page
+      narrow
+      title={jobName(stop)}
+      subtitle={stop.customerName}
+      footer={<SubmitButton form={form} size="driver" title="Complete stop" />}
+    >
+      <Form form={form}>
+        {numbersContainers && drops && (
+          <ContainerField label="Container dropped" codes={free} {...form.field('droppedCode')} />
+        )}
+        {numbersContainers && collects && (
+          <ContainerField
+            label="Container collected"
+            codes={stop.codesOnSite}
+            {...form.field('collectedCode')}
+          />
+        )}
+        <PhotosField label="Photos" {...form.field('photoIds')} />
+        {collects && (
+          <>
+            <SelectField
+              label="Material"
+              options={optionsOf(materials)}
+              valueLabel={stop.material}
+              {...form.field('material')}
+            />
+            <Field label="Weight">
+              <BigChoice
+                label="Weight"
+                options={TIPPED}
+                value={form.values.ticket ? 'now' : 'later'}
+                onChange={(when) =>
+                  form.set('ticket', when === 'now' ? (form.values.ticket ?? blankTicket) : null)
+                }
+              />
+            </Field>
+            {form.values.ticket && <ScaleFields form={form} />}
+          </>
+        )}
+        <ExtrasField {...form.field('extras')} />
+        <SignatureField {...form.field('signatureId')} />
+        <TextField label="Note for the office" optional multiline {...form.field('notes')} />
+      </Form>
+    </Page>
+  );
+}
