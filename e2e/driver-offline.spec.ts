@@ -1,14 +1,7 @@
 import { fleetApi } from '@haulyard/core/fleet/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import type { Page } from '@playwright/test';
-import {
-  arrive,
-  completeStop,
-  DRIVERS_PHONE,
-  expectQueued,
-  startShift,
-  startStop,
-} from './support/driving';
+import { arrive, completeStop, DRIVERS_PHONE, expectQueued, startShift, startStop } from './support/driving';
 import { expect, expectAccessible, test } from './support/test';
 
 const SWAP = { dropped: '2041', collected: '2017' };
