@@ -2,19 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, Mark, Row, Stack, Text } from '../ui';
+import { Logo } from '../files/CompanyLogo';
+import { makeStyles, Row, Stack, Text } from '../ui';
 import { useDocumentTitle } from '../ui/document-title';
 
 export interface DoorwayProps {
   title: string;
   lead?: string;
+  /** Whose page it is, where that is a hauler and not the product. */
+  brand?: { name: string; logoUri?: string };
   /** Links to the other ways in. */
   links?: ReactNode;
   children?: ReactNode;
 }
 
 /** The frame of the screens that come before sign-in. */
-export function Doorway({ title, lead, links, children }: DoorwayProps): ReactNode {
+export function Doorway({ title, lead, brand, links, children }: DoorwayProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useDocumentTitle(useIsFocused() ? title : null);
@@ -26,8 +29,8 @@ export function Doorway({ title, lead, links, children }: DoorwayProps): ReactNo
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Stack gap={24} style={styles.column}>
           <Row gap={10}>
-            <Mark size={28} />
-            <Text variant="heading">Haulyard</Text>
+            <Logo uri={brand?.logoUri} size={brand?.logoUri ? 40 : 28} />
+            <Text variant="heading">{brand?.name ?? 'Haulyard'}</Text>
           </Row>
           <Stack gap={20} style={styles.card}>
             <Stack gap={4}>

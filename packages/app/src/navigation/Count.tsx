@@ -7,8 +7,11 @@ import type { Entry } from './feature';
 const useNoCount = (): undefined => undefined;
 
 export function Count({ entry: { useCount = useNoCount } }: { entry: Entry }): ReactNode {
+  return <CountPill count={useCount()} />;
+}
+
+export function CountPill({ count }: { count: number | undefined }): ReactNode {
   const { colors } = useTheme();
-  const count = useCount();
   if (!count) return null;
   return (
     <View style={{ minWidth: 18, paddingHorizontal: 5, borderRadius: 9, backgroundColor: colors.main }}>

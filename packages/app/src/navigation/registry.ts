@@ -15,6 +15,7 @@ import { imports } from '../imports/screens';
 import { inspections } from '../inspections/screens';
 import { maps } from '../maps/screens';
 import { messages } from '../messages/screens';
+import { notices } from '../notices/screens';
 import { operations } from '../operations/screens';
 import { orders } from '../orders/screens';
 import { outbox } from '../outbox/screens';
@@ -50,6 +51,7 @@ export const features: Feature[] = [
   inspections,
   maps,
   messages,
+  notices,
   operations,
   orders,
   outbox,

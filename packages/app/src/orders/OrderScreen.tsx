@@ -4,6 +4,7 @@ import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useToday } from '../api';
 import { History } from '../audit/History';
+import { BookingNote } from '../booking/BookingNote';
 import { OrderThread } from '../messages/OrderThread';
 import { urlOf, useParams } from '../navigation';
 import { Details, Link, Page, QueryView, Section, Stack, Text } from '../ui';
@@ -28,6 +29,7 @@ export function OrderScreen(): ReactNode {
               <Text variant="title">{jobName(order)}</Text>
               <OrderActions order={order} />
             </Stack>
+            <BookingNote order={order} />
             <Facts order={order} />
             <OfficeReports order={order} />
             <Section title="Timeline">

@@ -14,6 +14,8 @@ import { webProps } from './web-props';
 export interface PageProps {
   title: string;
   subtitle?: ReactNode;
+  /** Before the title, such as a logo. */
+  leading?: ReactNode;
   /** Beside the title. */
   badge?: ReactNode;
   actions?: ReactNode;
@@ -31,6 +33,7 @@ export interface PageProps {
 export function Page({
   title,
   subtitle,
+  leading,
   badge,
   actions,
   toolbar,
@@ -56,6 +59,7 @@ export function Page({
       <View {...(panel && { role: 'region', 'aria-label': 'Details' })} style={[styles.page, safeArea]}>
         <Row style={styles.header}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />}
+          {leading}
           <View style={styles.titles}>
             <Row>
               <Text level={panel ? 2 : 1} variant={wide || onBack ? 'heading' : 'title'} lines={1}>

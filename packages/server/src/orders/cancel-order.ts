@@ -1,3 +1,4 @@
+import { howToReach } from '@haulyard/core/company/reach';
 import { conflict } from '@haulyard/core/contract/errors';
 import { NOT_STARTED, STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
 import type { Work } from '../runtime/work';
@@ -9,8 +10,7 @@ import type { OrderRow } from './tables';
 export function checkCustomerMayChange({ actor, company }: Work, order: OrderRow): void {
   if (actor?.role !== 'customer' || NOT_STARTED.includes(order.status)) return;
   const status = STATUS_NAMES[order.status].toLowerCase();
-  const reach = company.phone ? `call ${company.name} on ${company.phone}` : `contact ${company.name}`;
-  throw conflict(`Order ${order.number} is already ${status}. To change it, ${reach}.`);
+  throw conflict(`Order ${order.number} is already ${status}. To change it, ${howToReach(company)}.`);
 }
 
 export async function cancelOrder(

@@ -1,3 +1,4 @@
+import { howToReach } from '@haulyard/core/company/reach';
 import { conflict, invalid } from '@haulyard/core/contract/errors';
 import type { Customer } from '@haulyard/core/customers/api';
 import type { NewOrder } from '@haulyard/core/orders/api';
@@ -46,11 +47,7 @@ export async function createOrder(work: Work, { price, ...input }: NewOrder): Pr
   if (customer.archived || customer.siteArchived)
     throw invalid('siteId', 'This customer or site is archived.');
   if (customer.creditHold && work.actor?.role === 'customer') {
-    const { name, phone, email } = work.company;
-    throw conflict(
-      `Your account is on hold. To order, ${phone ? `call ${name} on ${phone}` : `contact ${name} at ${email}`}.`,
-      'creditHold',
-    );
+    throw conflict(`Your account is on hold. To order, ${howToReach(work.company)}.`, 'creditHold');
   }
 
   const offered = await offeredPrices(work, customer.id);

@@ -38,27 +38,29 @@ export async function connectTwilio({ services, asCaller }: Exchange, keys: Twil
         : unavailable("Twilio can't be reached. Try again in a moment.");
     });
 
-  await asCaller(async (work) => {
-    const sender = isMessagingService(keys.sender)
-      ? keys.sender
-      : smsNumberOf(keys.sender, work.company.country);
-    if (!sender)
-      throw invalid(
-        'sender',
-        'Enter a Twilio number in your country, or a Messaging Service SID, which starts with MG.',
-      );
-    const account = {
-      accountSid: keys.accountSid,
-      sealedToken: services.secrets.seal(keys.authToken),
-      sender,
-    };
-    await work.db
-      .insertInto('twilioAccounts')
-      .values(account)
-      .onConflict((clash) => clash.column('companyId').doUpdateSet(account))
-      .execute();
-    await accountChanged(work, 'Connected Twilio');
-  });
+  await asCaller((work) => saveTwilioKeys(work, keys));
+}
+
+export async function saveTwilioKeys(work: Work, keys: TwilioKeys): Promise<void> {
+  const sender = isMessagingService(keys.sender)
+    ? keys.sender
+    : smsNumberOf(keys.sender, work.company.country);
+  if (!sender)
+    throw invalid(
+      'sender',
+      'Enter a Twilio number in your country, or a Messaging Service SID, which starts with MG.',
+    );
+  const account = {
+    accountSid: keys.accountSid,
+    sealedToken: work.services.secrets.seal(keys.authToken),
+    sender,
+  };
+  await work.db
+    .insertInto('twilioAccounts')
+    .values(account)
+    .onConflict((clash) => clash.column('companyId').doUpdateSet(account))
+    .execute();
+  await accountChanged(work, 'Connected Twilio');
 }
 
 export async function disconnectTwilio(work: Work): Promise<void> {

@@ -1,0 +1,92 @@
+import { DEFAULT_BILLING_SETTINGS } from '@haulyard/core/billing/settings';
+import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
+import { bookingApi } from '@haulyard/core/booking/api';
+import { companyApi } from '@haulyard/core/company/api';
+import { ordersApi } from '@haulyard/core/orders/api';
+import { pricesApi } from '@haulyard/core/prices/api';
+import { stopsApi } from '@haulyard/core/stops/api';
+import fc from 'fast-check';
+import { stripeForFile } from '../payments/testing/online';
+import { anonymous, priceRow } from '../testing/hauler';
+import { openBooking } from './testing/storefront';
+import { visit } from './testing/visitor';
+
+const { server, stripe, connected } = stripeForFile();
+
+async function booked(given?: Awaited<ReturnType<typeof connected>>) {
+  const hauler = given ?? (await connected());
+  const visitor = visit(server, await openBooking(hauler));
+  const { key } = await visitor.book({ total: (await visitor.offers()).offers[0]!.total });
+  const [order] = (await hauler.call(ordersApi.list, { status: ['requested'] })).items;
+  return {
+    hauler,
+    order: order!,
+    pay: () => anonymous(server)(bookingApi.pay, { key }),
+    read: () => anonymous(server)(bookingApi.get, { key }),
+  };
+}
+
+test('whatever the prices, surcharge and tax, a prepayment settles both invoices to the cent', async () => {
+  const hauler = await connected();
+  const price = fc.integer({ min: 100, max: 99_999 });
+  const percent = fc.integer({ min: 0, max: 15_000 }).map((thousandths) => String(thousandths / 1000));
+  const settles = fc.asyncProperty(
+    price,
+    fc.oneof(price, fc.constant(0)),
+    percent,
+    percent,
+    async (delivery, pickup, fuelPercent, taxRate) => {
+      await hauler.call(pricesApi.save, {
+        rows: [
+          priceRow({ serviceType: 'delivery', price: delivery }),
+          priceRow({ serviceType: 'pickup', price: pickup }),
+        ],
+      });
+      await hauler.call(companyApi.update, { taxRate });
+      await hauler.call(billingSettingsApi.update, { ...DEFAULT_BILLING_SETTINGS, fuelPercent });
+      const { order, pay, read } = await booked(hauler);
+      stripe.submit((await pay()).url, 'card');
+      await stripe.deliver();
+      await hauler.call(stopsApi.complete, { id: order.id });
+      await hauler.completed({ siteId: order.siteId, serviceType: 'pickup', tons: '1' });
+
+      const invoices = await hauler.invoices({ customerId: order.customerId });
+      expect(invoices.map(({ status }) => status)).toEqual(pickup ? ['paid', 'paid'] : ['paid']);
+      expect([await hauler.balance(order.customerId), (await read()).prepayment]).toEqual([0, 'paid']);
+    },
+  );
+  await fc.assert(settles, { seed: 7, numRuns: 6, endOnFailure: true });
+});
+
+test('Pay gives the same page each time, and none once it is paid', async () => {
+  const { pay, read } = await booked();
+  const { url } = await pay();
+  expect(await pay()).toEqual({ url });
+  stripe.submit(url, 'card');
+  await stripe.deliver();
+  await server.runJobs();
+  expect(await read()).toMatchObject({ status: 'requested', prepayment: 'paid' });
+  await expect(pay()).rejects.toThrow('nothing to pay');
+});
+
+test('an unpaid booking lets its container go, and its payment page is closed', async () => {
+  const { pay, read } = await booked();
+  const { url } = await pay();
+  await server.runJobs();
+  expect([(await read()).status, stripe.sessionAt(url).status]).toEqual(['cancelled', 'expired']);
+  await expect(pay()).rejects.toThrow('nothing to pay');
+});
+
+test('a booking that is paid at the last moment is kept, though its webhook is still to come', async () => {
+  const { pay, read } = await booked();
+  stripe.submit((await pay()).url, 'card');
+  await server.runJobs();
+  expect(await read()).toMatchObject({ status: 'requested', prepayment: 'processing' });
+});
+
+test('an unpaid booking that the office has confirmed is kept', async () => {
+  const { hauler, order, read } = await booked();
+  await hauler.call(ordersApi.schedule, { orderIds: [order.id], requestedDate: order.requestedDate });
+  await server.runJobs();
+  expect(await read()).toMatchObject({ status: 'scheduled', payable: true });
+});
