@@ -1,15 +1,34 @@
-import { existsSync } from 'node:fs';
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const node = (name, extra) => ({
   displayName: name,
   rootDir: `packages/${name}`,
   testMatch: ['<rootDir>/src/**/*.test.ts'],
-  transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.(m?js|ts)$': swc },
   // Jest on Node 20 cannot require the packages that ship only as ES modules.
   transformIgnorePatterns: [],
   // Reaching a global through Jest's sandbox is slow, and geometry reaches for this one all the time.
   sandboxInjectedGlobals: ['Math'],
   ...extra,
+});
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/e2e/native'],
+  transform: {
+    'packages/server/': swc,
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      { configFile: './packages/app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
+  transformIgnorePatterns: ['node_modules/(?!.*(react-native|@react-navigation|uuid|country-to-currency))'],
+  setupFiles: ['<rootDir>/e2e/native/device.tsx'],
+  globalSetup: '<rootDir>/e2e/native/global-setup.ts',
+  globalTeardown: '<rootDir>/e2e/native/global-teardown.ts',
 });
 
 export default {
@@ -21,6 +40,8 @@ export default {
       globalSetup: '<rootDir>/src/testing/global-setup.ts',
       globalTeardown: '<rootDir>/src/testing/global-teardown.ts',
     }),
-    ...(existsSync('packages/app/jest.config.js') ? ['packages/app'] : []),
+    node('app'),
+    phone('ios'),
+    phone('android'),
   ],
 };

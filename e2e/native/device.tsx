@@ -1,0 +1,53 @@
+// Stands in for the native half of each library, with the library's own mock where it ships one.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  exists: async () => false,
+}));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'Map',
+  Camera: 'Camera',
+  GeoJSONSource: 'GeoJSONSource',
+  Layer: 'Layer',
+}));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration() {},
+  watchPosition: () => 1,
+  getCurrentPosition() {},
+  clearWatch() {},
+}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-camera-kit', () => ({ Camera: 'Camera' }));
+jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-inappbrowser-reborn', () => ({}));
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-keychain', () => {
+  let kept = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => kept,
+    setGenericPassword: async (username, password) => (kept = { username, password }),
+    resetGenericPassword: async () => (kept = false),
+  };
+});
+
+globalThis.WebSocket = require('ws');
+
+// Hermes has no more of Intl than this.
+const ON_HERMES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+for (const name of Object.getOwnPropertyNames(Intl)) if (!ON_HERMES.includes(name)) delete Intl[name];
+delete Intl.NumberFormat.prototype.formatToParts;
