@@ -115,6 +115,7 @@ create index on invoices (company_id, against_id) where against_id is not null;
 create index on invoices (company_id, order_id);
 create index on invoices (company_id, site_id);
 call confine_to_company('invoices');
+call make_searchable('invoices', '{}', '{number}');
 
 create table invoice_lines (
   company_id uuid not null default current_company(),

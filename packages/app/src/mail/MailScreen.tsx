@@ -26,7 +26,7 @@ const TONES: Record<MailStatus, Tone> = {
   notDelivered: 'amber',
 };
 
-const statusBadge = ({ status }: Mail): ReactNode => (
+export const statusBadge = ({ status }: Mail): ReactNode => (
   <Badge tone={TONES[status]} label={MAIL_STATUS_NAMES[status]} />
 );
 const recipientsOf = ({ recipients }: Mail): string => recipients.join(', ');
@@ -85,7 +85,7 @@ export function MailScreen(): ReactNode {
   );
 }
 
-function MailDialog({
+export function MailDialog({
   mail,
   canSend,
   onClose,

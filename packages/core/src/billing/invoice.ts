@@ -54,6 +54,8 @@ export const Invoice = z.object({
   balance: Amount,
   /** An online payment is on its way, so no other can be started. */
   processing: z.boolean(),
+  /** For a `paid` invoice whose rest was written off, or that was credited in full. */
+  closedBy: InvoiceKind.extract(['writeOff', 'credit']).nullable(),
   /** Null where it has not been mailed. */
   mailStatus: MailStatus.nullable(),
   reviews: z.array(Review.extend({ id: Id })),

@@ -18,11 +18,20 @@ export const receivablesApi = {
   overview: endpoint({
     method: 'GET',
     path: '/api/billing/overview',
-    summary: 'Get what is owed by age, and how much waits for the office',
+    summary: 'Get what is owed by age, and the credit that customers hold',
     access: OFFICE,
     topics: ['invoices', 'payments'],
     input: Nothing,
-    output: z.object({ ageing: Ageing, credit: Amount, toReview: z.int(), toConfirm: z.int() }),
+    output: z.object({ ageing: Ageing, credit: Amount }),
+  }),
+  waiting: endpoint({
+    method: 'GET',
+    path: '/api/billing/waiting',
+    summary: 'Count the drafts to review and the payments to confirm',
+    access: OFFICE,
+    topics: ['invoices', 'payments'],
+    input: Nothing,
+    output: z.object({ toReview: z.int(), toConfirm: z.int() }),
   }),
   ageing: endpoint({
     method: 'GET',

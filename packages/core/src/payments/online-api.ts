@@ -101,6 +101,7 @@ export const payLinkApi = {
         total: true,
         balance: true,
         processing: true,
+        closedBy: true,
         announced: true,
       }),
     }),

@@ -23,6 +23,13 @@ export type ProviderName = z.infer<typeof ProviderName>;
 export const PaymentSource = z.enum(['office', 'accounting', ...ProviderName.options]);
 export type PaymentSource = z.infer<typeof PaymentSource>;
 
+export const SOURCE_NAMES: Record<PaymentSource, string> = {
+  office: 'The office',
+  accounting: 'QuickBooks',
+  bundled: 'Payment page',
+  stripe: 'Stripe',
+};
+
 /** `started`: the customer has a payment page open. `abandoned`: it closed with no payment. Lists show neither. */
 export const PaymentStatus = z.enum(['started', 'abandoned', 'pending', 'confirmed', 'failed', 'refunded']);
 export type PaymentStatus = z.infer<typeof PaymentStatus>;

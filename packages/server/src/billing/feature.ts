@@ -17,7 +17,7 @@ import { getInvoice } from './get-invoice';
 import { issueInvoice, issueMany } from './issue-by-hand';
 import { listInvoices } from './list-invoices';
 import { payLinkOf, revokePayLink } from './pay-links';
-import { accountOf, listDebtors, listLedger, overview } from './receivables';
+import { accountOf, countWaiting, listDebtors, listLedger, overview } from './receivables';
 import { remindNow } from './reminders';
 import { retaxDrafts } from './retax-drafts';
 import { billingSettings, siteBilling } from './settings';
@@ -47,6 +47,7 @@ export const billing: Feature = {
     route(invoicesApi.earnings, earningsOf),
 
     route(receivablesApi.overview, overview),
+    route(receivablesApi.waiting, countWaiting),
     route(receivablesApi.ageing, listDebtors),
     route(receivablesApi.account, accountOf),
     route(receivablesApi.ledger, listLedger),

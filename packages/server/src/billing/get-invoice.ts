@@ -34,6 +34,7 @@ export async function getInvoice(
   return {
     ...shown(work, invoice),
     billTo: invoice.billTo || addressee(customer),
+    voidReason: work.actor?.role === 'customer' ? null : invoice.voidReason,
     billingEmail: customer.billingEmail,
     lines: await linesOf(work, id),
     against: against && { ...against, number: against.number! },

@@ -16,6 +16,11 @@ const processing = sql<boolean>`invoices.status = 'sent' and exists (
     and (select status = 'pending' and source = 'stripe' from payments where id = target.payment_id) offset 0
 )`;
 
+const closedBy = sql<Invoice['closedBy']>`(
+  select case when bool_or(credit.kind = 'writeOff') then 'writeOff' when -sum(credit.total) = invoices.total then 'credit' end
+  from invoices credit where invoices.status = 'paid' and credit.against_id = invoices.id and credit.status <> 'void'
+)`;
+
 /** Invoices with what the API shows beside their columns. Their status is as stored: see `statusOn`. */
 export function selectInvoices({ db }: Work): SelectQueryBuilder<Database, 'invoices', ListedInvoice> {
   return db
@@ -24,6 +29,7 @@ export function selectInvoices({ db }: Work): SelectQueryBuilder<Database, 'invo
     .select((eb) => [
       sql<string>`(select name from customers where id = invoices.customer_id)`.as('customerName'),
       processing.as('processing'),
+      closedBy.as('closedBy'),
       eb
         .selectFrom('mails')
         .select('mails.status')

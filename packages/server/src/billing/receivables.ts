@@ -33,13 +33,21 @@ export async function ageingFor({ db, today }: Work, customerId?: string): Promi
 }
 
 export async function overview(work: Work): Promise<OutputOf<Api['overview']>> {
-  const { rows } = await sql<{ credit: number; toReview: number; toConfirm: number }>`select
-    (select coalesce(-sum(balance), 0)::bigint from ${openItems} where balance < 0) as credit,
-    (select count(*) from invoices where ${inView('review', work.today)}) as to_review,
+  const held = await work.db
+    .selectFrom(openItems)
+    .select(balance)
+    .where('balance', '<', 0)
+    .executeTakeFirstOrThrow();
+  return { credit: 0 - held.balance, ageing: await ageingFor(work) };
+}
+
+export async function countWaiting({ db, today }: Work): Promise<OutputOf<Api['waiting']>> {
+  const { rows } = await sql<OutputOf<Api['waiting']>>`select
+    (select count(*) from invoices where ${inView('review', today)}) as to_review,
     (select count(*) from payments where status = 'pending' and source = 'bundled') as to_confirm`.execute(
-    work.db,
+    db,
   );
-  return { ...rows[0]!, ageing: await ageingFor(work) };
+  return rows[0]!;
 }
 
 export async function listDebtors(

@@ -39,7 +39,7 @@ test('a completion mails its invoice once, with a pay link and a PDF that shows 
   await server.runJobs();
   const [mail, ...others] = papersMailed(books);
   expect([mail!.subject, others.length]).toEqual(['Invoice INV-1001 from Test Hauling', 0]);
-  expect(mail!.text).toMatch(/\$422\.00 is due by Mar 31, 2027[^]*\/pay\/[\w-]{22}/);
+  expect(mail!.text).toMatch(/\$422\.00\. It is due by Mar 31, 2027[^]*\/pay\/[\w-]{22}/);
   const { filename, content } = mail!.attachments[0]!;
   expect(filename).toBe('INV-1001.pdf');
   expect(readPdf(content).join()).toMatch(

@@ -57,8 +57,8 @@ export async function invoicePdf(transact: Transact, id: string): Promise<Paper>
 }
 
 function factsOf(invoice: InvoiceDetail, { date }: Format): Fact[] {
-  const { status, issuedOn, dueDate, total } = invoice;
-  const stamp = status === 'void' ? 'Void' : status === 'paid' && total > 0 ? 'Paid' : '';
+  const { status, issuedOn, dueDate, total, closedBy } = invoice;
+  const stamp = status === 'void' ? 'Void' : status === 'paid' && total > 0 && !closedBy ? 'Paid' : '';
   return [
     { label: 'Bill to', value: invoice.billTo, grow: 2.4 },
     { label: 'Date', value: issuedOn ? date(issuedOn) : 'Not issued' },

@@ -74,9 +74,9 @@ function standingOf(work: Work, { status, total, balance, dueDate, processing }:
   const { money, date } = formatFor(work.company);
   if (status === 'void') return 'It has been voided, so there is nothing to pay.';
   if (total < 0) return 'It has been taken off your balance.';
-  if (balance === 0) return 'It is paid in full. Thank you.';
+  if (balance === 0) return 'Nothing is left to pay on it. Thank you.';
   if (processing) return 'Your payment is being processed, so there is nothing for you to do.';
-  return `${money(balance)} is due by ${date(dueDate!)}.`;
+  return `${balance === total ? 'It' : money(balance)} is due by ${date(dueDate!)}.`;
 }
 
 async function writeInvoiceMail(
