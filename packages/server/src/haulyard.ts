@@ -47,6 +47,14 @@ program
   );
 
 program
+  .command('plan <file>')
+  .description("plan a day's routes from a problem file, printing them as JSON")
+  .option('--seconds <n>', 'how long to take', '2')
+  .option('--iterations <n>', 'stop after this many instead, for a plan that can be repeated')
+  .option('--seed <n>', 'for the random search', '1')
+  .action(async (file, options) => (await import('./planner/command')).printPlan(file, options));
+
+program
   .command('reset-password <email>')
   .description("print a link that sets a user's password")
   .action(async (email) => (await import('./accounts/command')).printResetLink(email));

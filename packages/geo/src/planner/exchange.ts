@@ -1,0 +1,190 @@
+import { NO_TRUCK, type Routes } from './routes';
+
+/**
+ * Small changes that put one node straight after another, by moving or swapping runs of stops. A run is written as the
+ * node before it and its last node, so the two are the same for an empty run.
+ */
+export class Exchange {
+  /** By how much a change may raise the cost, and by how much the last one did. */
+  private allowance = 0;
+  rise = 0;
+  /** What it is worth to gather a second of spare time in one truck, where a job that was left out may then fit. */
+  squeeze = 0;
+
+  constructor(private readonly routes: Routes) {}
+
+  /** Makes the first change that it finds with `b` after `a` and a rise under `allowance`. */
+  join(a: number, b: number, allowance: number, forwards: boolean): boolean {
+    const { truckOf, next } = this.routes;
+    if (next[a] === b || truckOf[a] === NO_TRUCK || truckOf[b] === NO_TRUCK) return false;
+    this.allowance = allowance;
+    if (truckOf[a] === truckOf[b]) return this.reorder(a, b);
+    return forwards ? this.pull(a, b) : this.push(a, b);
+  }
+
+  /** A run that starts with `b` comes to the truck of `a`, perhaps in return for a run that followed `a`. */
+  private pull(a: number, b: number): boolean {
+    const { next, previous, network } = this.routes;
+    const { jobs, size, cost } = network;
+    const afterA = next[a]!;
+    const beforeB = previous[b]!;
+    const room = this.roomFor(a, b);
+    const swapRoom = room - cost[beforeB * size + afterA]!;
+    for (let last = b; last < jobs; last = next[last]!) {
+      const after = next[last]!;
+      const cut = cost[last * size + after]!;
+      if (
+        cost[last * size + afterA]! + cost[beforeB * size + after]! - cut < room &&
+        this.swap(a, a, beforeB, last)
+      )
+        return true;
+      if (swapRoom > 0)
+        for (let own = afterA; own < jobs; own = next[own]!) {
+          const rise =
+            cost[last * size + next[own]!]! +
+            cost[own * size + after]! -
+            cut -
+            cost[own * size + next[own]!]!;
+          if (rise < swapRoom && this.swap(a, own, beforeB, last)) return true;
+        }
+    }
+    return false;
+  }
+
+  /** A run that ends with `a` goes to the truck of `b`, perhaps in return for a run that led to `b`. */
+  private push(a: number, b: number): boolean {
+    const { next, previous, network } = this.routes;
+    const { jobs, size, cost } = network;
+    const afterA = next[a]!;
+    const beforeB = previous[b]!;
+    const room = this.roomFor(a, b);
+    const swapRoom = room - cost[beforeB * size + afterA]!;
+    for (let first = a; first < jobs; first = previous[first]!) {
+      const before = previous[first]!;
+      const cut = cost[before * size + first]!;
+      if (
+        cost[beforeB * size + first]! + cost[before * size + afterA]! - cut < room &&
+        this.swap(before, a, beforeB, beforeB)
+      )
+        return true;
+      if (swapRoom > 0)
+        for (let own = beforeB; own < jobs; own = previous[own]!) {
+          const lead = previous[own]!;
+          const rise =
+            cost[lead * size + first]! + cost[before * size + own]! - cut - cost[lead * size + own]!;
+          if (rise < swapRoom && this.swap(before, a, lead, beforeB)) return true;
+        }
+    }
+    return false;
+  }
+
+  /** Within one route, two runs that lie side by side change places. */
+  private reorder(a: number, b: number): boolean {
+    const { next, previous, network } = this.routes;
+    const { jobs } = network;
+    const beforeB = previous[b]!;
+    let node = next[a]!;
+    while (node !== b && node < jobs) node = next[node]!;
+    if (node === b) {
+      for (let last = b; last < jobs; last = next[last]!) if (this.rotate(a, beforeB, last)) return true;
+      for (let first = a; first < jobs; first = previous[first]!)
+        if (this.rotate(previous[first]!, a, beforeB)) return true;
+    } else
+      for (let middle = b; middle !== a; middle = next[middle]!)
+        if (this.rotate(beforeB, middle, a)) return true;
+    return false;
+  }
+
+  /** What is left of the allowance once the arc from `a` to `b` replaces the two that it cuts. */
+  private roomFor(a: number, b: number): number {
+    const { next, previous, truckOf, surcharges } = this.routes;
+    const saved = this.arc(a, next[a]!) + this.arc(previous[b]!, b) - this.arc(a, b);
+    return this.allowance + saved + surcharges[truckOf[a]!]! + surcharges[truckOf[b]!]!;
+  }
+
+  private arc(from: number, to: number): number {
+    const { cost, size } = this.routes.network;
+    return cost[from * size + to]!;
+  }
+
+  private rotate(before: number, middle: number, last: number): boolean {
+    const { routes } = this;
+    const truck = routes.truckOf[before]!;
+    const first = routes.next[before]!;
+    const second = routes.next[middle]!;
+    const after = routes.next[last]!;
+    const added = this.arc(before, second) + this.arc(last, first) + this.arc(middle, after);
+    const cut = this.arc(before, first) + this.arc(middle, second) + this.arc(last, after);
+    if (added - cut >= this.allowance + routes.surcharges[truck]!) return false;
+    const leaves = this.reach(before, routes.earliest[before]!, middle, last, truck);
+    if (!this.makes(middle, this.reach(last, leaves, before, middle, truck), after)) return false;
+    routes.link(before, second);
+    routes.link(last, first);
+    routes.link(middle, after);
+    return this.decide(routes.settle(truck), this.allowance);
+  }
+
+  private swap(beforeOne: number, one: number, beforeOther: number, other: number): boolean {
+    const { routes } = this;
+    const { next, truckOf } = routes;
+    const afterOne = next[one]!;
+    const afterOther = next[other]!;
+    if (
+      !this.fits(beforeOne, beforeOther, other, afterOne) ||
+      !this.fits(beforeOther, beforeOne, one, afterOther)
+    )
+      return false;
+    const truck = truckOf[beforeOne]!;
+    const otherTruck = truckOf[beforeOther]!;
+    const gathered = this.gathered(truck, otherTruck);
+    const firstOne = next[beforeOne]!;
+    routes.link(beforeOne, next[beforeOther]!);
+    routes.link(beforeOther, firstOne);
+    routes.link(other === beforeOther ? beforeOne : other, afterOne);
+    routes.link(one === beforeOne ? beforeOther : one, afterOther);
+    const rise = routes.settle(truck) + routes.settle(otherTruck);
+    return this.decide(rise, this.allowance + this.gathered(truck, otherTruck) - gathered);
+  }
+
+  /** Larger the more of two trucks' spare time lies with one of them. */
+  private gathered(truck: number, other: number): number {
+    return (
+      this.squeeze && this.squeeze * Math.sqrt(this.routes.spare(truck) ** 2 + this.routes.spare(other) ** 2)
+    );
+  }
+
+  /** Whether a run of another truck's can be done between `from` and `to`. */
+  private fits(from: number, before: number, last: number, to: number): boolean {
+    const { earliest, truckOf } = this.routes;
+    return this.makes(
+      last === before ? from : last,
+      this.reach(from, earliest[from]!, before, last, truckOf[from]!),
+      to,
+    );
+  }
+
+  private makes(from: number, clock: number, to: number): boolean {
+    const { seconds, size } = this.routes.network;
+    return clock + seconds[from * size + to]! <= this.routes.latest[to]!;
+  }
+
+  /** When a truck that starts work at `from` at `clock` can start the last job of a run. Infinity if it cannot. */
+  private reach(from: number, clock: number, before: number, last: number, truck: number): number {
+    const { next, network } = this.routes;
+    const { size, seconds, opens, closes, barred } = network;
+    for (let node = before; node !== last; from = node) {
+      node = next[node]!;
+      clock += seconds[from * size + node]!;
+      if (clock > closes[node]! || barred[truck * size + node] === 1) return Infinity;
+      if (clock < opens[node]!) clock = opens[node]!;
+    }
+    return clock;
+  }
+
+  private decide(rise: number, allowance: number): boolean {
+    this.rise = rise;
+    if (rise < allowance) this.routes.commit();
+    else this.routes.rollBack();
+    return rise < allowance;
+  }
+}
