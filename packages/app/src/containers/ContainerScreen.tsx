@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, usePages } from '../api';
+import { History } from '../audit/History';
 import { printDownload } from '../files';
 import { MapView } from '../maps';
 import { useParams } from '../navigation';
@@ -92,6 +93,7 @@ function ContainerPage({ container }: { container: ListedContainer }): ReactNode
           )}
         </PagedRows>
       </Section>
+      <History recordId={id} />
       {dialog === 'edit' && <EditContainerDialog container={container} onClose={close} />}
       {dialog === 'move' && <CorrectPlaceDialog container={container} onClose={close} />}
       {typeof dialog === 'object' && <SettleDialog move={dialog} onClose={close} />}

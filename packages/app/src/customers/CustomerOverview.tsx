@@ -3,6 +3,7 @@ import type { Customer } from '@haulyard/core/customers/api';
 import type { ReactNode } from 'react';
 import { PortalUsers } from '../accounts/People';
 import { useApi } from '../api';
+import { History } from '../audit/History';
 import { CustomerRecurring } from '../recurring/CustomerRecurring';
 import { CustomerRentals } from '../rentals/CustomerRentals';
 import { Columns, Details, Link, Section, Stack } from '../ui';
@@ -39,6 +40,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactNod
       <Stack gap={32}>
         <CustomerRentals customerId={id} />
         <CustomerRecurring customerId={id} />
+        <History recordId={id} />
       </Stack>
     </Columns>
   );

@@ -2,6 +2,7 @@ import { facilitiesApi, FACILITY_KIND_NAMES } from '@haulyard/core/facilities/ap
 import { WEEKDAY_NAMES } from '@haulyard/core/recurring/pattern';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat } from '../api';
+import { History } from '../audit/History';
 import { MapView } from '../maps';
 import { useParams } from '../navigation';
 import { archivedBadge, oneOf, RecordActions, RecordPage } from '../records/RecordPage';
@@ -59,6 +60,7 @@ export function FacilityScreen(): ReactNode {
               )}
             />
           </Section>
+          <History recordId={id} />
           {editing && <FacilityDialog facility={facility} onClose={() => setEditing(false)} />}
         </Page>
       )}

@@ -7,6 +7,7 @@ import { patternText } from '@haulyard/core/recurring/pattern';
 import { hasEnded, ON_HOLIDAY_NAMES } from '@haulyard/core/recurring/visits';
 import { type ReactNode, useState } from 'react';
 import { useAction, useApi, useFormat, useToday } from '../api';
+import { History } from '../audit/History';
 import { useParams } from '../navigation';
 import { dotted } from '../records/lists';
 import { RecordPage } from '../records/RecordPage';
@@ -82,6 +83,7 @@ function ServicePage({ orders, ...service }: OutputOf<typeof recurringApi.get>):
       />
       {!ended && <Pauses service={service} />}
       <OrderRows orders={orders} />
+      <History recordId={id} />
       {editing && <RecurringDialog service={service} onClose={() => setEditing(false)} />}
     </Page>
   );

@@ -5,6 +5,7 @@ import { quoteFrom } from '@haulyard/core/prices/prices';
 import { type Rental, rentalsApi } from '@haulyard/core/rentals/api';
 import { type ReactNode, useState } from 'react';
 import { useAction, useApi, useFormat } from '../api';
+import { History } from '../audit/History';
 import { Checkbox, FormDialog, IntegerField, MoneyField, TextField } from '../forms';
 import { goBack, useParams } from '../navigation';
 import { allowanceText, rentText } from '../prices/terms';
@@ -102,6 +103,7 @@ function RentalPage({ rental }: { rental: RentalDetail }): ReactNode {
       />
       <OrderRows orders={rental.orders} />
       <BookedPrices rental={rental} />
+      <History recordId={id} />
       {dialog === 'terms' && <TermsDialog rental={rental} onClose={close} />}
       {dialog === 'repeat' && (
         <RecurringDialog customerId={rental.customerId} rental={rental} onClose={close} />

@@ -1,6 +1,7 @@
 import { trucksApi } from '@haulyard/core/trucks/api';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
+import { History } from '../audit/History';
 import { useParams } from '../navigation';
 import { archivedBadge, oneOf, RecordActions, RecordPage } from '../records/RecordPage';
 import { Details, Page, Text } from '../ui';
@@ -31,6 +32,7 @@ export function TruckScreen(): ReactNode {
               'Loaded weight': facts.weight(truck),
             }}
           />
+          <History recordId={id} />
           {editing && <TruckDialog truck={truck} onClose={() => setEditing(false)} />}
         </Page>
       )}

@@ -110,7 +110,7 @@ export const rentalsApi = {
     path: '/api/rentals',
     summary: 'Record a container that is already on a site. Its delivery is not billed',
     access: OFFICE,
-    input: RentalTerms.extend({
+    input: RentalTerms.partial({ poNumber: true }).extend({
       siteId: ref('sites', 'Choose a site'),
       size: Size,
       material: text(60),

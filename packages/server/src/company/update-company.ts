@@ -2,6 +2,7 @@ import { SIGNED_IN } from '@haulyard/core/accounts/roles';
 import type { companyApi } from '@haulyard/core/company/api';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { auditEdit } from '../audit/audit';
+import { taxChanged } from '../billing/retax-drafts';
 import { checkVersion, nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
 import { checkStillOffered } from './offered';
@@ -32,6 +33,7 @@ export async function updateCompany(
       .set({ sharedWith: [...SIGNED_IN] })
       .where('id', '=', edit.logoFileId)
       .execute();
+  if (work.company.taxRate !== before.taxRate) await taxChanged(work);
   await auditEdit(work, 'companies', before.id, 'Changed the settings', before, edit);
   work.changed('company', before.id, { roles: SIGNED_IN });
 }

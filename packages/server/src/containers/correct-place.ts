@@ -4,6 +4,7 @@ import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { invalid } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import { checkVersion } from '../database/versions';
+import { passContainerOn } from '../rentals/advance-rental';
 import type { Work } from '../runtime/work';
 import { moveContainer } from './move-container';
 
@@ -53,6 +54,8 @@ async function changeRentals(
         .where('id', '=', vacant.where('siteId', '=', siteId))
         .execute()
     : [];
-  for (const rental of [...left, ...joined])
+  for (const rental of [...left, ...joined]) {
+    await passContainerOn(work, rental.id);
     work.changed('rentals', rental.id, { customerId: rental.customerId });
+  }
 }

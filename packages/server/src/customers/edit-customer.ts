@@ -1,6 +1,7 @@
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import type { Customer, customersApi } from '@haulyard/core/customers/api';
 import { audit, auditEdit } from '../audit/audit';
+import { taxChanged } from '../billing/retax-drafts';
 import { deleteUnused, editRecord, verbOf } from '../database/records';
 import { followTimetables } from '../recurring/follow-timetable';
 import type { Work } from '../runtime/work';
@@ -17,6 +18,7 @@ export async function updateCustomer(
   if (after.name !== before.name) work.changed('orders', undefined, { roles: ['driver'] });
   if (after.creditHold !== before.creditHold || after.requiresPo !== before.requiresPo)
     await followTimetables(work, id);
+  if (after.taxExempt !== before.taxExempt) await taxChanged(work);
   return after;
 }
 

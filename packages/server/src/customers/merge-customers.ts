@@ -2,6 +2,8 @@ import { invalid, notFound } from '@haulyard/core/contract/errors';
 import { mergedDetails } from '@haulyard/core/customers/merge';
 import { sql } from 'kysely';
 import { audit, auditEdit } from '../audit/audit';
+import { mergeAccounts } from '../billing/merge-accounts';
+import { taxChanged } from '../billing/retax-drafts';
 import { editRecord } from '../database/records';
 import { mergeCustomerThreads } from '../messages/merge-threads';
 import type { Work } from '../runtime/work';
@@ -36,6 +38,8 @@ export async function mergeCustomers(
   if (!kept || !duplicate) throw notFound();
   if (kept === duplicate) throw invalid('duplicateId', 'Choose another customer.');
 
+  await mergeAccounts(work, duplicate.id, kept.id);
+  if (kept.taxExempt !== duplicate.taxExempt) await taxChanged(work);
   await mergeCustomerThreads(work, duplicate.id, kept.id);
   await sql`call move_customer_rows(${duplicate.id}, ${kept.id})`.execute(work.db);
   await work.db.deleteFrom('customers').where('id', '=', duplicate.id).execute();

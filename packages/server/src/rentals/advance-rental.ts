@@ -1,4 +1,5 @@
 import { dateIn } from '@haulyard/core/calendar/dates';
+import { NOT_STARTED } from '@haulyard/core/orders/lifecycle';
 import { sql } from 'kysely';
 import type { OrderRow } from '../orders/tables';
 import type { Work } from '../runtime/work';
@@ -31,8 +32,18 @@ export async function advanceRental(
       .set({ status: 'active', containerId: serviceType === 'dumpAndReturn' ? undefined : droppedId })
       .where('status', '!=', 'ended')
       .execute();
+  if (serviceType !== 'pickup') await passContainerOn(work, id);
   work.changed('rentals', id, { customerId });
   return id;
+}
+
+/** Orders booked ahead are for whichever container their rental has by then. */
+export async function passContainerOn(work: Work, rentalId: string): Promise<void> {
+  const { numAffectedRows } = await sql`
+    update orders set container_id = rentals.container_id from rentals
+    where rentals.id = ${rentalId} and rental_id = ${rentalId} and orders.status = any(${NOT_STARTED})
+      and orders.container_id is distinct from rentals.container_id`.execute(work.db);
+  if (numAffectedRows) work.changed('orders', undefined, { roles: ['driver'] });
 }
 
 /** A rental that has not begun stands and falls with its delivery. */
