@@ -3,6 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import {
+  startTwilioStandIn,
+  type TwilioStandIn,
+} from '../../packages/server/src/notices/testing/twilio-stand-in';
+import { startStripe, type StripeStandIn } from '../../packages/server/src/payments/testing/stripe-stand-in';
 import { type RunningServer, spawnServer } from '../../packages/server/src/testing/command';
 import { type Hauler, stockedHauler } from '../../packages/server/src/testing/hauler';
 import { type Mailbox, startMailbox } from '../../packages/server/src/testing/mailbox';
@@ -32,6 +37,8 @@ interface PerTest {
 
 interface PerWorker {
   mailbox: Mailbox;
+  stripe: StripeStandIn;
+  twilio: TwilioStandIn;
   /** Override it with `test.extend` to point the server at a stand-in. */
   serverVariables: Record<string, string>;
   /** The built `haulyard start`, on its own data folder and PostgreSQL. */
@@ -54,23 +61,29 @@ export async function expectAccessible(page: Page) {
   ).toEqual([]);
 }
 
+async function lend<Service extends { stop(): Promise<unknown> }>(
+  starting: Promise<Service>,
+  borrow: (service: Service) => Promise<void>,
+) {
+  const service = await starting;
+  await borrow(service);
+  await service.stop();
+}
+
 export const test = base.extend<PerTest, PerWorker>({
   launchOptions: [async ({}, use) => use(await chromiumOptions()), { scope: 'worker' }],
-  mailbox: [
-    async ({}, use) => {
-      const mailbox = await startMailbox();
-      await use(mailbox);
-      await mailbox.stop();
-    },
-    { scope: 'worker' },
-  ],
+  mailbox: [({}, use) => lend(startMailbox(), use), { scope: 'worker' }],
+  stripe: [({}, use) => lend(startStripe(), use), { scope: 'worker' }],
+  twilio: [({}, use) => lend(startTwilioStandIn(), use), { scope: 'worker' }],
   serverVariables: [async ({}, use) => use({}), { scope: 'worker' }],
   server: [
-    async ({ mailbox, serverVariables }, use) => {
+    async ({ mailbox, stripe, twilio, serverVariables }, use) => {
       const dataFolder = await mkdtemp(join(tmpdir(), 'haulyard-e2e-'));
       const server = await spawnServer({
         HAULYARD_DATA: dataFolder,
         SMTP_URL: mailbox.url,
+        STRIPE_API_URL: stripe.url,
+        TWILIO_API_URL: twilio.url,
         ...serverVariables,
       });
       await use({ ...server, dataFolder });

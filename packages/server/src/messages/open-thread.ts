@@ -11,7 +11,7 @@ export interface OpenThread {
 export function openThread({ actor, company }: UserWork, ref: ThreadRef): OpenThread {
   const { kind } = ref;
   if (actor.role === (kind === 'customer' ? 'driver' : 'customer')) throw forbidden();
-  const id = threadIdOf(ref, company.id);
+  const id = threadIdOf({ ...ref, customerId: actor.customerId ?? ref.customerId }, company.id);
   if (!id) throw invalid(`${kind}Id`, `Say which ${kind}'s thread this is.`);
   return { id, kind };
 }
