@@ -33,7 +33,10 @@ export const Phone = optionalText(40).regex(
   'Enter a phone number',
 );
 
-const inThisEra = (value: string): boolean => value >= '1990' && value < '2200';
+function inThisEra(value: string): boolean {
+  const year = new Date(value).getUTCFullYear();
+  return !(year < 1990 || year >= 2200);
+}
 
 /** A day on the company's calendar, as YYYY-MM-DD. */
 export const CalendarDate = z.iso.date('Choose a date').refine(inThisEra, 'Check the year');

@@ -47,6 +47,15 @@ export async function signedIn(target: Target, email: string, password = PASSWOR
   return { ...user, password, tokens, call };
 }
 
+type Invited = { name?: string; customerId?: string; truckId?: string };
+
+export async function addUserTo(target: Target, admin: Person, role: Role, extra: Invited = {}) {
+  const person = { name: extra.name ?? `Test ${role}`, email: newEmail(role), password: PASSWORD };
+  const { code } = await admin.call(usersApi.invite, { ...extra, role, name: person.name });
+  const tokens = await anonymous(target)(accountsApi.acceptInvite, { ...person, code });
+  return signedIn(target, person.email, PASSWORD, tokens);
+}
+
 /** A company just after sign-up. */
 export async function emptyHauler(
   target: Target,
@@ -71,16 +80,7 @@ export async function emptyHauler(
     admin,
     companyId: admin.companyId,
     today: () => dateIn(details.timezone, target.services?.clock.now() ?? new Date()),
-    async addUser(role: Role, extra: { name?: string; customerId?: string; truckId?: string } = {}) {
-      const person = { name: extra.name ?? `Test ${role}`, email: newEmail(role), password: PASSWORD };
-      const { code } = await admin.call(usersApi.invite, { ...extra, role, name: person.name });
-      return signedIn(
-        target,
-        person.email,
-        PASSWORD,
-        await anonymous(target)(accountsApi.acceptInvite, { ...person, code }),
-      );
-    },
+    addUser: (role: Role, extra?: Invited) => addUserTo(target, admin, role, extra),
   };
 }
 
