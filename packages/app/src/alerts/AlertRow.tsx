@@ -11,6 +11,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAction, useFormat } from '../api';
+import { dotted } from '../records/lists';
 import { OrderButtons } from '../sensors/OrderButtons';
 import { Icon, IconButton, type IconType, ListRow, RADIUS, Text, type Tone, useTheme } from '../ui';
 
@@ -35,7 +36,7 @@ export function AlertRow({ alert, now }: { alert: ListedAlert; now: Date }): Rea
         title={<Text weight="medium">{alert.title}</Text>}
         subtitle={
           <Text variant="caption" muted>
-            {[format.ago(alert.raisedAt, now), alert.detail].filter(Boolean).join(' · ')}
+            {dotted(format.ago(alert.raisedAt, now), alert.detail)}
           </Text>
         }
         leading={

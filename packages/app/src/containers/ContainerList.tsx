@@ -9,6 +9,7 @@ import { printDownload } from '../files';
 import { SearchField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { AddButton, dotted, FlagChip, SizeChips, useFlag, useSizeFilter } from '../records/lists';
+import { SensorState } from '../sensors/FillBadge';
 import { Button, Chip, Empty, QueryView, Spacer, Table, useTheme } from '../ui';
 import { Filters } from './Filters';
 import { containerBadge, placeText } from './whereabouts';
@@ -104,6 +105,11 @@ export function ContainerList(): ReactNode {
               { title: 'Status', width: 150, cell: containerBadge },
               { title: 'Where', flex: 3, cell: placeText },
               { title: 'Customer', flex: 2, muted: true, cell: ({ site }) => site?.customerName },
+              rows.some(({ sensorId }) => sensorId) && {
+                title: 'Sensor',
+                width: 170,
+                cell: ({ sensorId }) => <SensorState sensorId={sensorId} />,
+              },
               {
                 title: 'Since',
                 width: 120,
@@ -114,7 +120,12 @@ export function ContainerList(): ReactNode {
             phone={(container) => ({
               title: dotted(container.code, `${container.size} yd`),
               subtitle: dotted(container.site?.customerName, placeText(container)),
-              trailing: containerBadge(container),
+              trailing: (
+                <>
+                  {containerBadge(container)}
+                  <SensorState sensorId={container.sensorId} />
+                </>
+              ),
             })}
             empty={empty}
           />

@@ -1,3 +1,4 @@
+import { ago } from '../calendar/ago';
 import { dateIn, daysBetween } from '../calendar/dates';
 import { minorDigits, toDecimal } from '../money/money';
 import type { CompanyProfile } from './company';
@@ -86,14 +87,7 @@ function createFormat({ country, timezone, currency }: Locale): Format {
     distance: (meters) =>
       usesMiles ? `${number(meters / METERS_PER_MILE, 1)} mi` : `${number(meters / 1000, 1)} km`,
     duration,
-    ago(moment, now) {
-      const minutes = Math.floor((now.getTime() - new Date(moment).getTime()) / 60_000);
-      if (minutes < 1) return 'just now';
-      if (minutes < 60) return `${minutes} min ago`;
-      return minutes < 48 * 60
-        ? `${Math.floor(minutes / 60)} h ago`
-        : `${Math.floor(minutes / 1440)} days ago`;
-    },
+    ago,
   };
 }
 

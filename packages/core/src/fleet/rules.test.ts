@@ -40,7 +40,7 @@ describe('the filter', () => {
 });
 
 describe('the marker', () => {
-  test('P1: stays at the newest fix when older ones come late', () => {
+  test('stays at the newest fix when older ones come late', () => {
     expect(follow(fix('10:20:00'), [fix('10:05:00'), fix('10:06:00'), fix('10:20:00')])).toEqual([]);
   });
 
@@ -100,7 +100,7 @@ describe('the marker', () => {
 describe('arrival', () => {
   const stop = { ...SITE, startedAt: at('10:00:00') };
 
-  test('P3: passing within 100 m for 20 s is no arrival, and starts the wait again', () => {
+  test('passing within 100 m for 20 s is no arrival, and starts the wait again', () => {
     const fixes = [fix('10:01:00', 90), fix('10:01:20', 20), fix('10:01:40', 150), fix('10:02:10', 50)];
     expect(dwell(stop, null, fixes)).toEqual({ nearSince: at('10:02:10'), arrivedAt: null });
   });
@@ -115,7 +115,7 @@ describe('arrival', () => {
   });
 });
 
-test('P4: a truck last placed at 09:00 is stale from 09:10', () => {
+test('a truck last placed at 09:00 is stale from 09:10', () => {
   expect(staleFrom('2027-03-10T09:00:00Z').getTime()).toBe(at('09:10:00'));
   expect(isStale('2027-03-10T09:00:00Z', new Date(at('09:09:59')))).toBe(false);
   expect(isStale('2027-03-10T09:00:00Z', new Date(at('09:10:00')))).toBe(true);

@@ -12,7 +12,7 @@ test.each([
   expect(fillOf({ distanceMm }, BOX)).toBe(fill);
 });
 
-test('P8: an error distance is no reading, and never a full container', () => {
+test('an error distance is no reading, and never a full container', () => {
   for (const distanceMm of [0, null, 65_535]) expect(fillOf({ distanceMm }, BOX)).toBe('noMeasurement');
 });
 
@@ -22,7 +22,7 @@ test('a tilted or uncalibrated sensor gives no fill', () => {
 });
 
 test.each([
-  ['P7: two fillings alert twice', [90, 91, 88, 5, 86], 2],
+  ['two fillings alert twice', [90, 91, 88, 5, 86], 2],
   ['a load that settles around the mark alerts once', [84, 85, 80, 87, 70, 90], 1],
 ])('%s', (_, fills, expected) => {
   let ready = false;
@@ -36,7 +36,7 @@ test.each([
 
 test('the battery is low by its percentage, else by its flag, else unknown', () => {
   const messages = [{ batteryPct: 15 }, { batteryPct: 16 }, { batteryLow: true }, {}];
-  expect(messages.map(isBatteryLow)).toEqual([true, false, true, null]);
+  expect(messages.map((message) => isBatteryLow(message))).toEqual([true, false, true, null]);
 });
 
 test('a sensor is offline after 48 hours of silence', () => {

@@ -3,6 +3,7 @@ import { OFFICE, STAFF } from '../accounts/roles';
 import { Size } from '../company/company';
 import { endpoint } from '../contract/endpoint';
 import { Id, Nothing, optionalText, ref, text, Version } from '../contract/fields';
+import { TruckStatus } from '../fleet/status';
 
 export const TruckFields = z.object({
   name: text(60),
@@ -41,7 +42,7 @@ export const trucksApi = {
     access: STAFF,
     topics: ['trucks'],
     input: Nothing,
-    output: z.array(Truck),
+    output: z.array(Truck.extend({ status: TruckStatus })),
   }),
   create: endpoint({
     method: 'POST',

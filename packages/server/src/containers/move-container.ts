@@ -1,5 +1,6 @@
 import type { Container } from '@haulyard/core/containers/api';
 import type { Insertable, Updateable } from 'kysely';
+import { resolveAlert } from '../alerts/alerts';
 import { nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
 import type { ContainerTables } from './tables';
@@ -28,6 +29,7 @@ export async function moveContainer(work: Work, containerId: string, move: Move)
     .where('id', '=', containerId)
     .where((eb) => eb.or([eb('movedAt', 'is', null), eb('movedAt', '<=', at.toISOString())]))
     .execute();
+  if (move.kind === 'collected') await resolveAlert(work, 'readyForPickup', containerId);
   work.changed('containers', containerId, { roles: ['driver'] });
 }
 

@@ -2,9 +2,8 @@ import type { MapContainer, MapTruck } from '@haulyard/core/fleet/map-api';
 import { sql } from 'kysely';
 import type { Work } from '../runtime/work';
 import { isSilent } from '../sensors/queries';
+import { BY_TRUCK_NAME } from '../trucks/queries';
 import { currentStopOf } from './queries';
-
-const byName = new Intl.Collator('en', { numeric: true });
 
 export async function mapTrucks({ db, today }: Work): Promise<MapTruck[]> {
   const { rows } = await sql<MapTruck>`
@@ -15,8 +14,9 @@ export async function mapTrucks({ db, today }: Work): Promise<MapTruck[]> {
       ) as stop
     ) as stop
     from trucks, driver_on(trucks.id, ${today}) as driver (id)
-    where not archived`.execute(db);
-  return rows.toSorted((one, other) => byName.compare(one.name, other.name));
+    where not archived
+    order by ${BY_TRUCK_NAME}`.execute(db);
+  return rows;
 }
 
 export async function mapContainers({ db, now }: Work): Promise<MapContainer[]> {

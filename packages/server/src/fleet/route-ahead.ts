@@ -19,7 +19,7 @@ const fixedRoutes = new LRUCache<string, Route>({
   sizeCalculation: ({ line }) => line.length + 5,
 });
 
-async function fixedRoute(maps: Maps, from: Point, to: Point, truck: Vehicle): Promise<Route> {
+export async function fixedRoute(maps: Maps, from: Point, to: Point, truck: Vehicle): Promise<Route> {
   const key = [
     maps.region().info.id,
     from.lat,

@@ -3,6 +3,7 @@ import { openRoute, route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { latestLink, revokeLink } from './links';
 import { resendLink } from './resend-link';
+import { servePage } from './serve-page';
 import { activeTracking, openLink } from './views';
 
 export const tracking: Feature = {
@@ -13,4 +14,5 @@ export const tracking: Feature = {
     route(trackingApi.resend, resendLink),
     route(trackingApi.revoke, revokeLink),
   ],
+  plugin: servePage,
 };

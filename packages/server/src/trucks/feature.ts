@@ -1,4 +1,5 @@
 import { trucksApi } from '@haulyard/core/trucks/api';
+import { withStatus } from '../fleet/queries';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { createTruck } from './create-truck';
@@ -7,7 +8,9 @@ import { BY_TRUCK_NAME } from './queries';
 
 export const trucks: Feature = {
   routes: [
-    route(trucksApi.list, ({ db }) => db.selectFrom('trucks').selectAll().orderBy(BY_TRUCK_NAME).execute()),
+    route(trucksApi.list, async (work) =>
+      withStatus(work, await work.db.selectFrom('trucks').selectAll().orderBy(BY_TRUCK_NAME).execute()),
+    ),
     route(trucksApi.create, createTruck),
     route(trucksApi.update, updateTruck),
     route(trucksApi.remove, deleteTruck),

@@ -36,7 +36,7 @@ function filter(
     const origin = originOf(sender);
     const stranger = sender.kind === 'phone' ? 'otherDriver' : 'unknownDevice';
     for (const message of messages) {
-      const truckId = message && truckOf(sender, message.deviceId);
+      const truckId = message && truckOf(sender, message);
       const fix = truckId ? filterReport(message, now) : message ? stranger : 'unreadable';
       if (typeof fix === 'string') countDrop(receipt.dropped, fix);
       else pings.push({ truckId: truckId!, fix: Object.assign(fix, { origin }), receipt });

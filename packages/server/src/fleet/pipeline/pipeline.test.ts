@@ -1,17 +1,19 @@
 import { customersApi } from '@haulyard/core/customers/api';
+import { dispatchApi } from '@haulyard/core/dispatch/api';
+import { driverApi } from '@haulyard/core/driver/api';
 import { fleetApi } from '@haulyard/core/fleet/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { type Hauler, stockedHauler } from '../../testing/hauler';
 import { serverForFile } from '../../testing/server';
 import { expirePings } from '../history';
 import { at, northOfSite, pingAt, setStatus } from '../testing/drive';
+import { markerOf } from '../testing/sources';
 
 const server = serverForFile();
 
 const ping = (time: string, meters: number) => ({ ...northOfSite(meters), recordedAt: at(time) });
 const post = ({ driver, truck }: Hauler, pings: unknown[]) =>
   driver.call(fleetApi.postPings, { truckId: truck.id, pings: pings as never });
-const markerOf = async ({ admin }: Hauler) => (await admin.call(fleetApi.positions, {})).positions[0];
 const trailOf = ({ admin, truck }: Hauler) =>
   admin.call(fleetApi.trail, { truckId: truck.id, date: '2027-03-01' });
 const distancesOf = ({ truck }: Hauler) =>
@@ -22,7 +24,7 @@ const distancesOf = ({ truck }: Hauler) =>
     .orderBy('date')
     .execute();
 
-test('P1: late pings leave the marker where it is, and take their place in the history', async () => {
+test('late pings leave the marker where it is, and take their place in the history', async () => {
   const hauler = await stockedHauler(server);
   await pingAt(server, hauler, '10:20', northOfSite(3000));
   expect(await post(hauler, [ping('10:06', 600), ping('10:05', 500)])).toEqual({ accepted: 2, dropped: {} });
@@ -35,7 +37,7 @@ test('P1: late pings leave the marker where it is, and take their place in the h
   expect(pings.map(({ recordedAt }) => recordedAt)).toEqual(['10:05', '10:06', '10:07', '10:20'].map(at));
 });
 
-test('P2: a ping dated 2037 is set aside with the other bad ones, and the rest of its batch moves the marker', async () => {
+test('a ping dated 2037 is set aside with the other bad ones, and the rest of its batch moves the marker', async () => {
   const hauler = await stockedHauler(server);
   const good = ping('09:00', 100);
   const receipt = await post(hauler, [
@@ -49,7 +51,7 @@ test('P2: a ping dated 2037 is set aside with the other bad ones, and the rest o
   expect(await markerOf(hauler)).toMatchObject(good);
 });
 
-test('P3: only the started stop arrives, after 60 s within 100 m, and once', async () => {
+test('only the started stop arrives, after 60 s within 100 m, and once', async () => {
   const hauler = await stockedHauler(server);
   const beyond = { customerId: hauler.customer.id, address: 'Stop 4', ...northOfSite(2000) };
   const started = await hauler.assigned();
@@ -84,6 +86,20 @@ test("a driver cannot move another driver's truck", async () => {
     dropped: { otherDriver: 1 },
   });
   expect(await markerOf(hauler)).toBeUndefined();
+});
+
+test("a phone's backlog is taken for the hours of its driver's shift, after the truck has gone to another", async () => {
+  const hauler = await stockedHauler(server);
+  const { admin, driver, truck } = hauler;
+  const id = crypto.randomUUID();
+  await driver.call(driverApi.startShift, { id, truckId: truck.id, at: at('07:00') });
+  await driver.call(driverApi.endShift, { id, at: at('08:00') });
+  const relief = await hauler.addUser('driver');
+  await admin.call(dispatchApi.setDriver, { date: hauler.today(), truckId: truck.id, driverId: relief.id });
+  expect(await post(hauler, [ping('07:30', 0), ping('08:30', 500)])).toEqual({
+    accepted: 1,
+    dropped: { otherDriver: 1 },
+  });
 });
 
 test("a day's distance follows the company's midnight, takes in a backlog, and outlives its pings", async () => {
