@@ -49,8 +49,11 @@ create table orders (
   ),
   truck_id uuid,
   sequence int,
-  -- Where dispatch means the load to go.
+  -- While it is on this truck, the planner leaves it there.
+  pinned_to uuid,
+  -- Where dispatch means the load to go. The planner may change it only while it is the planner's own choice.
   facility_id uuid,
+  planned_facility_id uuid,
   container_id uuid,
   po_number text not null default '',
   notes text not null default '',

@@ -27,6 +27,8 @@ export const BoardStop = Order.pick({
   creditHold: z.boolean(),
   /** A driver's report waits for dispatch to settle it. */
   heldReport: z.boolean(),
+  /** The planner leaves it on its truck. */
+  pinned: z.boolean(),
 });
 export type BoardStop = z.infer<typeof BoardStop>;
 

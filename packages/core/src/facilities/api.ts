@@ -17,7 +17,7 @@ export const FACILITY_KIND_NAMES: Record<FacilityKind, string> = {
 export const TippingRate = z.object({ material: text(60), perTon: Price, minimum: Price });
 export type TippingRate = z.infer<typeof TippingRate>;
 
-const TimeOfDay = z.iso.time({ precision: -1, error: 'Enter a time' });
+export const TimeOfDay = z.iso.time({ precision: -1, error: 'Enter a time' });
 export const OpeningHours = z
   .object({ weekday: z.int().min(1).max(7), opens: TimeOfDay, closes: TimeOfDay })
   .refine(({ opens, closes }) => opens < closes, { path: ['closes'], error: 'This is not after it opens' });

@@ -12,15 +12,14 @@ export function takes({ rates }: Pick<TippingPlace, 'rates'>, material: string):
   return rates.length === 0 || rates.some((rate) => rate.material === material);
 }
 
-/** Where a load goes: the facility that dispatch chose, or else the nearest that takes its material. */
+/** Where a load goes: of the facilities that take its material, the one that dispatch chose, or else the nearest. */
 export function facilityFor<Place extends TippingPlace>(
   haul: Point & { material: string; facilityId: string | null },
   facilities: readonly Place[],
 ): Place | undefined {
+  const takers = facilities.filter((facility) => takes(facility, haul.material));
   return (
-    facilities.find(({ id }) => id === haul.facilityId) ??
-    facilities
-      .filter((facility) => takes(facility, haul.material))
-      .sort((a, b) => getDistance(haul, a) - getDistance(haul, b))[0]
+    takers.find(({ id }) => id === haul.facilityId) ??
+    takers.sort((a, b) => getDistance(haul, a) - getDistance(haul, b))[0]
   );
 }

@@ -46,6 +46,7 @@ export async function readBoard(work: Work, date: string): Promise<Board> {
     .selectAll(['site', 'customer'])
     .select(['id', 'number', 'status', 'serviceType', 'size', 'material', 'siteId', 'truckId', 'poNumber'])
     .select(['facilityId', 'requestedDate', 'window', 'etaAt', 'arrivedAt', 'endedAt'])
+    .select(sql<boolean>`(pinned_to = truck_id) is true`.as('pinned'))
     .select(sql<boolean>`id in (select order_id from stop_results where standing = 'held')`.as('heldReport'));
 
   const ofTheDay = await cards

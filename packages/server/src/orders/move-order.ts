@@ -56,7 +56,7 @@ function columnsFor(to: OrderStatus, at: Date): OrderEdit {
   if (to === 'enRoute') return { startedAt: at, arrivedAt: null, endedAt: null };
   if (to === 'onSite') return { arrivedAt: at, endedAt: null };
   const afresh = { startedAt: null, arrivedAt: null, endedAt: null, etaAt: null };
-  return UNASSIGNED.includes(to) ? { ...afresh, truckId: null, sequence: null } : afresh;
+  return UNASSIGNED.includes(to) ? { ...afresh, truckId: null, sequence: null, pinnedTo: null } : afresh;
 }
 
 /** Everything that follows from a new status. */

@@ -23,6 +23,8 @@ export interface OrderTables {
     Defaulted<Pick<Order, 'poNumber' | 'notes' | 'version'>> &
     Record<'etaAt' | 'startedAt' | 'arrivedAt' | 'endedAt', Timestamp | null> & {
       askedFor: string;
+      pinnedTo: string | null;
+      plannedFacilityId: string | null;
       quote: Json<Quote> | null;
       createdAt: Timestamp;
     };
