@@ -116,11 +116,12 @@ function findHeader(text: string): { columns: Columns; delimiter: string; line: 
 }
 
 function addressIn(row: string[], columns: Columns): Address | undefined {
-  const cell = (field: keyof Columns): string => row[columns[field]]?.replace(/\s+/g, ' ').trim() ?? '';
+  const cell = (field: keyof Columns): string =>
+    row[columns[field]]?.normalize('NFKC').replace(/\s+/g, ' ').trim() ?? '';
   const degrees = (field: 'lon' | 'lat'): number =>
     Number(cell(field).replace(',', '.').replace('−', '-') || NaN);
   const [lon, lat] = [degrees('lon'), degrees('lat')];
-  let [number, street] = [cell('number').replace(/[.,]0+$/, ''), cell('street')];
+  let [number, street] = [plainDigits(cell('number')), cell('street')];
   if (number && street) {
     // The parts of a name may have columns of their own, beside the whole name or in place of it.
     const extra = (field: keyof Columns): string =>
@@ -136,9 +137,14 @@ function addressIn(row: string[], columns: Columns): Address | undefined {
     number,
     street: properCase(street),
     town: properCase(cell('town')),
-    postcode: cell('postcode'),
+    postcode: plainDigits(cell('postcode')),
     point: [lon, lat],
   };
+}
+
+/** A spreadsheet may write the house number 1450 as 1,450 or 1450.0. */
+function plainDigits(text: string): string {
+  return text.replace(/[.,]0{1,2}$/, '').replace(/^(\d{1,3})[,.](\d{3})$/, '$1$2');
 }
 
 /** Official lists are often in capitals. */
