@@ -57,7 +57,8 @@ async function howToPay(work: Work, payment: PaymentRow): Promise<string> {
 <label><input type="radio" name="method" value="cheque">${methodName('cheque', company.country)}</label></fieldset>
 <div><label for="reference">Its number or reference (optional)</label>
 <input id="reference" name="reference" maxlength="${MAX_REFERENCE}"></div>
-<button>I have sent the payment</button></form>`;
+<button>I have sent the payment</button></form>
+${work.services.demo ? '<p>In this demo, a pretend bank confirms the payment after a moment.</p>' : ''}`;
 }
 
 export function showPage({ services }: Exchange, address: SignedAddress): Promise<Sendable> {

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import formbody from '@fastify/formbody';
-import Fastify, { type FastifyRequest } from 'fastify';
 import Stripe from 'stripe';
+import { type Form, type Handler, Refusal, serveStripeApi } from './stripe-protocol';
 
-type Form = Record<string, string>;
 type Fields<Whole, Name extends keyof Whole> = Pick<Whole, Name> & Partial<Whole>;
 type Session = Fields<Stripe.Checkout.Session, 'id' | 'status' | 'payment_status' | 'metadata'>;
 type Intent = Fields<Stripe.PaymentIntent, 'id' | 'amount' | 'currency' | 'status' | 'metadata'>;
@@ -11,17 +9,7 @@ type Method = Fields<Stripe.PaymentMethod, 'id' | 'type' | 'customer' | 'created
 type Refund = Fields<Stripe.Refund, 'id' | 'amount' | 'currency' | 'status' | 'payment_intent'>;
 type Instrument = 'card' | 'declinedCard' | 'bank';
 
-export const STRIPE_KEY = 'sk_test_standIn';
-
-class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    message: string,
-    readonly type = 'invalid_request_error',
-  ) {
-    super(message);
-  }
-}
+export { STRIPE_KEY } from './stripe-protocol';
 
 const newId = (prefix: string) => `${prefix}_${randomUUID().replaceAll('-', '')}`;
 
@@ -48,9 +36,7 @@ export async function startStripe() {
   const declining = new Set<string>();
   const refunds = new Map<string, Refund>();
   const endpoints = new Map<string, { url: string; secret: string; events: string[] }>();
-  const replies = new Map<string, { request: string; status: number; body: unknown }>();
   const outbox: Stripe.Event[] = [];
-  const faults = { down: false, loseReplies: 0 };
   let clock = 1_800_000_000;
 
   const emit = (type: Stripe.Event.Type, object: object) =>
@@ -117,7 +103,7 @@ export async function startStripe() {
     return made;
   }
 
-  const api: Record<string, (form: Form, id: string) => unknown> = {
+  const api: Record<string, Handler> = {
     'GET /v1/checkout/sessions': () => ({ object: 'list', data: [], has_more: false }),
     'POST /v1/checkout/sessions'(form) {
       if (form['payment_method_types[0]'])
@@ -130,6 +116,7 @@ export async function startStripe() {
       sessions.set(id, {
         id,
         url: `${url}/checkout/${id}`,
+        success_url: form.success_url,
         status: 'open',
         payment_status: form.mode === 'setup' ? 'no_payment_required' : 'unpaid',
         amount_total: price.unit_amount ? Number(price.unit_amount) : null,
@@ -184,35 +171,6 @@ export async function startStripe() {
     'DELETE /v1/webhook_endpoints/:id': (_, id) => ({ id, deleted: endpoints.delete(id) }),
   };
 
-  function answer(request: FastifyRequest, handle: (typeof api)[string]): { status: number; body: unknown } {
-    const form = (request.body ?? request.query) as Form;
-    const key = String(request.headers['idempotency-key'] ?? randomUUID());
-    const sent = JSON.stringify([request.url, form]);
-    const attempt = (run: () => unknown) => {
-      try {
-        return { status: 200, body: structuredClone(run()) };
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        return { status: error.status, body: { error: { type: error.type, message: error.message } } };
-      }
-    };
-    const refuse = (refusal: Refusal) =>
-      attempt(() => {
-        throw refusal;
-      });
-    if (faults.down) return refuse(new Refusal(503, 'Stripe is unavailable.', 'api_error'));
-    if (request.headers.authorization !== `Bearer ${STRIPE_KEY}`)
-      return refuse(new Refusal(401, 'Invalid API Key provided'));
-    const first = replies.get(key) ?? {
-      request: sent,
-      ...attempt(() => handle(form, (request.params as Form).id!)),
-    };
-    replies.set(key, first);
-    return first.request === sent
-      ? first
-      : refuse(new Refusal(400, 'Keys can only be used with the same parameters.', 'idempotency_error'));
-  }
-
   const sessionAt = (pageUrl: string) => find(sessions, pageUrl.split('/').at(-1));
 
   /** What the customer does on the hosted page. */
@@ -265,22 +223,7 @@ export async function startStripe() {
     return statuses;
   }
 
-  const app = Fastify({ forceCloseConnections: true });
-  await app.register(formbody);
-  for (const [name, handle] of Object.entries(api)) {
-    const [method, path] = name.split(' ') as [string, string];
-    app.route({
-      method,
-      url: path,
-      handler(request, reply) {
-        const { status, body } = answer(request, handle);
-        if (faults.loseReplies === 0) return void reply.status(status).send(body);
-        faults.loseReplies--;
-        request.socket.destroy();
-      },
-    });
-  }
-  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  const { url, faults, stop } = await serveStripeApi(api);
 
   return {
     url,
@@ -326,7 +269,7 @@ export async function startStripe() {
       emit('charge.dispute.funds_withdrawn', dispute);
       return { win: () => emit('charge.dispute.funds_reinstated', { ...dispute, status: 'won' }) };
     },
-    stop: () => app.close(),
+    stop,
   };
 }
 

@@ -1,0 +1,136 @@
+import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
+import { companyApi } from '@haulyard/core/company/api';
+import { stopsApi } from '@haulyard/core/stops/api';
+import { choose, dialog, menu, press, test } from './support/billing';
+import { expect, expectAccessible, PHONE } from './support/test';
+
+for (const [size, options] of [
+  ['wide', {}],
+  ['narrow', PHONE],
+] as const) {
+  test(`the office prices a draft, charges a dry run and issues what is ready, ${size} @billing`, async ({
+    books,
+    openAs,
+  }) => {
+    await books.call(companyApi.update, { autoSend: false });
+    await books.call(billingSettingsApi.update, { dryRunFee: 9500 });
+    await books.completed({ size: 30, tons: '3' });
+    await books.completed();
+    await books.call(stopsApi.fail, { id: (await books.assigned()).id, failReason: 'Locked gate' });
+    const page = await openAs(books.admin, '/billing?tab=review', options);
+
+    await page.getByText('No price for a 30 yd swap').click();
+    await press(page, 'Set price');
+    await dialog(page).getByLabel('Price', { exact: true }).fill('450');
+    await press(dialog(page), 'Set price');
+    await expect(page.getByRole('group', { name: 'Total' })).toContainText('$450.00');
+    await expectAccessible(page);
+    await page.goBack();
+    await page.getByText('Charge for the failed stop? Locked gate').click();
+    await press(page, 'Charge');
+    await expect(page.getByRole('button', { name: 'Waive' })).toBeHidden();
+    await page.goBack();
+
+    await press(page, 'Issue 2 ready');
+    await expect(dialog(page)).toContainText('Issue 2 invoices for $545.00?');
+    await press(dialog(page), 'Issue');
+    await expect(page.getByText('Issued 2 invoices')).toBeVisible();
+    expect(await books.invoices({ status: 'draft' })).toMatchObject([{ reviews: [{ kind: 'ticket' }] }]);
+  });
+
+  test(`one check pays two invoices and leaves credit, and reopens them when it bounces, ${size} @billing`, async ({
+    books,
+    openAs,
+  }) => {
+    await books.issued(45_000);
+    await books.issued(50_000);
+    const page = await openAs(books.admin, '/billing?tab=payments', options);
+    if (size === 'wide') await press(page, 'Record payment');
+    else await menu(page, 'Record payment', 'New');
+    await choose(page, 'Customer', 'Acme Roofing');
+    await dialog(page).getByRole('checkbox', { name: 'INV-1002' }).click();
+    await expect(dialog(page).getByLabel('Amount')).toHaveValue('500.00');
+    await dialog(page).getByLabel('Amount').fill('1000');
+    await dialog(page).getByLabel('Reference').fill('4471');
+    await expect(dialog(page)).toContainText('$50.00 stays as credit');
+    await expectAccessible(page);
+    await press(dialog(page), 'Record payment');
+
+    await page.getByText('Check 4471').click();
+    await expect(page.getByText('Kept as credit')).toBeVisible();
+    await menu(page, 'Bounced or mistaken…');
+    await dialog(page).getByLabel('Reason').fill('No funds');
+    await press(dialog(page), 'Take back');
+    await expect(page.getByText('Taken back', { exact: true })).toBeVisible();
+    await page.goto('/billing?tab=receivables');
+    await expect(page.getByRole('group', { name: 'Unpaid' })).toContainText('$950.00');
+    await expectAccessible(page);
+  });
+}
+
+test('an invoice of free lines is issued, downloaded, credited, and voided into a new draft @billing', async ({
+  books,
+  openAs,
+}) => {
+  const page = await openAs(books.admin, '/billing');
+  await expect(page.getByText('No invoices yet')).toBeVisible();
+  await press(page, 'New invoice');
+  await choose(page, 'Customer', 'Acme Roofing');
+  await page.getByLabel('Description').fill('Site clean-up');
+  await page.getByLabel('Quantity').fill('2.5');
+  await page.getByLabel('Price', { exact: true }).fill('80');
+  await press(page, 'Save draft');
+  await press(page, 'Edit');
+  await press(page, 'Add line');
+  const second = page.getByRole('group', { name: 'Line 2' });
+  await second.getByLabel('Description').fill('Goodwill');
+  await second.getByRole('combobox', { name: 'Kind' }).click();
+  await page.getByRole('option', { name: 'Discount' }).click();
+  await second.getByLabel('Price').fill('20');
+  await expectAccessible(page);
+  await press(page, 'Save draft');
+  await expect(page.getByRole('group', { name: 'Total' })).toContainText('$180.00');
+
+  await press(page, 'Issue and send');
+  await expect(page.getByRole('button', { name: /Invoice INV-1001 from Test Hauling/ })).toContainText(
+    'Sent',
+  );
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download PDF')]);
+  expect(download.suggestedFilename()).toBe('INV-1001.pdf');
+
+  await menu(page, 'Credit…');
+  await dialog(page).getByLabel('Site clean-up').fill('30');
+  await dialog(page).getByLabel('Reason').fill('Finished early');
+  await press(page, 'Issue credit note');
+  await expect(page.getByRole('group', { name: 'Balance due' })).toContainText('$150.00');
+
+  await menu(page, 'Void…');
+  await dialog(page).getByLabel('Reason').fill('Wrong PO');
+  await dialog(page).getByRole('checkbox', { name: 'Copy its lines' }).click();
+  await press(dialog(page), 'Void');
+  await expect(page.getByRole('heading', { name: 'Draft invoice' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Total' })).toContainText('$150.00');
+});
+
+test("an admin's fees, extra items and a site's tax rate reach the next invoice @billing", async ({
+  books,
+  openAs,
+}) => {
+  const page = await openAs(books.admin, '/settings/billing');
+  await page.getByRole('textbox', { name: 'Fuel surcharge' }).fill('10');
+  await press(page, 'Save');
+  await expect(page.getByText('Billing rules saved')).toBeVisible();
+  await press(page, 'Add rate');
+  await dialog(page).getByLabel('Name').fill('City tax');
+  await dialog(page).getByLabel('Rate', { exact: true }).fill('2');
+  await press(page, 'Save rate');
+  await expect(page.getByRole('button', { name: 'Delete City tax' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/prices/extra-items');
+  await press(page, 'Add item');
+  await dialog(page).getByLabel('Name').fill('Mattress');
+  await dialog(page).getByLabel('Price each').fill('15');
+  await press(page, 'Save item');
+  await expect(page.getByText('$15.00 each')).toBeVisible();
+});
