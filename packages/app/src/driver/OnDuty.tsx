@@ -12,7 +12,7 @@ import { usePermission } from '../device/permissions';
 import { previewOf } from '../messages/threads';
 import { ownOutbox } from '../outbox';
 import { routeNews } from './Notices';
-import { ownPings, shareLocation } from './share-location';
+import { sendPings, shareLocation } from './share-location';
 import { useDay } from './useDay';
 
 /** What goes on for as long as a driver is signed in, whichever screen is open. */
@@ -39,7 +39,9 @@ function useLocationSharing(): void {
     if (day && permission) shareLocation(permission === 'allowed' ? day.shift : undefined);
   }, [day, permission]);
   useEffect(() => {
-    if (online) void ownPings().flush();
+    if (!online) return;
+    sendPings();
+    return ownOutbox().commands.subscribe(sendPings);
   }, [online]);
 }
 

@@ -1,3 +1,4 @@
+import { driverApi } from '@haulyard/core/driver/api';
 import type { Shift } from '@haulyard/core/driver/day';
 import {
   createPingBuffer,
@@ -9,12 +10,13 @@ import { endOf } from '@haulyard/core/driver/shifts';
 import type { GpsPing } from '@haulyard/core/fleet/api';
 import { filterReport } from '@haulyard/core/fleet/filter';
 import type { Fix } from '@haulyard/core/fleet/fix';
+import { isFor } from '@haulyard/core/outbox/command';
 import { AppState } from 'react-native';
 import { session } from '../api';
 import { keepRunning, stopRunning } from '../device/background';
 import { watchLocation } from '../device/location';
 import { readRecords, writeRecord } from '../device/records';
-import { callAs, currentOwner } from '../outbox';
+import { callAs, currentOwner, ownOutbox } from '../outbox';
 import { createStore } from '../store';
 
 /** Undefined before the first fix. Null while location is switched off, or too rough for the server to take. */
@@ -23,7 +25,7 @@ export const position = createStore<Fix | null | undefined>(undefined);
 const buffers = new Map<string, PingBuffer>();
 let sharing: { shiftId: string; stop: () => void } | undefined;
 
-export function ownPings(): PingBuffer {
+function ownPings(): PingBuffer {
   const owner = currentOwner();
   const key = `pings ${owner}`;
   const buffer =
@@ -35,6 +37,13 @@ export function ownPings(): PingBuffer {
     });
   buffers.set(owner, buffer);
   return buffer;
+}
+
+/** The server takes a phone's word for a truck only once it has heard of the shift. */
+export function sendPings(): void {
+  const commands = ownOutbox().commands.get();
+  if (commands?.every((one) => !isFor(driverApi.startShift, one) || one.sentAt || one.refusal))
+    void ownPings().flush();
 }
 
 /** Shares the phone's position for `shift`, or stops. No component holds it, since Android may close every screen. */
@@ -56,7 +65,7 @@ function begin(shift: Shift): () => void {
     position.set(typeof fix === 'string' ? null : fix);
     if (!position.get() || !isWorthSending(ping, last)) return;
     last = ping;
-    void pings.add({ ...ping, truckId: shift.truckId }).then(pings.flush);
+    void pings.add({ ...ping, truckId: shift.truckId }).then(sendPings);
   }
 
   // Out of sight, a browser drops its wake lock, iOS may pause its updates, and the driver may have switched GPS on.

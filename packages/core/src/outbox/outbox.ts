@@ -77,8 +77,11 @@ export function createOutbox({ shelf, call, now, newId, onChange }: OutboxPorts)
     const endpoint = { method, path, summary: command.label, access: SIGNED_IN, input: ANY, output: ANY };
     const reply = await call(endpoint, input, { idempotencyKey });
     const receipt = { ...command, reply, sentAt: now().toISOString() };
-    // Photos go first, to make room for the receipt on a full phone.
-    return change(() => removePhotos(command).then(() => shelf.put(receipt)));
+    return change(async () => {
+      await removePhotos(command);
+      // A phone with no room for a receipt must still get on with the rest.
+      await shelf.put(receipt).catch(() => shelf.remove(command.id));
+    });
   }
 
   async function forgetOldReceipts(): Promise<void> {
