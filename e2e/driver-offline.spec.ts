@@ -4,7 +4,18 @@ import { fleetApi } from '@haulyard/core/fleet/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import type { Page } from '@playwright/test';
 import { officeView } from '../packages/server/src/driver/testing/outcomes';
-import { addPhoto, arrive, completeStop, DRIVERS_PHONE, expectQueued, openStop, photoFile, press, startShift, startStop } from './support/driving';
+import {
+  addPhoto,
+  arrive,
+  completeStop,
+  DRIVERS_PHONE,
+  expectQueued,
+  openStop,
+  photoFile,
+  press,
+  startShift,
+  startStop,
+} from './support/driving';
 import { expect, expectAccessible, signIn, test } from './support/test';
 
 const SWAP = { dropped: '2041', collected: '2017' };
@@ -24,7 +35,8 @@ async function stored(page: Page, database: string, pattern: RegExp) {
 async function loseSignal(page: Page) {
   await expect(page.getByRole('link', { name: /^Stop 1/ })).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  for (const read of [/driver\/day/, /driver\/choices/]) await expect.poll(() => stored(page, 'haulyard-cache', read)).toBe(true);
+  for (const read of [/driver\/day/, /driver\/choices/])
+    await expect.poll(() => stored(page, 'haulyard-cache', read)).toBe(true);
   await page.context().setOffline(true);
 }
 
@@ -60,7 +72,10 @@ test('a stop completed offline with a photo and 3.2 tons is queued, then sent @c
     .toMatchObject([{ truckId: hauler.truck.id, lat: 39.79 }]);
 });
 
-test('work outlasts a killed app and a lost session, and arrives once after sign-in @driver', async ({ hauler, openAs }) => {
+test('work outlasts a killed app and a lost session, and arrives once after sign-in @driver', async ({
+  hauler,
+  openAs,
+}) => {
   const { id } = await hauler.assigned({ serviceType: 'delivery' });
   await hauler.driver.call(stopCommands.arrive, { id, at: new Date().toISOString() });
   const first = await openAs(hauler.driver, undefined, DRIVERS_PHONE);
@@ -92,7 +107,10 @@ test('work outlasts a killed app and a lost session, and arrives once after sign
   expect(order.endedAt! < closedAt).toBe(true);
 });
 
-test('work on a cancelled stop is held for dispatch, and work that is refused needs attention @driver', async ({ hauler, openAs }) => {
+test('work on a cancelled stop is held for dispatch, and work that is refused needs attention @driver', async ({
+  hauler,
+  openAs,
+}) => {
   const cancelled = await hauler.assigned();
   const refused = await hauler.assigned({ serviceType: 'delivery' });
   const page = await openAs(hauler.driver, undefined, DRIVERS_PHONE);
@@ -105,10 +123,14 @@ test('work on a cancelled stop is held for dispatch, and work that is refused ne
   await expectQueued(page, 2);
   await hauler.admin.call(ordersApi.cancel, { id: cancelled.id });
   const json = { code: 'conflict', message: 'The server says no.' };
-  await page.context().route(`**/${refused.id}/start`, (route) => route.fulfill({ status: 409, json }), { times: 1 });
+  await page
+    .context()
+    .route(`**/${refused.id}/start`, (route) => route.fulfill({ status: 409, json }), { times: 1 });
 
   await page.context().setOffline(false);
-  await expect(page.getByText(`Order ${cancelled.number} was cancelled. Dispatch has your report`)).toBeVisible();
+  await expect(
+    page.getByText(`Order ${cancelled.number} was cancelled. Dispatch has your report`),
+  ).toBeVisible();
   await press(page, 'OK');
   await expect(page.getByText('was cancelled.')).toBeHidden();
   await press(page, 'Open outbox');
@@ -129,7 +151,8 @@ test('work on a cancelled stop is held for dispatch, and work that is refused ne
 test('a full phone says so, and keeps what was typed @driver', async ({ hauler, page, server }) => {
   const { id } = await hauler.assigned({ serviceType: 'delivery' });
   const browser = await page.context().newCDPSession(page);
-  const setRoom = (quotaSize: number) => browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+  const setRoom = (quotaSize: number) =>
+    browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
   await page.setViewportSize(DRIVERS_PHONE.viewport);
   await page.goto('/healthz');
   await setRoom(20e6);
@@ -142,7 +165,8 @@ test('a full phone says so, and keeps what was typed @driver', async ({ hauler, 
     () =>
       new Promise((resolve) => {
         const open = indexedDB.open('filler');
-        open.onupgradeneeded = () => open.result.createObjectStore('filler').put(new Blob([new Uint8Array(21e6)]), 1);
+        open.onupgradeneeded = () =>
+          open.result.createObjectStore('filler').put(new Blob([new Uint8Array(21e6)]), 1);
         open.onerror = open.onsuccess = resolve;
       }),
   );
@@ -157,7 +181,9 @@ test('a full phone says so, and keeps what was typed @driver', async ({ hauler, 
 
   await setRoom(1e9);
   await press(page, 'Complete stop');
-  await expect.poll(async () => (await officeView(hauler, id)).results).toMatchObject([{ droppedCode: '2041' }]);
+  await expect
+    .poll(async () => (await officeView(hauler, id)).results)
+    .toMatchObject([{ droppedCode: '2041' }]);
 });
 
 test('the app has a manifest and icons for the home screen @driver', async ({ page }) => {
@@ -166,5 +192,6 @@ test('the app has a manifest and icons for the home screen @driver', async ({ pa
   const manifest = JSON.parse(data!);
   expect(errors).toEqual([]);
   expect(manifest).toMatchObject({ name: 'Haulyard', display: 'standalone', start_url: '/' });
-  for (const { src } of manifest.icons) expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+  for (const { src } of manifest.icons)
+    expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
 });

@@ -6,7 +6,16 @@ import { ordersApi } from '@haulyard/core/orders/api';
 import type { Page } from '@playwright/test';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
-import { addPhoto, arrive, DRIVERS_PHONE, expectQueued, openStop, press, startShift, startStop } from './support/driving';
+import {
+  addPhoto,
+  arrive,
+  DRIVERS_PHONE,
+  expectQueued,
+  openStop,
+  press,
+  startShift,
+  startStop,
+} from './support/driving';
 import { expect, expectAccessible, test } from './support/test';
 
 const PHONE = { ...DRIVERS_PHONE, serviceWorkers: 'block' } as const;
@@ -14,27 +23,37 @@ const choose = (page: Page, name: string) => page.getByRole('radio', { name, exa
 
 /** Stands in for the camera, with a picture of a container's label. */
 async function pointCameraAt(page: Page, code: string) {
-  await page.evaluate(async (src) => {
-    const label = Object.assign(new Image(), { src });
-    await label.decode();
-    const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 480 });
-    setInterval(() => canvas.getContext('2d')!.drawImage(label, 0, 0), 100);
-    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
-  }, await QRCode.toDataURL(code, { width: 480, margin: 10 }));
+  await page.evaluate(
+    async (src) => {
+      const label = Object.assign(new Image(), { src });
+      await label.decode();
+      const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 480 });
+      setInterval(() => canvas.getContext('2d')!.drawImage(label, 0, 0), 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    await QRCode.toDataURL(code, { width: 480, margin: 10 }),
+  );
 }
 
-test('a swap is scanned, signed for and completed, and its scale ticket follows @driver', async ({ hauler, openAs }) => {
+test('a swap is scanned, signed for and completed, and its scale ticket follows @driver', async ({
+  hauler,
+  openAs,
+}) => {
   const { call } = hauler.admin;
   const mattress = await call(extraItemsApi.save, { name: 'Mattress', price: 2500 });
   const { id } = await hauler.assigned({ notes: 'Gate code 4411' });
   const page = await openAs(hauler.driver, undefined, PHONE);
   await startShift(page);
   await page.context().setGeolocation({ latitude: 39.795, longitude: -89.65 });
-  await expect.poll(async () => (await call(fleetApi.positions, {})).positions).toMatchObject([{ lat: 39.795 }]);
+  await expect
+    .poll(async () => (await call(fleetApi.positions, {})).positions)
+    .toMatchObject([{ lat: 39.795 }]);
   await startStop(page);
   await expect(page.getByText('Gate code 4411')).toBeVisible();
   await expectAccessible(page);
-  await page.evaluate(() => void (window.open = (url) => ((document.body.dataset.opened = String(url)), null)));
+  await page.evaluate(
+    () => void (window.open = (url) => ((document.body.dataset.opened = String(url)), null)),
+  );
   await press(page, 'Navigate');
   await expect(page.locator('body')).toHaveAttribute('data-opened', /destination=39.8%2C-89.64$/);
 
@@ -71,7 +90,9 @@ test('a swap is scanned, signed for and completed, and its scale ticket follows 
 
   const order = await call(ordersApi.get, { id });
   expect(order).toMatchObject({
-    results: [{ droppedCode: '2041', collectedCode: '2017', extras: [{ itemId: mattress.id, quantity: '1' }] }],
+    results: [
+      { droppedCode: '2041', collectedCode: '2017', extras: [{ itemId: mattress.id, quantity: '1' }] },
+    ],
     ticket: { netTons: '3.24', photoId: expect.any(String) },
   });
   const signature = await call(filesApi.download, { id: order.results[0]!.signatureId! });
@@ -84,7 +105,10 @@ test('a swap is scanned, signed for and completed, and its scale ticket follows 
   await expectAccessible(page);
 });
 
-test("dispatch's changes arrive with an alert, and stops are skipped and failed with reasons @driver", async ({ hauler, openAs }) => {
+test("dispatch's changes arrive with an alert, and stops are skipped and failed with reasons @driver", async ({
+  hauler,
+  openAs,
+}) => {
   const page = await openAs(hauler.driver, undefined, PHONE);
   await expect(page.getByText('No stops yet')).toBeVisible();
   const skipped = await hauler.assigned();
@@ -106,13 +130,17 @@ test("dispatch's changes arrive with an alert, and stops are skipped and failed 
   await expect(page.getByText('1 of 1 done')).toBeVisible();
   await expectQueued(page, 0);
 
-  const lastEvent = async ({ id }: { id: string }) => (await hauler.admin.call(ordersApi.get, { id })).events.at(-1);
+  const lastEvent = async ({ id }: { id: string }) =>
+    (await hauler.admin.call(ordersApi.get, { id })).events.at(-1);
   expect(await lastEvent(skipped)).toMatchObject({ to: 'scheduled', reason: 'Skipped: Out of time' });
   expect(await lastEvent(failed)).toMatchObject({ to: 'failed', reason: 'Locked gate' });
   await expect(page.getByText('Your route changed')).toBeHidden();
 });
 
-test('a truck is inspected before and after the shift, and the office records the repair @driver', async ({ hauler, openAs }) => {
+test('a truck is inspected before and after the shift, and the office records the repair @driver', async ({
+  hauler,
+  openAs,
+}) => {
   const page = await openAs(hauler.driver, undefined, PHONE);
   await startShift(page);
   await press(page, 'Inspect');
@@ -127,7 +155,9 @@ test('a truck is inspected before and after the shift, and the office records th
   await press(page, 'Start shift');
   await expect(page.getByText('Truck 1 is waiting for a repair')).toBeVisible();
   await expectQueued(page, 0);
-  expect((await hauler.driver.call(driverApi.day, {})).shifts).toMatchObject([{ endedAt: expect.any(String) }]);
+  expect((await hauler.driver.call(driverApi.day, {})).shifts).toMatchObject([
+    { endedAt: expect.any(String) },
+  ]);
 
   const office = await openAs(hauler.admin, '/inspections');
   await expect(office.getByText('No defects')).toBeVisible();

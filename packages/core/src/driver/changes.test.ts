@@ -15,6 +15,9 @@ test('stops that were removed, added, edited or reordered are named', () => {
 });
 
 test("the driver's own work and a new ETA are no news", () => {
-  const after: Stop[] = [{ ...a, status: 'completed' }, { ...c, status: 'enRoute', etaAt: '2027-03-01T15:00:00Z' }];
+  const after: Stop[] = [
+    { ...a, status: 'completed' },
+    { ...c, status: 'enRoute', etaAt: '2027-03-01T15:00:00Z' },
+  ];
   expect(routeChanges([a, b, c], after, [b.id])).toEqual([]);
 });

@@ -11,7 +11,8 @@ const ping = (seconds: number, metersNorth = 0, truckId = 'a'): TruckPing => ({
   lon: -89.64,
   recordedAt: new Date(START + seconds * 1000).toISOString(),
 });
-const secondsOf = (pings: TruckPing[]) => pings.map(({ recordedAt }) => (Date.parse(recordedAt) - START) / 1000);
+const secondsOf = (pings: TruckPing[]) =>
+  pings.map(({ recordedAt }) => (Date.parse(recordedAt) - START) / 1000);
 
 function phone() {
   const state = { disk: [] as TruckPing[], got: [] as TruckPing[], failure: undefined as Error | undefined };

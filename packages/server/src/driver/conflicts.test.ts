@@ -21,7 +21,8 @@ beforeAll(async () => {
 });
 
 const TAKEN_AWAY = {
-  reassigned: (id: string) => hauler.admin.call(dispatchApi.assign, { orderIds: [id], truckId: otherTruckId }),
+  reassigned: (id: string) =>
+    hauler.admin.call(dispatchApi.assign, { orderIds: [id], truckId: otherTruckId }),
   cancelled: (id: string) => hauler.admin.call(ordersApi.cancel, { id }),
 };
 
@@ -41,10 +42,16 @@ test("work on a stop that was resequenced and edited applies past midnight, at t
   await admin.call(ordersApi.update, { ...first, notes: 'Use the back gate' });
   const date = hauler.today();
   const { version } = await admin.call(dispatchApi.board, { date });
-  await admin.call(dispatchApi.setRoutes, { date, version, routes: [{ truckId: truck.id, orderIds: [second.id, id] }] });
+  await admin.call(dispatchApi.setRoutes, {
+    date,
+    version,
+    routes: [{ truckId: truck.id, orderIds: [second.id, id] }],
+  });
   server.setTime(minute(20 * 60));
 
-  expect(await driver.call(stopCommands.complete, { id, at, ticket: TICKET })).toMatchObject({ outcome: 'applied' });
+  expect(await driver.call(stopCommands.complete, { id, at, ticket: TICKET })).toMatchObject({
+    outcome: 'applied',
+  });
   expect(await officeView(hauler, id)).toMatchObject({ status: 'completed', endedAt: at, invoices: 1 });
 });
 
@@ -56,7 +63,9 @@ test('a missing or late Start sends no stale "on the way"', async () => {
   await hauler.driver.call(stopCommands.start, { id: prompt.id, at: minute(120) });
 
   const told = async ({ id }: { id: string }) =>
-    (await hauler.admin.call(mailApi.list, { aboutId: id })).items.some(({ subject }) => /on the way/.test(subject));
+    (await hauler.admin.call(mailApi.list, { aboutId: id })).items.some(({ subject }) =>
+      /on the way/.test(subject),
+    );
   expect(await Promise.all([missing, late, prompt].map(told))).toEqual([false, false, true]);
   expect((await officeView(hauler, missing.id)).steps).toEqual(['completed']);
 });
@@ -117,7 +126,9 @@ test('a report on a completed stop is kept as a second one, and gives the weight
   const { id } = await hauler.assigned();
   await hauler.admin.call(stopsApi.complete, { id });
   server.setTime(minute(10));
-  expect((await hauler.driver.call(stopCommands.complete, { id, at, ticket: TICKET })).outcome).toBe('duplicate');
+  expect((await hauler.driver.call(stopCommands.complete, { id, at, ticket: TICKET })).outcome).toBe(
+    'duplicate',
+  );
   expect(await officeView(hauler, id)).toMatchObject({
     standings: ['accepted', 'duplicate'],
     ticket: { netTons: '3.2' },

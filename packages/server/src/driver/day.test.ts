@@ -14,14 +14,19 @@ const at = TEST_START;
 
 test("a driver gets today's own stops in order, with the yard and facility between them, and no price", async () => {
   const hauler = await stockedHauler(server);
-  const stops = [await hauler.assigned({ facilityId: hauler.facility.id }), await hauler.assigned({ serviceType: 'delivery' })];
+  const stops = [
+    await hauler.assigned({ facilityId: hauler.facility.id }),
+    await hauler.assigned({ serviceType: 'delivery' }),
+  ];
   await hauler.assigned({ requestedDate: addDays(hauler.today(), 1) });
   await hauler.order();
 
   const day = await hauler.driver.call(driverApi.day, {});
   expect(day.stops.map(({ id }) => id)).toEqual(stops.map(({ id }) => id));
   expect(day.legs.map(({ kind }) => kind)).toEqual(['yard', 'site', 'facility', 'site', 'yard']);
-  expect(JSON.stringify([day, await hauler.driver.call(driverApi.choices, {})])).not.toMatch(/price|rate|overage/i);
+  expect(JSON.stringify([day, await hauler.driver.call(driverApi.choices, {})])).not.toMatch(
+    /price|rate|overage/i,
+  );
   expect((await (await hauler.addUser('driver')).call(driverApi.day, {})).stops).toEqual([]);
 });
 
@@ -44,21 +49,52 @@ test('a load is listed on later days too, until it has its ticket', async () => 
 test('after each step, the day that the phone shows offline is the day that the server comes to', async () => {
   const hauler = await stockedHauler(server);
   const { call } = hauler.driver;
-  const [a, b, c] = [await hauler.assigned(), await hauler.assigned({ serviceType: 'delivery' }), await hauler.assigned()];
+  const [a, b, c] = [
+    await hauler.assigned(),
+    await hauler.assigned({ serviceType: 'delivery' }),
+    await hauler.assigned(),
+  ];
   const morning = await call(driverApi.day, {});
   const outbox = phone().startApp(call);
-  const gist = ({ stops, loads }: Day) => [stops.map(({ id, status }) => [id, status]), loads.map(({ id }) => id)];
-  const steps = [['start', b], ['start', a], ['arrive', a], ['complete', a], ['fail', b], ['ticket', a], ['start', b], ['skip', c], ['complete', b]] as const;
-  const details = { fail: { failReason: 'Locked gate' }, skip: { reason: 'Out of time' }, ticket: { ticket: TICKET } };
+  const gist = ({ stops, loads }: Day) => [
+    stops.map(({ id, status }) => [id, status]),
+    loads.map(({ id }) => id),
+  ];
+  const steps = [
+    ['start', b],
+    ['start', a],
+    ['arrive', a],
+    ['complete', a],
+    ['fail', b],
+    ['ticket', a],
+    ['start', b],
+    ['skip', c],
+    ['complete', b],
+  ] as const;
+  const details = {
+    fail: { failReason: 'Locked gate' },
+    skip: { reason: 'Out of time' },
+    ticket: { ticket: TICKET },
+  };
 
   for (const [step, { id }] of steps) {
-    await outbox.add(stopCommands[step], { id, at, ...details[step as keyof typeof details] }, { lane: id, label: step });
+    await outbox.add(
+      stopCommands[step],
+      { id, at, ...details[step as keyof typeof details] },
+      { lane: id, label: step },
+    );
     const shown = overlay(morning, await outbox.load());
     await outbox.flush();
     expect(gist(shown)).toEqual(gist(await call(driverApi.day, {})));
   }
-  expect((await officeView(hauler, b.id)).results.map(({ outcome }) => outcome).sort()).toEqual(['completed', 'failed']);
-  expect((await officeView(hauler, c.id)).events.at(-1)).toMatchObject({ to: 'scheduled', reason: 'Skipped: Out of time' });
+  expect((await officeView(hauler, b.id)).results.map(({ outcome }) => outcome).sort()).toEqual([
+    'completed',
+    'failed',
+  ]);
+  expect((await officeView(hauler, c.id)).events.at(-1)).toMatchObject({
+    to: 'scheduled',
+    reason: 'Skipped: Out of time',
+  });
 });
 
 test('a driver who takes over a truck gets its stops, for that day', async () => {

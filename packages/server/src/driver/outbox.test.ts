@@ -29,8 +29,12 @@ const inkAt = (pixel: number) => Math.floor((pixel % FINE_PRINT.width) / 3) % 2 
 test('two photos and a completion outlast a killed app, 72 hours and an expired token', async () => {
   const { id } = await hauler.assigned();
   const device = phone();
-  const pixels = new Uint8Array(FINE_PRINT.width * FINE_PRINT.height).map((_, pixel) => (inkAt(pixel) ? 0 : 255));
-  const photoId = await device.takePhoto(await sharp(pixels, { raw: FINE_PRINT }).jpeg({ quality: 80 }).toBuffer());
+  const pixels = new Uint8Array(FINE_PRINT.width * FINE_PRINT.height).map((_, pixel) =>
+    inkAt(pixel) ? 0 : 255,
+  );
+  const photoId = await device.takePhoto(
+    await sharp(pixels, { raw: FINE_PRINT }).jpeg({ quality: 80 }).toBuffer(),
+  );
   const sitePhoto = await device.takePhoto();
   const doneAt = '2027-03-01T16:30:00.000Z';
   const expired = createClient({ baseUrl: server.url, accessToken: hauler.driver.tokens.accessToken });
@@ -56,7 +60,9 @@ test('two photos and a completion outlast a killed app, 72 hours and an expired 
 test('a completion whose reply is lost gives the same result again, and one invoice', async () => {
   const { id } = await hauler.assigned();
   const device = phone();
-  const deaf = device.startApp((...request) => hauler.driver.call(...request).then(() => Promise.reject(failure(0))));
+  const deaf = device.startApp((...request) =>
+    hauler.driver.call(...request).then(() => Promise.reject(failure(0))),
+  );
   await deaf.add(stopCommands.complete, { id, at, ticket: TICKET }, about(id));
   expect(await deaf.flush()).toBe(false);
   expect((await officeView(hauler, id)).status).toBe('completed');
@@ -66,23 +72,33 @@ test('a completion whose reply is lost gives the same result again, and one invo
   expect(await officeView(hauler, id)).toMatchObject({ standings: ['accepted'], invoices: 1 });
 });
 
-test.each([0, 401, 429, 500, 503])('a command that meets status %i is kept, to be tried again', async (status) => {
-  const device = phone();
-  const outbox = device.startApp(() => Promise.reject(failure(status)));
-  const command = await outbox.add(stopCommands.start, { id: randomUUID(), at }, about('a'));
-  expect(await outbox.flush()).toBe(false);
-  expect(await device.unsent()).toEqual([command]);
-});
+test.each([0, 401, 429, 500, 503])(
+  'a command that meets status %i is kept, to be tried again',
+  async (status) => {
+    const device = phone();
+    const outbox = device.startApp(() => Promise.reject(failure(status)));
+    const command = await outbox.add(stopCommands.start, { id: randomUUID(), at }, about('a'));
+    expect(await outbox.flush()).toBe(false);
+    expect(await device.unsent()).toEqual([command]);
+  },
+);
 
 test('a refusal holds back its own order, and no other', async () => {
   const [{ id }, other] = [await hauler.assigned(), await hauler.assigned()];
   const device = phone();
   const outbox = device.startApp(hauler.driver.call);
-  const refused = await outbox.add(stopCommands.complete, { id, at, ticket: { ...TICKET, net: '6480' } }, about(id));
+  const refused = await outbox.add(
+    stopCommands.complete,
+    { id, at, ticket: { ...TICKET, net: '6480' } },
+    about(id),
+  );
   const second = await outbox.add(stopCommands.complete, { id, at, ticket: TICKET }, about(id));
   await outbox.add(stopCommands.complete, { id: other.id, at }, about(other.id));
   await outbox.flush();
-  expect(await device.unsent()).toEqual([{ ...refused, refusal: expect.stringContaining('6480 lb') }, second]);
+  expect(await device.unsent()).toEqual([
+    { ...refused, refusal: expect.stringContaining('6480 lb') },
+    second,
+  ]);
   expect((await officeView(hauler, other.id)).status).toBe('completed');
 
   await outbox.discard(refused.id).then(outbox.flush);
@@ -94,7 +110,10 @@ test('a full phone refuses new work, and still sends what it holds', async () =>
   const device = phone();
   for (const step of [stopCommands.start, stopCommands.arrive])
     await device.startApp(hauler.driver.call).add(step, { id, at }, about(id));
-  const full = device.startApp(hauler.driver.call, { ...device.shelf, put: () => Promise.reject(new Error('full')) });
+  const full = device.startApp(hauler.driver.call, {
+    ...device.shelf,
+    put: () => Promise.reject(new Error('full')),
+  });
   await expect(full.add(stopCommands.complete, { id, at }, about(id))).rejects.toThrow('full');
   await full.flush();
   expect((await officeView(hauler, id)).steps).toEqual(['enRoute', 'onSite']);
@@ -127,7 +146,10 @@ function unluckyApp(device: ReturnType<typeof phone>, faults: ((typeof FAULTS)[n
 
 test('every command takes effect exactly once, wherever the network is cut, a reply lost or the app killed', async () => {
   const truckId = hauler.truck.id;
-  const mishaps = fc.array(fc.option(fc.constantFrom(...FAULTS), { freq: 2 }), { minLength: 90, maxLength: 90 });
+  const mishaps = fc.array(fc.option(fc.constantFrom(...FAULTS), { freq: 2 }), {
+    minLength: 90,
+    maxLength: 90,
+  });
   let shifts = 0;
   await fc.assert(
     fc.asyncProperty(mishaps, fc.infiniteStream(fc.boolean()), async ([...faults], hasSignal) => {
@@ -153,9 +175,14 @@ test('every command takes effect exactly once, wherever the network is cut, a re
         app = unluckyApp(device, faults);
       }
       for (const [done, [endpoint, input]] of steps.entries()) {
-        const envelope = { lane: input.id ?? 'inspection', label: endpoint.summary, photoIds: input.photoIds };
+        const envelope = {
+          lane: input.id ?? 'inspection',
+          label: endpoint.summary,
+          photoIds: input.photoIds,
+        };
         // A driver does again only what the restarted app does not show as done.
-        while ((await app.load()).length === done) await app.add(endpoint, { ...input, at }, envelope).catch(restart);
+        while ((await app.load()).length === done)
+          await app.add(endpoint, { ...input, at }, envelope).catch(restart);
         if (hasSignal.next().value) await app.flush().catch(restart);
       }
       while (!(await app.flush().catch(restart)));
@@ -169,9 +196,14 @@ test('every command takes effect exactly once, wherever the network is cut, a re
         results: [{ photoIds, netTons: '3.2' }],
         invoices: 1,
       });
-      expect(await officeView(hauler, dryRun)).toMatchObject({ steps: ['enRoute', 'failed'], standings: ['accepted'] });
+      expect(await officeView(hauler, dryRun)).toMatchObject({
+        steps: ['enRoute', 'failed'],
+        standings: ['accepted'],
+      });
       expect((await hauler.admin.call(inspectionsApi.list, {})).items).toHaveLength(++shifts);
-      expect((await hauler.driver.call(driverApi.day, {})).shifts.map(({ endedAt }) => endedAt)).toEqual(Array(shifts).fill(at));
+      expect((await hauler.driver.call(driverApi.day, {})).shifts.map(({ endedAt }) => endedAt)).toEqual(
+        Array(shifts).fill(at),
+      );
       expect(device.photos.size).toBe(0);
     }),
     { seed: 4, numRuns: 15, endOnFailure: true },

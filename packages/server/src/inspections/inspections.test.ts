@@ -10,16 +10,25 @@ test('a defect alerts the office and warns the next driver, until the last one i
   const { admin, driver, truck } = await stockedHauler(server);
   const inspection = { truckId: truck.id, at: TEST_START };
   const alerts = async () => (await admin.call(alertsApi.list, {})).items.map(({ title }) => title);
-  const warnings = async () => (await driver.call(driverApi.day, {})).trucks[0]!.openDefects.map(({ part }) => part);
+  const warnings = async () =>
+    (await driver.call(driverApi.day, {})).trucks[0]!.openDefects.map(({ part }) => part);
 
-  await driver.call(inspectionsApi.record, { ...inspection, kind: 'preTrip', defects: [], safeToDrive: true });
+  await driver.call(inspectionsApi.record, {
+    ...inspection,
+    kind: 'preTrip',
+    defects: [],
+    safeToDrive: true,
+  });
   expect(await alerts()).toEqual([]);
 
   const { id } = await driver.call(inspectionsApi.record, {
     ...inspection,
     kind: 'postTrip',
     safeToDrive: false,
-    defects: [{ part: 'brakes', note: 'Air leak' }, { part: 'tarp', note: 'Torn' }],
+    defects: [
+      { part: 'brakes', note: 'Air leak' },
+      { part: 'tarp', note: 'Torn' },
+    ],
   });
   const open = await admin.call(inspectionsApi.list, { needsRepair: true });
   expect(open).toMatchObject({ items: [{ id }], openDefects: 2 });
@@ -27,7 +36,9 @@ test('a defect alerts the office and warns the next driver, until the last one i
 
   await admin.call(inspectionsApi.repair, { id: brakes!.id, repair: 'repaired', note: 'New hose' });
   expect([await alerts(), await warnings()]).toEqual([['Truck 1 is not safe to drive'], ['tarp']]);
-  await expect(admin.call(inspectionsApi.repair, { id: brakes!.id, repair: 'notNeeded' })).rejects.toThrow('already been closed');
+  await expect(admin.call(inspectionsApi.repair, { id: brakes!.id, repair: 'notNeeded' })).rejects.toThrow(
+    'already been closed',
+  );
 
   const closed = await admin.call(inspectionsApi.repair, { id: tarp!.id, repair: 'notNeeded' });
   expect(closed.defects[0]).toMatchObject({ repairNote: 'New hose', repairedByName: admin.name });
