@@ -89,7 +89,7 @@ create table trucks (
   -- The usual driver; truck_days overrides it for a date.
   driver_id uuid,
   height_meters double precision not null default 4.11,
-  weight_kg int not null default 27200,
+  weight_kg int not null default 27216,
   -- The container sizes it can carry. Empty is all.
   sizes int[] not null default '{}',
   archived boolean not null default false,

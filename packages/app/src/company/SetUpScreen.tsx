@@ -75,6 +75,7 @@ function Checklist({ done, hidden }: { done: SetUpSteps; hidden: boolean }): Rea
         {left.length === 0 && <Button kind="main" title="Take your first order" to="/orders/new" />}
         {left.length === 0 && <Button title="Add a disposal facility" to="/facilities?add=1" />}
         {left.length === 0 && <Button title="Set tax and terms" to="/settings/invoicing" />}
+        <Button title="Import your customers" to="/import" />
         {left.length > 0 && !hidden && (
           <Button
             kind="quiet"

@@ -4,11 +4,11 @@ import ContainerIcon from 'lucide-react-native/icons/container';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useDebounced, useFormat, usePages, useToday } from '../api';
+import { useFormat, usePages, useToday } from '../api';
 import { printDownload } from '../files';
 import { SearchField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
-import { AddButton, dotted, FlagChip, SizeChips, useFlag, useSizeFilter } from '../records/lists';
+import { AddButton, dotted, FlagChip, SizeChips, useFlag, useSearch, useSizeFilter } from '../records/lists';
 import { SensorState } from '../sensors/FillBadge';
 import { Button, Chip, Empty, QueryView, Spacer, Table, useTheme } from '../ui';
 import { Filters } from './Filters';
@@ -19,9 +19,8 @@ export function ContainerList(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const setParams = useSetParams();
-  const [typed, setTyped] = useState('');
   const [ticked, setTicked] = useState<string[]>([]);
-  const q = useDebounced(typed.trim().slice(0, 30)) || undefined;
+  const [q, search] = useSearch(30);
   const status = ContainerStatus.safeParse(useParams().status).data;
   const size = useSizeFilter();
   const [archived] = useFlag('archived');
@@ -75,12 +74,7 @@ export function ContainerList(): ReactNode {
   return (
     <>
       <Filters>
-        <SearchField
-          label="Container number"
-          width={wide ? 180 : undefined}
-          value={typed}
-          onChange={setTyped}
-        />
+        <SearchField label="Container number" width={wide ? 180 : undefined} {...search} />
         {wide ? (
           controls
         ) : (

@@ -3,7 +3,7 @@ import type { Customer } from '@haulyard/core/customers/api';
 import type { ReactNode } from 'react';
 import { PortalUsers } from '../accounts/People';
 import { useApi } from '../api';
-import { History } from '../audit/History';
+import { NoticeChoices } from '../notices/NoticeChoices';
 import { CustomerRecurring } from '../recurring/CustomerRecurring';
 import { CustomerRentals } from '../rentals/CustomerRentals';
 import { Columns, Details, Link, Section, Stack } from '../ui';
@@ -40,7 +40,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactNod
       <Stack gap={32}>
         <CustomerRentals customerId={id} />
         <CustomerRecurring customerId={id} />
-        <History recordId={id} />
+        <NoticeChoices customerId={id} />
       </Stack>
     </Columns>
   );

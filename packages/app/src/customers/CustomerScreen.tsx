@@ -2,8 +2,13 @@ import { type Customer, customersApi } from '@haulyard/core/customers/api';
 import Merge from 'lucide-react-native/icons/merge';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
+import { History } from '../audit/History';
+import { CustomerBilling } from '../billing/CustomerBilling';
+import { SiteBillingDialog } from '../billing/SiteBillingDialog';
+import { ThreadButton } from '../messages/ThreadButton';
 import { threadPath } from '../messages/threads';
 import { urlOf, useParams, useSetParams } from '../navigation';
 import { CustomerPrices } from '../prices/CustomerPrices';
@@ -16,7 +21,14 @@ import { MergeDialog } from './MergeDialog';
 import { Sites } from './Sites';
 import { standingBadge } from './standing';
 
-const TABS = optionsOf({ overview: 'Overview', orders: 'Orders', sites: 'Sites', prices: 'Prices' });
+const TABS = optionsOf({
+  overview: 'Overview',
+  orders: 'Orders',
+  sites: 'Sites',
+  billing: 'Billing',
+  prices: 'Prices',
+  changes: 'Changes',
+});
 
 export function CustomerScreen(): ReactNode {
   const { id } = useParams<{ id: string }>();
@@ -39,7 +51,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactNode {
     <Button kind="main" icon={Plus} title="New order" to={urlOf('/orders/new', { customerId: id })} />
   );
   const items = [
-    { label: 'Send a message', icon: MessageSquare, to: threadPath('customer', id) },
+    !wide && { label: 'Messages', icon: MessageSquare, to: threadPath('customer', id) },
     { label: 'Merge a duplicate', icon: Merge, onPress: () => setDialog('merge') },
   ];
   return (
@@ -50,6 +62,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactNode {
       actions={
         <>
           {wide && newOrder}
+          {wide && <ThreadButton customerId={id} />}
           <RecordActions
             api={customersApi}
             record={customer}
@@ -66,10 +79,25 @@ function CustomerPage({ customer }: { customer: Customer }): ReactNode {
     >
       {tab === 'overview' && <CustomerOverview customer={customer} />}
       {tab === 'orders' && <CustomerOrders customerId={id} />}
-      {tab === 'sites' && <Sites customerId={id} />}
+      {tab === 'sites' && <SitesWithBilling customerId={id} />}
+      {tab === 'billing' && <CustomerBilling customerId={id} />}
       {tab === 'prices' && <CustomerPrices customerId={id} />}
+      {tab === 'changes' && <History recordId={id} />}
       {dialog === 'edit' && <CustomerDialog customer={customer} onClose={close} />}
       {dialog === 'merge' && <MergeDialog customer={customer} onClose={close} />}
     </Page>
+  );
+}
+
+function SitesWithBilling({ customerId }: { customerId: string }): ReactNode {
+  const [siteId, setSiteId] = useState<string>();
+  return (
+    <>
+      <Sites
+        customerId={customerId}
+        itemsFor={({ id }) => [{ label: 'Tax and billing', icon: Receipt, onPress: () => setSiteId(id) }]}
+      />
+      {siteId ? <SiteBillingDialog siteId={siteId} onClose={() => setSiteId(undefined)} /> : null}
+    </>
   );
 }

@@ -1,21 +1,20 @@
 import { count } from '@haulyard/core/company/format';
 import { customersApi } from '@haulyard/core/customers/api';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
-import { useDebounced, usePages } from '../api';
+import type { ReactNode } from 'react';
+import { usePages } from '../api';
 import { SearchField } from '../forms';
-import { AddButton, dotted, FlagChip, useFlag } from '../records/lists';
-import { Empty, Page, QueryView, Table } from '../ui';
+import { AddButton, dotted, FlagChip, useFlag, useSearch } from '../records/lists';
+import { Button, Empty, Page, QueryView, Row, Table } from '../ui';
 import { CustomerDialog } from './CustomerDialog';
 import { standingBadge } from './standing';
 
 export function CustomersScreen(): ReactNode {
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim().slice(0, 200));
+  const [q, search] = useSearch();
   const [archived] = useFlag('archived');
   const [creditHold] = useFlag('hold');
   const [adding, setAdding] = useFlag('add');
-  const customers = usePages(customersApi.list, { q: q || undefined, archived, creditHold }, { persist: !q });
+  const customers = usePages(customersApi.list, { q, archived, creditHold }, { persist: !q });
   const empty =
     q || archived || creditHold ? (
       <Empty icon={Users} title="No customers match" message="Try another word, or turn a filter off." />
@@ -24,7 +23,12 @@ export function CustomersScreen(): ReactNode {
         icon={Users}
         title="No customers yet"
         message="Add one here, or as you take their first order."
-        action={<AddButton title="Add your first customer" />}
+        action={
+          <Row>
+            <AddButton title="Add your first customer" />
+            <Button kind="quiet" title="Import" to="/import" />
+          </Row>
+        }
       />
     );
   return (
@@ -34,7 +38,7 @@ export function CustomersScreen(): ReactNode {
       actions={<AddButton kind="main" title="Add customer" />}
       toolbar={
         <>
-          <SearchField label="Name, email or phone" value={typed} onChange={setTyped} />
+          <SearchField label="Name, email or phone" {...search} />
           <FlagChip name="hold" label="On credit hold" />
           <FlagChip name="archived" label="Archived" />
         </>

@@ -29,7 +29,12 @@ export function PricesScreen(): ReactNode {
     <Page
       fill
       title="Prices"
-      actions={company.sizes.length > 0 && <AddButton kind="main" title="Add price" />}
+      actions={
+        <>
+          <Button title="Extra items" to="/prices/extra-items" />
+          {company.sizes.length > 0 && <AddButton kind="main" title="Add price" />}
+        </>
+      }
     >
       {unpriced.length > 0 && (
         <Banner flush tone="amber">

@@ -11,7 +11,7 @@ export function rentText(
 }
 
 /** What a price includes, and what more costs: days for a delivery, tons for a load. */
-export function allowanceText(row: PriceRow, format: Format): string {
+export function allowanceText(row: Omit<PriceRow, 'size' | 'material'>, format: Format): string {
   if (row.serviceType === 'delivery') return rentText(row, format);
   if (row.overagePerTon === 0) return 'Any weight';
   const overage = `${format.money(row.overagePerTon)} a ton`;

@@ -42,7 +42,7 @@ interface RecordActionsProps {
   record: Removable;
   name: string;
   onEdit: () => void;
-  items?: MenuItem[];
+  items?: (MenuItem | false)[];
 }
 
 export function RecordActions({ api, record, name, onEdit, items = [] }: RecordActionsProps): ReactNode {

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { useMe } from '../api';
+import { type ReactNode, useState } from 'react';
+import { useDebounced, useMe } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { Button, type ButtonProps, Chip, List, QueryView, Text } from '../ui';
 import type { Query } from '../ui/QueryView';
@@ -15,6 +15,14 @@ export function useFlag(name: string): [on: boolean, set: (on: boolean) => void]
 export function FlagChip({ name, label }: { name: string; label: string }): ReactNode {
   const [on, set] = useFlag(name);
   return <Chip label={label} selected={on} onPress={() => set(!on)} />;
+}
+
+/** The words to ask the server for once typing pauses, and the props of their SearchField. */
+export function useSearch(
+  longest = 200,
+): [q: string | undefined, field: { value: string; onChange: (text: string) => void }] {
+  const [value, onChange] = useState('');
+  return [useDebounced(value.trim().slice(0, longest)) || undefined, { value, onChange }];
 }
 
 export function useSizeFilter(): number | undefined {

@@ -6,6 +6,7 @@ import { type Rental, rentalsApi } from '@haulyard/core/rentals/api';
 import { type ReactNode, useState } from 'react';
 import { useAction, useApi, useFormat } from '../api';
 import { History } from '../audit/History';
+import { WorkInvoices } from '../billing/WorkInvoices';
 import { Checkbox, FormDialog, IntegerField, MoneyField, TextField } from '../forms';
 import { goBack, useParams } from '../navigation';
 import { allowanceText, rentText } from '../prices/terms';
@@ -102,6 +103,7 @@ function RentalPage({ rental }: { rental: RentalDetail }): ReactNode {
         }}
       />
       <OrderRows orders={rental.orders} />
+      <WorkInvoices rentalId={id} />
       <BookedPrices rental={rental} />
       <History recordId={id} />
       {dialog === 'terms' && <TermsDialog rental={rental} onClose={close} />}

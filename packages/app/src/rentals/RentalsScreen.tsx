@@ -5,8 +5,9 @@ import { type Rental, rentalsApi } from '@haulyard/core/rentals/api';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, usePages, useToday } from '../api';
+import { SearchField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
-import { AddButton, dotted, SizeChips, useFlag, useSizeFilter } from '../records/lists';
+import { AddButton, dotted, SizeChips, useFlag, useSearch, useSizeFilter } from '../records/lists';
 import { Empty, Page, QueryView, Spacer, Table, Tabs, useTheme } from '../ui';
 import { BookButtons, BookDialog, type Booking } from './Booking';
 import { ExistingRentalDialog } from './ExistingRentalDialog';
@@ -31,7 +32,12 @@ export function RentalsScreen(): ReactNode {
   const [booking, setBooking] = useState<Booking>();
   const { value: view, none } = VIEWS.find(({ value }) => value === params.view) ?? VIEWS[0];
   const status = view === 'overdue' ? 'active' : view;
-  const rentals = usePages(rentalsApi.list, { status, overdue: view === 'overdue', size: useSizeFilter() });
+  const [q, search] = useSearch();
+  const rentals = usePages(
+    rentalsApi.list,
+    { status, overdue: view === 'overdue', size: useSizeFilter(), q },
+    { persist: !q },
+  );
   const counts = useApi(rentalsApi.counts, {}).data;
   const earnings = useEarnings(rentals.data);
 
@@ -60,6 +66,7 @@ export function RentalsScreen(): ReactNode {
           />
           {wide && <Spacer />}
           {wide && <SizeChips />}
+          <SearchField label="Customer, site or container" {...search} />
         </>
       }
     >

@@ -66,6 +66,8 @@ export const rentalsApi = {
     topics: ['rentals', 'orders', 'customers'],
     input: z.object({
       status: RentalStatus.exclude(['cancelled']).default('active'),
+      /** Words of its customer, its site or its container's number. */
+      q: optionalText(200).optional(),
       overdue: z.boolean().optional(),
       customerId: ref('customers').optional(),
       siteId: ref('sites').optional(),

@@ -2,15 +2,11 @@ import type { OutputOf, ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { invalid } from '@haulyard/core/contract/errors';
 import type { Page } from '@haulyard/core/contract/fields';
 import type { customersApi, ListedCustomer, Site } from '@haulyard/core/customers/api';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { paged } from '../database/paging';
 import { priceList } from '../prices/offered-prices';
 import type { UserWork, Work } from '../runtime/work';
-
-/** Without case, accents or punctuation, so that "pena" finds Peña and 217-555 finds (217) 555. */
-function bare(text: string | RawBuilder<unknown>): RawBuilder<string> {
-  return sql`regexp_replace(normalize(lower(${text}), nfd), '[-().,/''’\\u0300-\\u036f]', '', 'g')`;
-}
+import { matching } from '../search/matching';
 
 export function listCustomers(
   { db }: Work,
@@ -29,11 +25,7 @@ export function listCustomers(
     ])
     .where('archived', '=', archived);
   if (creditHold) query = query.where(sql<boolean>`credit_hold`);
-  for (const word of q?.split(/\s+/) ?? []) {
-    query = query.where(
-      sql<boolean>`strpos(${bare(sql`concat_ws(' ', name, billing_email, replace(phone, ' ', ''))`)}, ${bare(word)}) > 0`,
-    );
-  }
+  if (q) query = query.where(matching('id', 'customers', q));
   return paged(query, { by: ['sortName', 'id'], direction: 'asc' }, page);
 }
 

@@ -44,7 +44,7 @@ export async function savePrices(
       ...owner(work, customerId),
       `Set the price of ${priceName(row)}`,
       before ?? {},
-      terms,
+      before ? terms : { price: row.price },
     );
   }
   pricesChanged(work, customerId);

@@ -7,6 +7,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type Keyset, paged } from '../database/paging';
 import type { Database } from '../database/tables';
 import type { UserWork, Work } from '../runtime/work';
+import { matching } from '../search/matching';
 import type { RentalRow } from './tables';
 
 const ORDER_COLUMNS = ['orders.id', 'number', 'serviceType', 'requestedDate', 'orders.status'] as const;
@@ -65,6 +66,15 @@ export function listRentals(
   if (customerId) query = query.where('customerId', '=', customerId);
   if (input.siteId) query = query.where('siteId', '=', input.siteId);
   if (input.size) query = query.where('size', '=', input.size);
+  const { q } = input;
+  if (q)
+    query = query.where(({ or }) =>
+      or([
+        matching('customerId', 'customers', q),
+        matching('siteId', 'sites', q),
+        matching('containerId', 'containers', q),
+      ]),
+    );
   if (input.overdue) query = query.where(overdue(work));
   return paged(query, KEYSETS[input.status], input);
 }

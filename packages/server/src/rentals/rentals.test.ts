@@ -32,6 +32,12 @@ test('a rental counts its days from the drop, and is overdue past those included
   ]);
 });
 
+test("a rental is found by its customer's or its site's words", async () => {
+  const { call } = await withRentalOut();
+  const found = async (q: string) => (await call(rentalsApi.list, { q })).items.length;
+  expect(await Promise.all(['roof', '120 quarry', 'mill'].map(found))).toEqual([1, 1, 0]);
+});
+
 test('a customer lists only their own rentals', async () => {
   const { addCustomer, addUser, customer, id } = await withRentalOut();
   const own = await addUser('customer', { customerId: customer.id });
