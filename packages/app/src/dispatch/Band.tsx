@@ -1,18 +1,20 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type ViewInstance } from 'react-native';
-import { makeStyles, RADIUS, Text, useTheme } from '../ui';
-import { useSetting } from './setting';
+import { makeStyles, RADIUS, Text } from '../ui';
 
 const HEAD_WIDTH = 168;
-const NARROWEST_CARD = 156;
+const NARROWEST_CARD = 143;
 const SCROLLBAR = 12;
 export const CARD_GAP = 6;
 
-/** Cards share a lane's width equally. On a phone each takes all of it. */
-export function useCardWidth(): number | undefined {
-  const room = useSetting().width - HEAD_WIDTH - SCROLLBAR - CARD_GAP;
+const MAP_SHARE = 0.36;
+
+/** A wide board is a whole number of equal columns, of which the map takes the last few. */
+export function widthsIn(boardWidth: number): { card: number; map: number } {
+  const room = boardWidth - HEAD_WIDTH - SCROLLBAR - CARD_GAP;
   const columns = Math.max(1, Math.floor(room / (NARROWEST_CARD + CARD_GAP)));
-  return useTheme().wide ? Math.floor(room / columns) - CARD_GAP : undefined;
+  const column = Math.floor(room / columns);
+  return { card: column - CARD_GAP, map: column * Math.max(2, Math.round(columns * MAP_SHARE)) };
 }
 
 interface BandProps {

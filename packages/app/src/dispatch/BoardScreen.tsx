@@ -1,3 +1,4 @@
+import { count } from '@haulyard/core/company/format';
 import { CalendarDate } from '@haulyard/core/contract/fields';
 import { dispatchApi } from '@haulyard/core/dispatch/api';
 import { matching, type StopTest } from '@haulyard/core/dispatch/problems';
@@ -8,8 +9,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useApi, useToday } from '../api';
+import { useApi, useFormat, useToday } from '../api';
 import { urlOf, useParams, useSetParams } from '../navigation';
+import { dotted } from '../records/lists';
 import { Button, IconButton, Menu, Page, QueryView, useTheme } from '../ui';
 import { BoardToolbar } from './BoardToolbar';
 import { BoardView } from './BoardView';
@@ -33,6 +35,13 @@ export function BoardScreen(): ReactNode {
     return words ? (stop) => found(stop) && (hasProblem?.(stop) ?? true) : hasProblem;
   }, [words, hasProblem]);
 
+  const stops = board.data?.lanes.flatMap((lane) => lane.stops).concat(board.data.unassigned) ?? [];
+  const done = stops.filter(({ status }) => status === 'completed').length;
+  const summary = dotted(
+    useFormat().day(date, today),
+    board.data && count(stops.length, 'stop'),
+    done > 0 && `${done} done`,
+  );
   const hidesCompleted = params.completed === 'hidden';
   const showsMap = params.map ? params.map === 'on' : wide;
   const showMap = useCallback(() => setParams({ map: 'on' }), [setParams]);
@@ -40,6 +49,7 @@ export function BoardScreen(): ReactNode {
     <Page
       fill
       title="Dispatch"
+      subtitle={summary}
       actions={
         <>
           <Menu

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFormat, useToday } from '../api';
 import { makeStyles, useTheme } from '../ui';
 import { SIDEBAR_WIDTH } from '../ui/theme';
+import { widthsIn } from './Band';
 import { BoardDialogs } from './BoardDialogs';
 import { BoardMap } from './BoardMap';
 import { createDesk, DeskContext } from './desk';
@@ -27,8 +28,6 @@ export interface BoardViewProps {
   showMap: () => void;
 }
 
-const MAP_SHARE = 0.3;
-
 /** The unassigned strip, the lanes and the map. */
 export const BoardView = memo(function BoardView(props: BoardViewProps): ReactNode {
   const { locked, isLate, filter, hidesCompleted, showsMap, showMap } = props;
@@ -42,29 +41,30 @@ export const BoardView = memo(function BoardView(props: BoardViewProps): ReactNo
   const mapMayStart = useDeferredValue(true, false);
   useEffect(() => desk.followed.subscribe(() => desk.followed.get() && showMap()), [desk, showMap]);
 
-  const room = useWindowDimensions().width - (wide ? SIDEBAR_WIDTH : 0);
-  const mapWidth = wide && showsMap ? Math.round(room * MAP_SHARE) : 0;
+  const widths = widthsIn(useWindowDimensions().width - SIDEBAR_WIDTH);
+  const cardWidth = wide ? widths.card : undefined;
+  const showsCards = wide || !showsMap;
   const { date } = board;
   const setting = useMemo(
-    (): Setting => ({ date, today, format, locked, width: room - mapWidth }),
-    [date, today, format, locked, room, mapWidth],
+    (): Setting => ({ date, today, format, locked, cardWidth }),
+    [date, today, format, locked, cardWidth],
   );
   return (
     <DeskContext value={desk}>
       <SettingContext value={setting}>
-        <View style={styles.board}>
-          {(wide || !showsMap) && (
-            <DragSurface handlers={desk.dragger}>
-              <Waiting {...{ board, filter, isLate }} />
-              <Lanes {...{ board, filter, isLate, hidesCompleted }} />
-              <SelectionBar board={board} />
-            </DragSurface>
-          )}
-          {showsMap && (
-            <View style={wide ? [styles.side, { width: mapWidth }] : styles.board}>
-              {mapMayStart && <BoardMap {...{ board, filter, isLate }} />}
+        <View style={styles.fill}>
+          <DragSurface handlers={desk.dragger}>
+            {showsCards && <Waiting {...{ board, filter, isLate }} />}
+            <View style={styles.below}>
+              {showsCards && <Lanes {...{ board, filter, isLate, hidesCompleted }} />}
+              {showsMap && (
+                <View style={wide ? [styles.side, { width: widths.map }] : styles.fill}>
+                  {mapMayStart && <BoardMap {...{ board, filter, isLate }} />}
+                </View>
+              )}
             </View>
-          )}
+            <SelectionBar board={board} />
+          </DragSurface>
           <Ghost board={board} />
         </View>
         <BoardDialogs board={board} />
@@ -74,6 +74,7 @@ export const BoardView = memo(function BoardView(props: BoardViewProps): ReactNo
 });
 
 const useStyles = makeStyles(({ colors }) => ({
-  board: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  below: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
   side: { borderLeftWidth: 1, borderColor: colors.line },
 }));

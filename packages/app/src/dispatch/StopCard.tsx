@@ -41,7 +41,6 @@ interface StopCardProps extends Neighbours {
   late: boolean;
   /** The last card of its lane, after which a drop at the end is marked. */
   last?: boolean;
-  width: number | undefined;
 }
 
 export const StopCard = memo(function StopCard({
@@ -49,7 +48,6 @@ export const StopCard = memo(function StopCard({
   place,
   late,
   last,
-  width,
   truckId,
   ...around
 }: StopCardProps): ReactNode {
@@ -81,7 +79,7 @@ export const StopCard = memo(function StopCard({
       ref={listed}
       style={[
         styles.card,
-        { width },
+        { width: setting.cardWidth },
         done && styles.done,
         active && { borderColor: tones[STATUS_TONES[status]].text },
         marked && styles.marked,

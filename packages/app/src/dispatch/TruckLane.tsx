@@ -3,7 +3,7 @@ import { isFinished, type Lane, remaining } from '@haulyard/core/dispatch/board'
 import type { StopTest } from '@haulyard/core/dispatch/problems';
 import { memo, type ReactNode, useMemo } from 'react';
 import { Badge, Menu, ProgressBar, Row, Spacer, Stack, Text, Touchable, useTheme, webProps } from '../ui';
-import { Band, useCardWidth } from './Band';
+import { Band } from './Band';
 import { useDesk, useFact } from './desk';
 import { listIn } from './drag/dragger';
 import { laneMenu } from './menus';
@@ -32,7 +32,6 @@ export const TruckLane = memo(function TruckLane({
   const { truckId, name, stops } = head.lane;
   const { dragger } = useDesk();
   const { locked } = useSetting();
-  const width = useCardWidth();
   const listed = useMemo(() => listIn(dragger.lanes, truckId, {}), [dragger, truckId]);
   const targeted = useFact(dragger.drag, (drag) => drag?.over?.truckId === truckId);
   const toDo = remaining(stops);
@@ -54,7 +53,7 @@ export const TruckLane = memo(function TruckLane({
         return (
           <StopCard
             key={stop.id}
-            {...{ stop, truckId, width }}
+            {...{ stop, truckId }}
             place={stops.indexOf(stop) + 1}
             late={isLate(stop)}
             last={stop === shown.at(-1)}

@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { Button, IconButton, makeStyles, Menu, Row, Spacer, Text, useTheme } from '../ui';
-import { Band, useCardWidth } from './Band';
+import { Band } from './Band';
 import { useDesk, useFact } from './desk';
 import { usePane } from './drag/usePane';
 import { isMovable, waitingMenu } from './menus';
@@ -46,7 +46,6 @@ function Pile({ title, stops, leftOver = false, filter, isLate }: PileProps): Re
   const { wide } = useTheme();
   const desk = useDesk();
   const setting = useSetting();
-  const width = useCardWidth();
   const [limit, setLimit] = useState(FIRST_CARDS);
   const targeted = useFact(desk.dragger.drag, (drag) => !leftOver && drag?.over?.truckId === null);
   const shown = filter ? stops.filter(filter) : stops;
@@ -81,13 +80,13 @@ function Pile({ title, stops, leftOver = false, filter, isLate }: PileProps): Re
   return (
     <Band label={title} {...{ head, targeted, note }}>
       {shown.slice(0, limit).map((stop) => (
-        <StopCard key={stop.id} {...{ stop, width }} truckId={null} late={isLate(stop)} />
+        <StopCard key={stop.id} stop={stop} truckId={null} late={isLate(stop)} />
       ))}
       {limit > 0 && shown.length > limit && (
         <Button
           title={`Show ${shown.length - limit} more`}
           onPress={() => setLimit(Infinity)}
-          style={{ width }}
+          style={{ width: setting.cardWidth }}
         />
       )}
     </Band>
@@ -96,7 +95,7 @@ function Pile({ title, stops, leftOver = false, filter, isLate }: PileProps): Re
 
 const useStyles = makeStyles(({ colors, wide }) => ({
   strip: {
-    maxHeight: wide ? '38%' : '36%',
+    maxHeight: wide ? '38%' : '40%',
     marginBottom: -1,
     zIndex: 1,
     borderBottomWidth: 1,

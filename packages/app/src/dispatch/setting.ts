@@ -7,8 +7,8 @@ export interface Setting {
   today: string;
   format: Format;
   locked: boolean;
-  /** Of the board, less the map. */
-  width: number;
+  /** On a phone a card takes the whole width. */
+  cardWidth: number | undefined;
 }
 
 export const SettingContext = createContext<Setting | null>(null);

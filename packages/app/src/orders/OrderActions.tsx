@@ -10,6 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useAction, useToday } from '../api';
 import { goBack, urlOf } from '../navigation';
+import { CompleteDialog } from '../stops/CompleteDialog';
 import { FailDialog } from '../stops/FailDialog';
 import { Button, Menu, Row } from '../ui';
 import { AssignDialog } from './AssignDialog';
@@ -95,6 +96,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactNode {
       {asking === 'truck' && <AssignDialog {...{ order, onClose }} />}
       {asking === 'date' && <RescheduleDialog orders={[order]} onClose={onClose} />}
       {asking === 'cancel' && <CancelDialog {...{ order, onClose }} />}
+      {asking === 'complete' && <CompleteDialog {...{ order, onClose }} />}
       {asking === 'fail' && <FailDialog {...{ order, onClose }} />}
     </Row>
   );

@@ -7,6 +7,7 @@ import { trucksApi } from '@haulyard/core/trucks/api';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
+import { CustomerField } from '../customers/CustomerField';
 import { DateField, SelectField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Dialog, optionsOf, Stack, Text, useTheme } from '../ui';
@@ -61,6 +62,7 @@ export function OrderFilters(): ReactNode {
   const status = <SelectField hideLabel options={STATUSES} {...bind('status', 'Status', 150)} />;
   const others = (
     <>
+      <CustomerField placeholder="Any customer" {...bind('customerId', 'Filter by customer', 200)} />
       <SelectField<string>
         options={[{ value: '', label: 'Any service' }, ...optionsOf(SERVICE_NAMES)]}
         {...bind('serviceType', 'Service type', 160)}

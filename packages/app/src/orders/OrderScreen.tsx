@@ -4,11 +4,12 @@ import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useToday } from '../api';
 import { History } from '../audit/History';
+import { WorkInvoices } from '../billing/WorkInvoices';
 import { BookingNote } from '../booking/BookingNote';
 import { OrderThread } from '../messages/OrderThread';
 import { urlOf, useParams } from '../navigation';
+import { allowanceText } from '../prices/terms';
 import { Details, Link, Page, QueryView, Section, Stack, Text } from '../ui';
-import { allowancesOf } from './allowances';
 import { OfficeReports } from './OfficeReports';
 import { OrderActions } from './OrderActions';
 import { StatusBadge } from './StatusBadge';
@@ -32,6 +33,7 @@ export function OrderScreen(): ReactNode {
             <BookingNote order={order} />
             <Facts order={order} />
             <OfficeReports order={order} />
+            <WorkInvoices orderId={order.id} />
             <Section title="Timeline">
               <Timeline order={order} />
             </Section>
@@ -48,7 +50,6 @@ function Facts({ order }: { order: OrderDetail }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { site, quote, requestedDate: date } = order;
-  const allowances = quote && allowancesOf(quote, order.serviceType, format);
   return (
     <Details
       items={{
@@ -78,7 +79,7 @@ function Facts({ order }: { order: OrderDetail }): ReactNode {
         'Quoted price': quote ? (
           <Text>
             {format.money(quote.price)}
-            {allowances ? <Text muted> · {allowances}</Text> : null}
+            <Text muted> · {allowanceText({ ...order, ...quote }, format)}</Text>
           </Text>
         ) : (
           <Text tone="amber">None was listed for this job</Text>

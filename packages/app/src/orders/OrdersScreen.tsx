@@ -72,7 +72,11 @@ export function OrdersScreen(): ReactNode {
             ]}
             phone={(order) => ({
               title: order.customerName,
-              subtitle: `${jobName(order)} · ${siteName(order.site)}`,
+              subtitle: (
+                <Text variant="caption" muted lines={1}>
+                  {jobName(order)} · {siteName(order.site)}
+                </Text>
+              ),
               trailing: (
                 <>
                   <StatusBadge status={order.status} />

@@ -1,7 +1,8 @@
+import { FAIL_REASONS } from '@haulyard/core/driver/reasons';
 import type { Order } from '@haulyard/core/orders/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import type { ReactNode } from 'react';
-import { FormDialog, TextField, useApiForm } from '../forms';
+import { FormDialog, Suggest, TextField, useApiForm } from '../forms';
 import { useWhen } from './useWhen';
 
 export function FailDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
@@ -12,13 +13,21 @@ export function FailDialog({ order, onClose }: { order: Order; onClose: () => vo
     done: 'Dry run recorded',
     onDone: onClose,
   });
+  const typed = form.values.failReason?.toLowerCase() ?? '';
   return (
     <FormDialog
       title={`Record a dry run on order ${order.number}`}
       submit="Mark as failed"
       {...{ form, onClose }}
     >
-      <TextField label="Why it couldn't be done" {...form.field('failReason')} />
+      <Suggest
+        label="Why it couldn't be done"
+        suggestions={FAIL_REASONS.filter((reason) => reason.toLowerCase().includes(typed)).map((label) => ({
+          label,
+          onPick: () => form.set('failReason', label),
+        }))}
+        {...form.field('failReason')}
+      />
       {when.fields(form.field('at'))}
       <TextField label="Notes" optional multiline {...form.field('notes')} />
     </FormDialog>

@@ -25,12 +25,29 @@ export const stopsApi = {
     input: Failure.extend(onOrder),
     output: Nothing,
   }),
+  correct: endpoint({
+    method: 'PATCH',
+    path: '/api/orders/:id/report',
+    summary: "Correct a completed order's containers, extra items, photos or notes",
+    access: OFFICE,
+    input: Completion.omit({ material: true, signatureId: true, ticket: true }).extend({
+      id: ref('orders'),
+      /** The order's. */
+      version: Version.optional(),
+    }),
+    output: Nothing,
+  }),
   saveTicket: endpoint({
     method: 'PUT',
     path: '/api/orders/:id/ticket',
     summary: "Add or correct an order's scale ticket",
     access: OFFICE,
-    input: z.object({ ...onOrder, ticket: TicketEntry, version: Version.optional() }),
+    input: z.object({
+      ...onOrder,
+      ticket: TicketEntry,
+      /** Null says that the caller saw no ticket yet. */
+      version: Version.nullish(),
+    }),
     output: Nothing,
   }),
 };

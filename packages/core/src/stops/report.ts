@@ -6,8 +6,21 @@ import { TicketEntry } from '../tickets/ticket';
 export const Extra = z.object({ itemId: Id, quantity: Decimal });
 export type Extra = z.infer<typeof Extra>;
 
+/** "2 × Mattress, 1 × Tire". */
+export function extrasInWords(
+  extras: readonly Extra[],
+  items: readonly { id: string; name: string }[],
+): string {
+  return extras
+    .map(({ itemId, quantity }) => `${quantity} × ${items.find(({ id }) => id === itemId)?.name ?? 'Item'}`)
+    .sort()
+    .join(', ');
+}
+
+export const MAX_PHOTOS = 20;
+
 const Evidence = z.object({
-  photoIds: z.array(ref('files')).max(20).optional(),
+  photoIds: z.array(ref('files')).max(MAX_PHOTOS).optional(),
   notes: optionalText(2000).optional(),
 });
 

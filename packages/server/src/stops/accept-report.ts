@@ -1,7 +1,6 @@
 import { jobName, SERVICE_STEPS } from '@haulyard/core/orders/service';
 import type { Completion, Failure } from '@haulyard/core/stops/report';
 import { raiseAlert } from '../alerts/alerts';
-import { moveAtStop } from '../containers/move-container';
 import { moveOrder } from '../orders/move-order';
 import type { OrderRow } from '../orders/tables';
 import { advanceRental } from '../rentals/advance-rental';
@@ -9,6 +8,7 @@ import type { Work } from '../runtime/work';
 import { saveTicket } from '../tickets/save-ticket';
 import { afterWork } from './after-work';
 import { fileReport } from './file-report';
+import { moveContainers } from './move-containers';
 import type { ReportRow } from './tables';
 
 /** Completes or fails a stop. `order` comes from `lockOrder`. */
@@ -36,15 +36,9 @@ export async function acceptReport(work: Work, order: OrderRow, report: ReportRo
 
 async function complete(work: Work, order: OrderRow, report: ReportRow): Promise<OrderRow> {
   const at = new Date(report.completedAt);
-  const { drops, collects } = SERVICE_STEPS[order.serviceType];
-  const stop = { ...order, truckId: report.truckId };
-  const collectedCode = collects ? report.collectedCode : null;
-  const droppedCode =
-    order.serviceType === 'dumpAndReturn' ? collectedCode : drops ? report.droppedCode : null;
-
-  const collectedId = collectedCode ? await moveAtStop(work, stop, 'collected', collectedCode, at) : null;
-  if (collects && report.heldTicket) await saveTicket(work, order, report.heldTicket, report.material, at);
-  const droppedId = droppedCode ? await moveAtStop(work, stop, 'dropped', droppedCode, at) : null;
+  const ticket = SERVICE_STEPS[order.serviceType].collects ? report.heldTicket : null;
+  const { droppedId, collectedId } = await moveContainers(work, order, report, ticket && at);
+  if (ticket) await saveTicket(work, order, ticket, report.material, at);
   const rentalId = await advanceRental(work, order, droppedId, at);
   return moveOrder(work, order, 'completed', {
     at,

@@ -49,7 +49,7 @@ export async function saveTicket(
     ...typed,
     netKg,
     facilityId: facility?.id ?? null,
-    photoId: entry.photoId ?? before?.photoId,
+    photoId: entry.photoId,
     cost: rate ? Math.max(rate.minimum, times(rate.perTon, toTons(netKg, work.company.tonUnit))) : null,
   };
 

@@ -1,18 +1,12 @@
-import { type Customer, customersApi } from '@haulyard/core/customers/api';
-import { type ReactNode, useState } from 'react';
-import { useApi, useDebounced } from '../../api';
-import { SelectField, TextField } from '../../forms';
+import type { Customer } from '@haulyard/core/customers/api';
+import type { ReactNode } from 'react';
+import { CustomerField } from '../../customers/CustomerField';
+import { TextField } from '../../forms';
 import { Banner, Button, Card, Columns, Row, Text } from '../../ui';
 import type { OrderForm } from './order-form';
 
 /** Picks a customer, or takes a new one down in place. */
 export function CustomerFields({ form, customer }: { form: OrderForm; customer?: Customer }): ReactNode {
-  const [q, setQ] = useState('');
-  const found = useApi(
-    customersApi.list,
-    { q: useDebounced(q), limit: 20 },
-    { keepPrevious: true, persist: false },
-  );
   function change(customerId: string | null, newCustomer: { name: string } | null): void {
     if (customerId && customerId === form.values.customerId) return;
     form.set('customerId', customerId);
@@ -48,11 +42,8 @@ export function CustomerFields({ form, customer }: { form: OrderForm; customer?:
     );
   return (
     <>
-      <SelectField<string>
+      <CustomerField
         label="Customer"
-        options={found.data?.items.map(({ id, name }) => ({ value: id, label: name })) ?? []}
-        onSearch={setQ}
-        valueLabel={customer?.name}
         autoFocus={!form.values.customerId}
         {...form.field('customerId')}
         onChange={(id) => change(id, null)}

@@ -6,6 +6,7 @@ import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useMe, useToday } from '../../api';
 import { ChoiceField, DateField, SelectField } from '../../forms';
+import { sizeOptions } from '../../records/fields';
 import { Banner, Button, Columns, optionsOf } from '../../ui';
 import type { OrderForm } from './order-form';
 
@@ -21,7 +22,7 @@ export function JobFields({ form, children }: { form: OrderForm; children?: Reac
   const free = stock.data?.find((row) => row.size === size)?.free;
   const sizeField = {
     label: 'Container size',
-    options: company.sizes.map((value) => ({ value, label: `${value} yd` })),
+    options: sizeOptions(company.sizes),
     hint:
       free != null && free > 0
         ? `${count(free, 'container')} of this size free on ${format.date(date!)}`

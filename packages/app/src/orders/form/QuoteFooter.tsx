@@ -4,8 +4,8 @@ import type { Quote } from '@haulyard/core/prices/prices';
 import type { ReactNode } from 'react';
 import { useApi, useFormat } from '../../api';
 import { FormError } from '../../forms';
+import { allowanceText } from '../../prices/terms';
 import { Button, Row, Stack, Text } from '../../ui';
-import { allowancesOf } from '../allowances';
 import type { OrderDraft, OrderForm } from './order-form';
 
 export function useQuote(draft: OrderDraft | null): OutputOf<typeof ordersApi.quote> | undefined {
@@ -27,7 +27,7 @@ export function QuoteFooter({ form, quote, submit }: QuoteFooterProps): ReactNod
   const { price: agreed, serviceType } = form.values;
   const price = Number.isFinite(agreed) ? agreed : quote?.price;
   const unpriced = quote === null && price == null;
-  const terms = quote && serviceType && allowancesOf(quote, serviceType, format);
+  const terms = quote && serviceType && allowanceText({ ...quote, serviceType }, format);
   return (
     <>
       <FormError form={form} />
