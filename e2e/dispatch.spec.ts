@@ -1,7 +1,18 @@
 import { stopsApi } from '@haulyard/core/stops/api';
 import { trucksApi } from '@haulyard/core/trucks/api';
 import type { Hauler } from '../packages/server/src/testing/hauler';
-import { before, card, carry, choose, drag, dragByFinger, endOf, expectRoute, lane, within } from './support/board';
+import {
+  before,
+  card,
+  carry,
+  choose,
+  drag,
+  dragByFinger,
+  endOf,
+  expectRoute,
+  lane,
+  within,
+} from './support/board';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 /** An order for each name, on Truck 1 or waiting, and an empty Truck 8. */
@@ -15,7 +26,10 @@ async function book(hauler: Hauler, onTruck: string[], waiting: string[] = []) {
   return orders;
 }
 
-test("an order dragged onto a truck is assigned, and is on its driver's route @check-03", async ({ hauler, openAs }) => {
+test("an order dragged onto a truck is assigned, and is on its driver's route @check-03", async ({
+  hauler,
+  openAs,
+}) => {
   await hauler.order();
   const driver = await openAs(hauler.driver, undefined, PHONE);
   const page = await openAs(hauler.admin);
@@ -28,7 +42,10 @@ test("an order dragged onto a truck is assigned, and is on its driver's route @c
   await expect(page.getByRole('list', { name: 'Timeline' })).toHaveText(/Requested.*Scheduled.*Assigned/);
 });
 
-test('a dispatcher sequences, moves several at once, undoes and filters @office', async ({ hauler, openAs }) => {
+test('a dispatcher sequences, moves several at once, undoes and filters @office', async ({
+  hauler,
+  openAs,
+}) => {
   const [alder] = await book(hauler, ['Alder', 'Birch'], ['Cedar', 'Dogwood']);
   const page = await openAs(hauler.admin);
   await drag(card(page, 'Cedar'), await before(card(page, 'Birch')));
@@ -64,7 +81,10 @@ test('a dispatcher sequences, moves several at once, undoes and filters @office'
   expect((await sheet).headers()['content-type']).toBe('application/pdf');
 });
 
-test("two dispatchers see each other's moves, and the later of two at once is told @office", async ({ hauler, openAs }) => {
+test("two dispatchers see each other's moves, and the later of two at once is told @office", async ({
+  hauler,
+  openAs,
+}) => {
   await book(hauler, ['Alder', 'Birch', 'Cedar']);
   const first = await openAs(hauler.admin, '/dispatch?map=off');
   const second = await openAs(await hauler.addUser('dispatcher'), '/dispatch?map=off');
@@ -83,7 +103,10 @@ test("two dispatchers see each other's moves, and the later of two at once is to
   }
 });
 
-test("on a phone a finger drags a stop, and one action hands a route over @office", async ({ hauler, openAs }) => {
+test('on a phone a finger drags a stop, and one action hands a route over @office', async ({
+  hauler,
+  openAs,
+}) => {
   const [alder] = await book(hauler, ['Alder', 'Birch'], ['Cedar']);
   await hauler.admin.call(stopsApi.complete, { id: alder!.id });
   const page = await openAs(await hauler.addUser('dispatcher'), undefined, PHONE);

@@ -3,7 +3,10 @@ import { ordersApi } from '@haulyard/core/orders/api';
 import { choose } from './support/board';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
-test('an order at a suggested address gets a located site, and is requested @check-02', async ({ hauler, openAs }) => {
+test('an order at a suggested address gets a located site, and is requested @check-02', async ({
+  hauler,
+  openAs,
+}) => {
   const page = await openAs(hauler.admin, '/orders');
   await page.getByRole('link', { name: 'New order' }).click();
   await page.getByRole('combobox', { name: 'Customer', exact: true }).fill('Peña Builders');
@@ -33,7 +36,10 @@ test('an order at a suggested address gets a located site, and is requested @che
   expect(order!.site).toMatchObject({ lat: expect.closeTo(39.8, 2), lon: expect.closeTo(-89.64, 2) });
 });
 
-test('a swap is taken by keyboard, edited, completed for the driver and corrected @office', async ({ hauler, openAs }) => {
+test('a swap is taken by keyboard, edited, completed for the driver and corrected @office', async ({
+  hauler,
+  openAs,
+}) => {
   const { call } = hauler.admin;
   await hauler.completed({ serviceType: 'delivery' });
   await call(customersApi.update, { id: hauler.customer.id, requiresPo: true });
@@ -41,9 +47,9 @@ test('a swap is taken by keyboard, edited, completed for the driver and correcte
   const panel = page.getByRole('region', { name: 'Details' });
   await expect(panel.getByRole('combobox', { name: 'Customer' })).toBeFocused();
   const found = page.waitForResponse(/q=acme/);
-await page.keyboard.type('acme');
-await (await found).finished();
-await expect(page.getByRole('option', { name: 'Acme Roofing' })).toBeVisible();
+  await page.keyboard.type('acme');
+  await (await found).finished();
+  await expect(page.getByRole('option', { name: 'Acme Roofing' })).toBeVisible();
   await page.keyboard.press('Enter');
   await expect(panel.getByText('$350.00')).toBeVisible();
   await page.keyboard.press('Enter');
@@ -78,15 +84,24 @@ await expect(page.getByRole('option', { name: 'Acme Roofing' })).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('link', { name: 'Change log' }).click();
-  await expect(page.getByRole('row', { name: 'Corrected the ticket of order 1002' })).toContainText('Test Admin');
+  await expect(page.getByRole('row', { name: 'Corrected the ticket of order 1002' })).toContainText(
+    'Test Admin',
+  );
   await page.keyboard.press('/');
   await page.getByRole('combobox', { name: 'Search everything' }).fill('jb78');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Order 1002' })).toBeVisible();
 });
 
-test('on a phone an order at a pin is taken, found, cancelled, rebooked, repeated and deleted @office', async ({ hauler, openAs }) => {
-  const page = await openAs(hauler.admin, `/orders/new?customerId=${hauler.customer.id}&serviceType=delivery&size=20`, PHONE);
+test('on a phone an order at a pin is taken, found, cancelled, rebooked, repeated and deleted @office', async ({
+  hauler,
+  openAs,
+}) => {
+  const page = await openAs(
+    hauler.admin,
+    `/orders/new?customerId=${hauler.customer.id}&serviceType=delivery&size=20`,
+    PHONE,
+  );
   const timeline = page.getByRole('list', { name: 'Timeline' });
   const address = page.getByRole('combobox', { name: 'Site address' });
   await expect(address).toHaveValue(hauler.site.address);
