@@ -40,6 +40,7 @@ export function Button({
   return (
     <Touchable
       {...rest}
+      {...(!title && webProps({ title: rest['aria-label'] }))}
       fade={kind === 'main' || kind === 'danger'}
       disabled={disabled}
       aria-busy={loading}
@@ -79,7 +80,7 @@ export interface IconButtonProps extends Omit<ButtonProps, 'title'> {
 }
 
 export function IconButton({ label, kind = 'quiet', ...rest }: IconButtonProps): ReactNode {
-  return <Button kind={kind} aria-label={label} {...webProps({ title: label })} {...rest} />;
+  return <Button kind={kind} aria-label={label} {...rest} />;
 }
 
 const useStyles = makeStyles(({ colors, tones, control, wide }) => ({
