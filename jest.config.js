@@ -36,7 +36,6 @@ export default {
   projects: [
     node('core'),
     node('geo'),
-    node('track'),
     node('server', {
       globalSetup: '<rootDir>/src/testing/global-setup.ts',
       globalTeardown: '<rootDir>/src/testing/global-teardown.ts',

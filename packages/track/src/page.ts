@@ -1,7 +1,7 @@
 import type { PublicTracking } from '@haulyard/core/tracking/api';
 import { LINK_INACTIVE } from '@haulyard/core/tracking/link';
+import { type Step, wordingOf } from '@haulyard/core/tracking/wording';
 import type { DrawMap } from './map';
-import { type Step, wordingOf } from './wording';
 
 const part = (id: string): HTMLElement => document.getElementById(id)!;
 

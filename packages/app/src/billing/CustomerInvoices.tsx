@@ -4,6 +4,8 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { type ReactNode, useState } from 'react';
 import { useApi, useMe, usePages } from '../api';
 import { PayInvoices } from '../payments/Pay';
+import { PaySeveral } from '../payments/PaySeveral';
+import { SavedMethodSection } from '../payments/SavedMethodSection';
 import { Button, Card, Empty, optionsOf, QueryView, Row, Stack, Tabs, useTheme } from '../ui';
 import { Balance } from './Balance';
 import { InvoiceTable } from './InvoiceTable';
@@ -35,12 +37,14 @@ export function CustomerInvoices(): ReactNode {
         <Card gap={16} style={wide && { flexDirection: 'row', justifyContent: 'space-between' }}>
           <Balance {...account} />
           {payable.length > 0 && (
-            <Stack style={wide && { width: 260 }}>
+            <Stack gap={0} style={wide && { width: 260 }}>
               <PayInvoices invoices={payable} />
+              {payable.length > 1 && <PaySeveral invoices={payable} />}
             </Stack>
           )}
         </Card>
       )}
+      <SavedMethodSection customerId={customerId} />
       <Row wrap justify="space-between">
         <Tabs label="Show" options={optionsOf(VIEWS)} value={view} onChange={setView} />
         <Button title="Statement" onPress={() => setAskingStatement(true)} />

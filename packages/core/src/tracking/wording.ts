@@ -1,6 +1,6 @@
-import { ago } from '@haulyard/core/calendar/ago';
-import { isStale } from '@haulyard/core/fleet/staleness';
-import type { PublicTracking } from '@haulyard/core/tracking/api';
+import { ago } from '../calendar/ago';
+import { isStale } from '../fleet/staleness';
+import type { PublicTracking } from './api';
 
 export interface Step {
   name: string;
@@ -8,7 +8,7 @@ export interface Step {
   time: string;
 }
 
-/** Everything that the page says of an order. */
+/** Everything that the tracking page and the portal say of an order. */
 export interface Wording {
   headline: string;
   detail: string;
@@ -19,10 +19,11 @@ export interface Wording {
   stale: boolean;
 }
 
+type View = Omit<PublicTracking, 'now'>;
 type Answer = Pick<Wording, 'headline' | 'detail' | 'tone'>;
 type Time = (moment: string | null) => string;
 
-export function wordingOf(view: PublicTracking, now: Date): Wording {
+export function wordingOf(view: View, now: Date): Wording {
   const { status, truck, company } = view;
   const locale = `en-${company.country}`;
   const clock = new Intl.DateTimeFormat(locale, { timeZone: company.timezone, timeStyle: 'short' });
@@ -63,10 +64,7 @@ function onTheWay(eta: PublicTracking['eta'], now: Date, time: Time): Answer {
   };
 }
 
-function standing(
-  { status, requestedDate, arrivedAt, endedAt, company }: PublicTracking,
-  time: Time,
-): Answer {
+function standing({ status, requestedDate, arrivedAt, endedAt, company }: View, time: Time): Answer {
   const day = (moment: string, timeZone: string): string =>
     new Date(moment).toLocaleDateString(`en-${company.country}`, {
       timeZone,

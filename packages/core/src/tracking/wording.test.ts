@@ -1,4 +1,4 @@
-import type { PublicTracking } from '@haulyard/core/tracking/api';
+import type { PublicTracking } from './api';
 import { wordingOf } from './wording';
 
 const at = (time: string) => `2027-03-01T${time}:00-06:00`;

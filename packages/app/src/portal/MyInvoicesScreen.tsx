@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { CustomerInvoices } from '../billing/CustomerInvoices';
+import { PortalPage } from './PortalPage';
+
+export function MyInvoicesScreen(): ReactNode {
+  return (
+    <PortalPage narrow title="Invoices">
+      <CustomerInvoices />
+    </PortalPage>
+  );
+}

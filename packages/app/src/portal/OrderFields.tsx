@@ -1,0 +1,133 @@
+import type { InputOf } from '@haulyard/core/contract/endpoint';
+import { customersApi } from '@haulyard/core/customers/api';
+import { siteName } from '@haulyard/core/customers/site';
+import { ordersApi } from '@haulyard/core/orders/api';
+import { SERVICE_NAMES, type ServiceType } from '@haulyard/core/orders/service';
+import { WINDOW_NAMES } from '@haulyard/core/orders/window';
+import type { Quote } from '@haulyard/core/prices/prices';
+import { type ReactNode, useState } from 'react';
+import { useApi, useFormat, useMe, useToday } from '../api';
+import { SiteDialog } from '../customers/SiteDialog';
+import { ChoiceField, DateField, type Draft, type FormState, SelectField, TextField } from '../forms';
+import { allowanceText } from '../prices/terms';
+import { sizeOptions } from '../records/fields';
+import { Card, Columns, optionsOf, Row, Text } from '../ui';
+import { useCustomerId, useOwnCustomer } from './own-account';
+
+export type OrderDraft = Draft<InputOf<typeof ordersApi.create>>;
+type OrderForm = { form: FormState<OrderDraft> };
+
+export const SERVICE_HINTS: Record<ServiceType, string> = {
+  delivery: 'We bring an empty container',
+  swap: 'We take the full one and leave an empty one',
+  dumpAndReturn: 'We empty it and bring the same one back',
+  pickup: 'We take it away for good',
+};
+
+export function JobFields({ form }: OrderForm): ReactNode {
+  const { sizes, materials } = useMe().company;
+  const customerId = useCustomerId();
+  const sites = useApi(customersApi.sites, { customerId });
+  const [newAddress, setNewAddress] = useState<string>();
+  const { serviceType } = form.values;
+  return (
+    <>
+      <SelectField
+        label="Site"
+        options={(sites.data ?? [])
+          .filter(({ archived }) => !archived)
+          .map((site) => ({
+            value: site.id,
+            label: siteName(site),
+            detail: site.label ? site.address : undefined,
+          }))}
+        loading={sites.isPending}
+        createLabel="New site"
+        onCreate={setNewAddress}
+        {...form.field('siteId')}
+      />
+      <SelectField
+        label="Service"
+        options={optionsOf(SERVICE_NAMES).map((option) => ({
+          ...option,
+          detail: SERVICE_HINTS[option.value],
+        }))}
+        hint={serviceType ? SERVICE_HINTS[serviceType] : undefined}
+        {...form.field('serviceType')}
+      />
+      <Columns min={140}>
+        <SelectField label="Size" options={sizeOptions(sizes)} {...form.field('size')} />
+        <SelectField label="Material" options={optionsOf(materials)} {...form.field('material')} />
+      </Columns>
+      {newAddress !== undefined && (
+        <SiteDialog
+          customerId={customerId}
+          address={newAddress}
+          onSaved={({ id }) => form.set('siteId', id)}
+          onClose={() => setNewAddress(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function WhenFields({ form }: OrderForm): ReactNode {
+  return (
+    <>
+      <DateField label="Date" min={useToday()} {...form.field('requestedDate')} />
+      <ChoiceField label="Time of day" options={optionsOf(WINDOW_NAMES)} {...form.field('window')} />
+      <TextField
+        label="PO number"
+        kind="code"
+        optional={!useOwnCustomer()?.requiresPo}
+        {...form.field('poNumber')}
+      />
+      <TextField label="Notes" optional multiline {...form.field('notes')} />
+    </>
+  );
+}
+
+/** What the order as typed would be booked on. */
+export function YourPrice({
+  values: { siteId, rentalId, serviceType, size, material },
+}: {
+  values: OrderDraft;
+}): ReactNode {
+  const job = serviceType && size && material ? { serviceType, size, material } : null;
+  const { data } = useApi(
+    ordersApi.quote,
+    job && { ...job, siteId: siteId ?? undefined, rentalId: rentalId ?? undefined },
+    { persist: false },
+  );
+  return job && data && <PriceCard quote={data.quote} serviceType={job.serviceType} />;
+}
+
+export function PriceCard({
+  quote,
+  serviceType,
+}: {
+  quote: Quote | null;
+  serviceType: ServiceType;
+}): ReactNode {
+  const format = useFormat();
+  const terms = quote
+    ? [allowanceText({ ...quote, serviceType }, format), 'Before tax and any surcharge or discount']
+    : [];
+  return (
+    <Card gap={2} padding={12} role="group" aria-label="Your price">
+      <Row justify="space-between">
+        <Text weight="medium">Your price</Text>
+        {quote ? (
+          <Text variant="heading">{format.money(quote.price)}</Text>
+        ) : (
+          <Text muted>The office will price it</Text>
+        )}
+      </Row>
+      {terms.map((line) => (
+        <Text key={line} variant="caption" muted>
+          {line}
+        </Text>
+      ))}
+    </Card>
+  );
+}
