@@ -55,6 +55,27 @@ program
   .action(async (file, options) => (await import('./planner/command')).printPlan(file, options));
 
 program
+  .command('import <kind> <file>')
+  .description(
+    'import customers, prices, containers or orders from CSV or XLSX, or compare a list of tickets',
+  )
+  .option('--dry-run', 'only print what the file holds, as JSON; needs no database')
+  .option('--company <name>', 'whose they are, on a server with several companies')
+  .option('--sheet <name>', "the workbook's sheet to read")
+  .option('--column <field=letter...>', 'the column that holds a field, such as customer=B')
+  .option('--no-headings', 'the first row is already data')
+  .option('--date-order <order>', 'monthFirst or dayFirst, where the file leaves it open')
+  .option('--decimal-mark <mark>', 'point or comma, where the file leaves it open')
+  .option('--weight-unit <unit>', 'lb, kg, shortTon or tonne, where the file leaves it open')
+  .option('--job-balances <how>', "included in their customer's balance, or separate")
+  .option('--past-rent <state>', 'billed or owed, for containers that are already out')
+  .option('--balance-date <date>', 'the day on which opening balances stood, as YYYY-MM-DD')
+  .option('--currency <code>', "the file's currency, for a dry run", 'USD')
+  .action(async (kind, file, options) =>
+    (await import('./imports/command')).importCommand(kind, file, options),
+  );
+
+program
   .command('reset-password <email>')
   .description("print a link that sets a user's password")
   .action(async (email) => (await import('./accounts/command')).printResetLink(email));

@@ -1,5 +1,6 @@
 import { type Share, spread } from '@haulyard/core/billing/receivables';
 import { sql } from 'kysely';
+import { moneyMoved } from '../accounting/queue';
 import type { Work } from '../runtime/work';
 
 /** Where money set against an invoice comes from. */
@@ -7,6 +8,7 @@ export type Funds = { paymentId: string } | { creditId: string };
 
 /** Every change to what pays what passes through here. A negative amount takes it back. */
 async function shift(work: Work, funds: Funds, invoiceId: string, amount: number): Promise<void> {
+  await moneyMoved(work, [funds]);
   await addToBalance(work, invoiceId, -amount);
   if ('creditId' in funds) await addToBalance(work, funds.creditId, amount);
   else

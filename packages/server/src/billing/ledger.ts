@@ -1,5 +1,6 @@
 import { notFound } from '@haulyard/core/contract/errors';
 import type { Insertable } from 'kysely';
+import { moneyMoved } from '../accounting/queue';
 import { lock } from '../database/locks';
 import { owesLess } from '../payments/close-pages';
 import type { Work } from '../runtime/work';
@@ -10,6 +11,7 @@ export type NewEntry = Insertable<BillingTables['ledgerEntries']>;
 /** Every issue, void, credit, payment, refund and bounce passes through here, once. */
 export async function post(work: Work, ...entries: NewEntry[]): Promise<void> {
   await work.db.insertInto('ledgerEntries').values(entries).execute();
+  await moneyMoved(work, entries);
   for (const entry of entries) {
     accountChanged(work, entry.customerId);
     if (entry.amount < 0) await owesLess(work, entry.customerId);

@@ -1,4 +1,5 @@
 import type { Customer, NewCustomer } from '@haulyard/core/customers/api';
+import { queueSync } from '../accounting/queue';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 
@@ -9,6 +10,7 @@ export async function createCustomer(work: Work, fields: NewCustomer): Promise<C
     .returningAll()
     .executeTakeFirstOrThrow();
   await audit(work, 'customers', customer.id, `Added the customer ${customer.name}`);
+  await queueSync(work, 'customer', [customer.id]);
   work.changed('customers', customer.id);
   return customer;
 }

@@ -1,5 +1,6 @@
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import type { Customer, customersApi } from '@haulyard/core/customers/api';
+import { queueSync } from '../accounting/queue';
 import { audit, auditEdit } from '../audit/audit';
 import { taxChanged } from '../billing/retax-drafts';
 import { deleteUnused, editRecord, verbOf } from '../database/records';
@@ -14,6 +15,7 @@ export async function updateCustomer(
   const { before, after } = await editRecord(work, 'customers', { id, version }, edit);
   if (edit.archived) await checkIdle(work, after.name, 'customerId', id);
   await auditEdit(work, 'customers', id, `${verbOf(before, after)} the customer ${after.name}`, before, edit);
+  await queueSync(work, 'customer', [id]);
   work.changed('customers', id, { customerId: id });
   if (after.name !== before.name) work.changed('orders', undefined, { roles: ['driver'] });
   if (after.creditHold !== before.creditHold || after.requiresPo !== before.requiresPo)
