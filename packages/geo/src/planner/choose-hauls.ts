@@ -10,6 +10,21 @@ export interface Way {
   before: Way | null;
 }
 
+/** Whether a route is on time by the very facilities that its arcs are priced by, as most are. */
+export function cheapestHaulsFit(network: Network, next: Int32Array, truck: number): boolean {
+  const { size, cost, cheapestHaul, hauls, opens, closes } = network;
+  const end = network.endOf(truck);
+  let clock = opens[end]!;
+  for (let from = network.startOf(truck); from !== end; from = next[from]!) {
+    const to = next[from]!;
+    const haul = hauls[from]![cheapestHaul[from * size + to]!]!;
+    const drive = cost[from * size + to]! - haul.toGate - haul.fromGate - haul.fee;
+    clock = Math.max(finishOf(haul, clock) + drive, opens[to]!);
+    if (clock > closes[to]!) return false;
+  }
+  return true;
+}
+
 /**
  * The cheapest choice of facilities along a truck's route that keeps every window and every facility's hours. A cheap
  * facility may be a slow one, so each node keeps all the ways to it that no other beats in both time and cost.

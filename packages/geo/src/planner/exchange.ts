@@ -8,8 +8,8 @@ export class Exchange {
   /** By how much a change may raise the cost, and by how much the last one did. */
   private allowance = 0;
   rise = 0;
-  /** What it is worth to gather a second of spare time in one truck, where a job that was left out may then fit. */
-  squeeze = 0;
+  /** A second aim for a pair of routes, in seconds. What a change loses of it comes off the allowance. */
+  merit: ((truck: number, other: number) => number) | null = null;
 
   constructor(private readonly routes: Routes) {}
 
@@ -20,6 +20,18 @@ export class Exchange {
     this.allowance = allowance;
     if (truckOf[a] === truckOf[b]) return this.reorder(a, b);
     return forwards ? this.pull(a, b) : this.push(a, b);
+  }
+
+  /** Two trucks swap their whole routes. */
+  trade(truck: number, other: number, allowance: number): void {
+    const { previous, network } = this.routes;
+    this.allowance = allowance;
+    this.swap(
+      network.startOf(truck),
+      previous[network.endOf(truck)]!,
+      network.startOf(other),
+      previous[network.endOf(other)]!,
+    );
   }
 
   /** A run that starts with `b` comes to the truck of `a`, perhaps in return for a run that followed `a`. */
@@ -118,10 +130,11 @@ export class Exchange {
     if (added - cut >= this.allowance + routes.surcharges[truck]!) return false;
     const leaves = this.reach(before, routes.earliest[before]!, middle, last, truck);
     if (!this.makes(middle, this.reach(last, leaves, before, middle, truck), after)) return false;
+    const merit = this.meritOf(truck, truck);
     routes.link(before, second);
     routes.link(last, first);
     routes.link(middle, after);
-    return this.decide(routes.settle(truck), this.allowance);
+    return this.decide(routes.settle(truck), merit - this.meritOf(truck, truck));
   }
 
   private swap(beforeOne: number, one: number, beforeOther: number, other: number): boolean {
@@ -136,21 +149,14 @@ export class Exchange {
       return false;
     const truck = truckOf[beforeOne]!;
     const otherTruck = truckOf[beforeOther]!;
-    const gathered = this.gathered(truck, otherTruck);
+    const merit = this.meritOf(truck, otherTruck);
     const firstOne = next[beforeOne]!;
     routes.link(beforeOne, next[beforeOther]!);
     routes.link(beforeOther, firstOne);
     routes.link(other === beforeOther ? beforeOne : other, afterOne);
     routes.link(one === beforeOne ? beforeOther : one, afterOther);
     const rise = routes.settle(truck) + routes.settle(otherTruck);
-    return this.decide(rise, this.allowance + this.gathered(truck, otherTruck) - gathered);
-  }
-
-  /** Larger the more of two trucks' spare time lies with one of them. */
-  private gathered(truck: number, other: number): number {
-    return (
-      this.squeeze && this.squeeze * Math.sqrt(this.routes.spare(truck) ** 2 + this.routes.spare(other) ** 2)
-    );
+    return this.decide(rise, merit - this.meritOf(truck, otherTruck));
   }
 
   /** Whether a run of another truck's can be done between `from` and `to`. */
@@ -181,10 +187,15 @@ export class Exchange {
     return clock;
   }
 
-  private decide(rise: number, allowance: number): boolean {
+  private meritOf(truck: number, other: number): number {
+    return this.merit ? this.merit(truck, other) : 0;
+  }
+
+  private decide(rise: number, meritLost: number): boolean {
+    const accepted = rise + Math.max(0, meritLost) < this.allowance;
     this.rise = rise;
-    if (rise < allowance) this.routes.commit();
+    if (accepted) this.routes.commit();
     else this.routes.rollBack();
-    return rise < allowance;
+    return accepted;
   }
 }

@@ -1,8 +1,8 @@
-import { type Job, NOTHING, type Problem, type Standing, type Truck } from './problem';
+import { type Job, NOTHING, type Problem, type Standing, type Tip, type Truck } from './problem';
 
 /** One way to do a job, from reaching its site. It leaves the truck `at` a place, holding `holds`. */
 export interface Haul extends Standing {
-  facility: number | undefined;
+  tip: Tip | undefined;
   fee: number;
   /** The facility's hours. */
   opens: number;
@@ -13,18 +13,32 @@ export interface Haul extends Standing {
 }
 
 export function haulsOf({ travel, handling, tipping }: Problem, job: Job): Haul[] {
-  const delivers = job.type === 'delivery';
   const returns = job.type === 'dumpAndReturn';
-  return (delivers ? [{ at: job.at }] : job.tips).map(({ at, fee = 0, hours = [-Infinity, Infinity] }) => ({
-    at: returns ? job.at : at,
-    holds: delivers || returns ? NOTHING : job.size,
-    facility: delivers ? undefined : at,
-    fee: Math.round(fee),
-    opens: hours[0],
-    closes: hours[1],
-    toGate: delivers ? 0 : Math.ceil((job.type === 'swap' ? 2 : 1) * handling + travel[job.at]![at]!),
-    fromGate: Math.ceil(delivers ? handling : tipping + (returns ? travel[at]![job.at]! + handling : 0)),
+  if (job.type === 'delivery') return [stayAt({ at: job.at, holds: NOTHING }, Math.ceil(handling))];
+  return job.tips.map((tip) => ({
+    at: returns ? job.at : tip.at,
+    holds: returns ? NOTHING : job.size,
+    tip,
+    fee: Math.round(tip.fee ?? 0),
+    opens: tip.hours?.[0] ?? -Infinity,
+    closes: tip.hours?.[1] ?? Infinity,
+    toGate: Math.ceil((job.type === 'swap' ? 2 : 1) * handling + travel[job.at]![tip.at]!),
+    fromGate: Math.ceil(tipping + (returns ? travel[tip.at]![job.at]! + handling : 0)),
   }));
+}
+
+/** Work that needs no facility. */
+export function stayAt({ at, holds }: Standing, seconds: number): Haul {
+  return {
+    at,
+    holds,
+    tip: undefined,
+    fee: 0,
+    opens: -Infinity,
+    closes: Infinity,
+    toGate: 0,
+    fromGate: seconds,
+  };
 }
 
 /** Where a job starts, and what the truck must bring. */

@@ -1,4 +1,4 @@
-import { arrivalFor, carries, type Haul, haulsOf, homeOf, transfer } from './hauls';
+import { arrivalFor, carries, type Haul, haulsOf, homeOf, stayAt, transfer } from './hauls';
 import type { Problem, Standing } from './problem';
 
 /** The cost of an arc that no plan can use. A few of them still add up to a small integer. */
@@ -15,7 +15,9 @@ export class Network {
   /** By `from * size + to`. Where facilities have hours or fees, both are lower bounds. */
   readonly cost: Int32Array;
   readonly seconds: Int32Array;
-  /** Whether they are only lower bounds. */
+  /** The haul that gives each arc its cost. */
+  readonly cheapestHaul: Uint16Array;
+  /** Whether the arcs are only lower bounds. */
   readonly rough: boolean;
   /** When each node may be reached. */
   readonly opens: Float64Array;
@@ -42,12 +44,12 @@ export class Network {
     this.arrivals = spans.map((_, node) => (jobs[node] ? arrivalFor(jobs[node]) : home));
     this.hauls = [
       ...jobs.map((job) => haulsOf(problem, job)),
-      ...trucks.map(({ start = home }) => [setOff(start)]),
+      ...trucks.map(({ start = home }) => [stayAt(start, 0)]),
     ];
 
     this.rough = jobs.some((job) => job.tips.some((tip) => tip.fee || tip.hours));
-    this.cost = this.arcs(1);
-    this.seconds = this.rough ? this.arcs(0) : this.cost;
+    [this.cost, this.cheapestHaul] = this.arcs(1);
+    this.seconds = this.rough ? this.arcs(0)[0] : this.cost;
 
     this.pinRank = new Int32Array(this.size);
     for (const { pinned = [] } of trucks)
@@ -73,32 +75,24 @@ export class Network {
     return this.jobs + this.trucks + truck;
   }
 
-  private arcs(feeWeight: number): Int32Array {
+  private arcs(feeWeight: number): [least: Int32Array, haul: Uint16Array] {
     const { size, problem, arrivals } = this;
     const arcs = new Int32Array(this.hauls.length * size).fill(NEVER);
+    const best = new Uint16Array(arcs.length);
     this.hauls.forEach((hauls, from) => {
-      for (const haul of hauls) {
+      for (const [index, haul] of hauls.entries()) {
         const work = haul.toGate + haul.fromGate + feeWeight * haul.fee;
-        for (let to = 0, arc = from * size; to < size; to++, arc++)
-          arcs[arc] = Math.min(arcs[arc]!, work + transfer(problem, haul, arrivals[to]!));
+        for (let to = 0, arc = from * size; to < size; to++, arc++) {
+          const total = work + transfer(problem, haul, arrivals[to]!);
+          if (total >= arcs[arc]!) continue;
+          arcs[arc] = total;
+          best[arc] = index;
+        }
       }
     });
     problem.trucks.forEach(({ start }, truck) => {
       if (!start) arcs[this.startOf(truck) * size + this.endOf(truck)] = 0;
     });
-    return arcs;
+    return [arcs, best];
   }
-}
-
-function setOff({ at, holds }: Standing): Haul {
-  return {
-    at,
-    holds,
-    facility: undefined,
-    fee: 0,
-    opens: -Infinity,
-    closes: Infinity,
-    toGate: 0,
-    fromGate: 0,
-  };
 }

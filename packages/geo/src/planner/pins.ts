@@ -19,7 +19,9 @@ export function makeRoomForPins(problem: Problem): Problem {
       // A load that no facility takes is brought to the yard.
       if (haulsOf(problem, job).every((haul) => finishOf(haul, arrives) === Infinity))
         job.tips =
-          job.tips.length > 0 ? job.tips.map(({ at, fee }) => ({ at, fee })) : [{ at: problem.yard }];
+          job.tips.length > 0
+            ? job.tips.map((tip) => ({ ...tip, hours: undefined }))
+            : [{ at: problem.yard }];
       const onward = haulsOf(problem, job).map(
         (haul) => finishOf(haul, arrives) + transfer(problem, haul, goals[place + 1]!),
       );

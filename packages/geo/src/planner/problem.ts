@@ -36,6 +36,8 @@ export type JobType = (typeof JOB_TYPES)[number];
 
 /** A facility at which a job's load may be tipped. */
 export interface Tip {
+  /** Tells apart facilities that share a place. */
+  id?: string;
   at: number;
   /** What tipping there costs, as the seconds of a truck's time that are worth as much. */
   fee?: number;
@@ -51,13 +53,15 @@ export interface Job {
   tips: Tip[];
   /** When the truck may reach the site. It waits if it is early. */
   window: Span;
-  /** On a day that is too full, the jobs that are not promised are left out first. */
-  promised?: boolean;
+  /** The truck that has it now. On a day that is too full, the jobs that have none are left out first. */
+  truck?: string;
 }
 
 export interface PlannedStop {
   job: string;
+  /** Its place, and its id if it has one. */
   facility?: number;
+  tip?: string;
 }
 
 export interface PlannedRoute {

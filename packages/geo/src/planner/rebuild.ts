@@ -27,7 +27,7 @@ export class Rebuild {
     jobs: number[],
   ) {
     const { problem, closes } = routes.network;
-    this.penalties = Float64Array.from(problem.jobs, (job) => (job.promised ? PROMISE_BROKEN : LEFT_OUT));
+    this.penalties = Float64Array.from(problem.jobs, (job) => (job.truck ? PROMISE_BROKEN : LEFT_OUT));
     this.grudges = new Float64Array(problem.jobs.length);
     this.waiting = jobs
       .toSorted((a, b) => this.penalties[b]! - this.penalties[a]! || closes[a]! - closes[b]!)

@@ -1,4 +1,4 @@
-import { chooseHauls } from './choose-hauls';
+import { cheapestHaulsFit, chooseHauls } from './choose-hauls';
 import type { Network } from './network';
 
 export const NO_TRUCK = -1;
@@ -53,8 +53,8 @@ export class Routes {
     if (!this.touched.includes(truck)) this.touched.push(truck);
     const before = costs[truck]!;
     const least = this.time(truck);
-    costs[truck] =
-      network.rough && least < Infinity ? (chooseHauls(network, this.next, truck)?.cost ?? Infinity) : least;
+    const exact = !network.rough || least === Infinity || cheapestHaulsFit(network, this.next, truck);
+    costs[truck] = exact ? least : (chooseHauls(network, this.next, truck)?.cost ?? Infinity);
     this.surcharges[truck] = costs[truck] - least;
     return costs[truck] - before;
   }
@@ -77,6 +77,14 @@ export class Routes {
       truckOf[journal[at]!] = NO_TRUCK;
     }
     for (const truck of this.touched) this.settle(truck);
+    this.commit();
+  }
+
+  /** Goes back to a copy of `next`. */
+  restore(next: Int32Array): void {
+    this.next.set(next);
+    this.truckOf.fill(NO_TRUCK);
+    for (let truck = 0; truck < this.network.trucks; truck++) this.settle(truck);
     this.commit();
   }
 

@@ -31,7 +31,7 @@ const daysWithRules = fc
       ...day,
       jobs: day.jobs.map((job, at) => ({
         ...job,
-        promised: at % 3 === 0,
+        truck: at % 3 === 0 ? 't0' : undefined,
         tips: job.tips.map((tip) => ({ ...tip, ...facilities[tip.at - 1] })),
       })),
       trucks: trucks.map(({ pins, ...truck }, at) => ({
@@ -117,9 +117,9 @@ test('a load passes a facility that has shut', () => {
   expect(stopsOf(dayOf([{ tips: [{ at: 1, hours: [0, 1000] }, { at: 2 }] }]))).toEqual(['a2']);
 });
 
-test('on a full day a promised job keeps its place, though two others would fit in it', () => {
+test('on a full day a job that has a truck keeps its place, though two others would fit in it', () => {
   const jobs = [
-    { promised: true, tips: [{ at: 2 }] },
+    { truck: 't', tips: [{ at: 2 }] },
     { type: 'delivery', size: 30 },
     { type: 'delivery', size: 30 },
   ];
@@ -135,4 +135,12 @@ test.each([
   ['full', [{}, {}], { shift: [0, 4000] }],
 ])('a job that is left out has its reason: %s', (reason, jobs, truck) => {
   expect(planOf(dayOf(jobs, truck)).unplanned).toMatchObject([{ reason }]);
+});
+
+test('at no extra cost, trucks share the work and jobs stay on the trucks that have them', () => {
+  const trucks = ['t', 'u', 'v'].map((id) => ({ id, shift: [0, 36_000] }));
+  const jobsByTruck = (jobs) =>
+    planOf({ ...dayOf(jobs), trucks }).routes.map(({ stops }) => stops.map(({ job }) => job).join());
+  expect(jobsByTruck([{}, {}, {}]).sort()).toEqual(['a', 'b', 'c']);
+  expect(jobsByTruck([{ truck: 'v' }, { truck: 't' }, { truck: 'u' }])).toEqual(['b', 'c', 'a']);
 });

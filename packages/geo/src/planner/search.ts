@@ -4,6 +4,7 @@ import type { Network } from './network';
 import { Rebuild } from './rebuild';
 import { Routes } from './routes';
 import { DRAWS, likelySuccessors, typicalDetour } from './successors';
+import { tidy } from './tidy';
 
 // These are shares of the day's typical detour, so that they suit a town of any size.
 const HOT = 0.2;
@@ -37,6 +38,10 @@ export function search(network: Network, jobs: number[], seed: number, stop: Sto
   const best = routes.next.slice();
   let aboveBest = 0;
 
+  /** Larger the more of two trucks' spare time lies with one of them, where a job that was left out may then fit. */
+  const gathered = (truck: number, other: number): number =>
+    SQUEEZE * Math.sqrt(routes.spare(truck) ** 2 + routes.spare(other) ** 2);
+
   function note(rise: number): void {
     aboveBest += rise;
     if (aboveBest >= 0) return;
@@ -48,7 +53,7 @@ export function search(network: Network, jobs: number[], seed: number, stop: Sto
     const impatience = packing ? IMPATIENCE * detour : 0;
     if (rebuild.attempt(-temperature * Math.log(1 - random()), impatience)) note(rebuild.rise);
     const full = rebuild.waiting.length > 0;
-    exchange.squeeze = full && packing ? SQUEEZE : 0;
+    exchange.merit = full && packing ? gathered : null;
     for (let tries = full ? EXCHANGES_WHEN_FULL : EXCHANGES; tries > 0; tries--) {
       const draw = (random() * successors.length) | 0;
       const allowance = -temperature * Math.log(1 - random());
@@ -63,5 +68,7 @@ export function search(network: Network, jobs: number[], seed: number, stop: Sto
     const temperature = detour * HOT * (COLD / HOT) ** cooled;
     for (let at = 0; at < ITERATIONS_A_CHECK; at++) iterate(temperature, cooled < PACKING_SHARE);
   }
-  return best;
+  routes.restore(best);
+  tidy(routes, random);
+  return routes.next;
 }

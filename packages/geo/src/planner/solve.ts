@@ -39,7 +39,8 @@ export function solve(problem: Problem, { seed, stop }: { seed: number; stop: St
     let way: Way = chooseHauls(network, next, truck)!;
     cost += way.cost;
     for (const stop of stops.toReversed()) {
-      stop.facility = way.haul!.facility;
+      stop.facility = way.haul!.tip?.at;
+      stop.tip = way.haul!.tip?.id;
       way = way.before!;
     }
     return [{ truck: id, stops }];

@@ -1,0 +1,60 @@
+import { loadAfter } from '@haulyard/core/planner/legs';
+import { type Job, NOTHING, type Problem, type Span, type Truck } from '@haulyard/geo/planner/problem';
+import { choicesFor, type Day, type DayStop, type DayTruck, worthInSeconds } from './day';
+import { freeAt } from './timetable';
+import type { Travel } from './travel-times';
+
+/** ETAs are rounded up to the minute, and noon itself is late. */
+const LAST_MINUTE_MS = 60_000;
+
+const span = (from: number, until: number): Span => [from / 1000, until / 1000];
+
+/** The day in the solver's terms. What is under way is left out: each truck starts where and when that leaves it. */
+export function poseProblem(day: Day, travel: Travel): Problem {
+  const { depot, noon } = day;
+  const yard = travel.indexOf(depot.yard);
+
+  function truckOf(truck: DayTruck): Truck {
+    const last = truck.underWay.at(-1);
+    const load = last ? loadAfter(last, false) : truck.load;
+    const holds = !load ? NOTHING : 'full' in load ? load.full.size : load.empty;
+    const at = travel.indexOf(truck.committed.at(-1) ?? truck.from);
+    const starts = freeAt(day, travel, truck);
+    return {
+      id: truck.id,
+      shift: span(starts, Math.max(starts, day.endsAt)),
+      start: at === yard && holds === NOTHING ? undefined : { at, holds },
+      sizes: truck.unused ? [] : truck.sizes.length > 0 ? truck.sizes : undefined,
+      pinned: truck.toDo.filter(({ pinned }) => pinned).map(({ id }) => id),
+    };
+  }
+
+  const morningIsOver = day.trucks.every(({ readyAt }) => readyAt >= noon);
+  const windows = {
+    am: span(0, morningIsOver ? Infinity : noon - LAST_MINUTE_MS),
+    pm: span(noon, Infinity),
+    any: span(0, Infinity),
+  };
+
+  function jobOf(stop: DayStop, truck?: string): Job {
+    const tips = choicesFor(day, stop).map(([id, price]) => {
+      const hours = day.hours.get(id);
+      const at = travel.indexOf(depot.facilities.find((facility) => facility.id === id)!);
+      return { id, at, fee: worthInSeconds(day, price), hours: hours && span(...hours) };
+    });
+    const { id, serviceType: type, size, window } = stop;
+    return { id, at: travel.indexOf(stop), type, size, tips, window: windows[window], truck };
+  }
+
+  return {
+    yard,
+    handling: depot.handlingMinutes * 60,
+    tipping: depot.tippingMinutes * 60,
+    trucks: day.trucks.map(truckOf),
+    jobs: [
+      ...day.trucks.flatMap(({ id, toDo }) => toDo.map((stop) => jobOf(stop, id))),
+      ...day.waiting.filter(({ creditHold }) => !creditHold).map((stop) => jobOf(stop)),
+    ],
+    travel: travel.trips.map((row) => row.map(({ seconds }) => seconds)),
+  };
+}

@@ -1,0 +1,52 @@
+import { customersApi } from '@haulyard/core/customers/api';
+import { dispatchApi } from '@haulyard/core/dispatch/api';
+import { plannerApi, type PlanRequest } from '@haulyard/core/planner/api';
+import { trucksApi } from '@haulyard/core/trucks/api';
+import { seededRandom } from '@haulyard/geo/seeded-random';
+import { type Hauler, stockedHauler } from '../../testing/hauler';
+import type { TestServer } from '../../testing/server';
+
+type OrderFields = Parameters<Hauler['order']>[0];
+
+/** More trucks, and orders spread over the sample town. */
+export function withTown(hauler: Hauler) {
+  const { call } = hauler.admin;
+  const random = seededRandom(1);
+  const somewhere = () => ({ lat: 39.79 + 0.02 * random(), lon: -89.66 + 0.03 * random() });
+  let sites = 0;
+  return {
+    ...hauler,
+    call,
+    async addTruck(name: string, sizes: number[] = []) {
+      const truck = await call(trucksApi.create, { name, sizes });
+      await hauler.addUser('driver', { truckId: truck.id });
+      return truck;
+    },
+    async orderAt(fields: OrderFields = {}, point = somewhere()) {
+      const site = await call(customersApi.addSite, {
+        customerId: hauler.customer.id,
+        address: `${++sites} Test St`,
+        ...point,
+      });
+      return (await hauler.order({ ...fields, siteId: site.id })).id;
+    },
+    assign: (orderIds: string[], truckId = hauler.truck.id) =>
+      call(dispatchApi.assign, { orderIds, truckId }),
+    board: (date = hauler.today()) => call(dispatchApi.board, { date }),
+  };
+}
+
+export async function planningHauler(server: TestServer) {
+  const hauler = withTown(await stockedHauler(server));
+  const current = (date = hauler.today()) => hauler.call(plannerApi.current, { date });
+  return {
+    ...hauler,
+    current,
+    async plan({ date = hauler.today(), ...request }: Partial<PlanRequest> = {}) {
+      const { id } = await hauler.call(plannerApi.start, { date, ...request });
+      await server.runJobs();
+      return { id, ...(await current(date)).plan!.proposal! };
+    },
+    lanes: async () => (await hauler.board()).lanes.map(({ stops }) => stops.map(({ id }) => id)),
+  };
+}
