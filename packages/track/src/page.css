@@ -77,6 +77,7 @@ h1 {
   line-height: 34px;
   font-weight: 600;
   letter-spacing: -0.6px;
+  text-wrap: balance;
   margin-bottom: 4px;
 }
 .muted {

@@ -11,6 +11,7 @@ import { MapView } from '../maps';
 import { useParams } from '../navigation';
 import { dotted, PagedRows } from '../records/lists';
 import { archivedBadge, RecordActions, RecordPage } from '../records/RecordPage';
+import { SensorSection } from '../sensors/SensorSection';
 import { Button, Details, Link, ListRow, Page, Section } from '../ui';
 import { CorrectPlaceDialog, EditContainerDialog } from './ContainerDialogs';
 import { SettleDialog } from './Mismatches';
@@ -73,6 +74,7 @@ function ContainerPage({ container }: { container: ListedContainer }): ReactNode
           Notes: container.notes,
         }}
       />
+      <SensorSection containerId={id} />
       <Section
         title="Moves"
         actions={<Button icon={MapPin} title="Change status" onPress={() => setDialog('move')} />}

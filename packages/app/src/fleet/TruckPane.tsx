@@ -86,8 +86,8 @@ function LegRow({ leg: { order, task, eta }, number }: { leg: RouteLeg; number: 
           {order ? number : '·'}
         </Text>
       }
-      title={order ? `${task}, ${order.customerName}` : <Text muted>{task}</Text>}
-      subtitle={order?.address}
+      title={order ? task : <Text muted>{task}</Text>}
+      subtitle={order && `${order.customerName}, ${order.address}`}
       trailing={
         <>
           {eta && order?.status !== 'onSite' && (

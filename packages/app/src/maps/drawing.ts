@@ -45,7 +45,8 @@ export function drawMarkers(
       const color = tone === 'neutral' ? colors.muted : tone ? tones[tone].text : colors.main;
       const hollow = kind === 'container' || kind === 'facility';
       const arrow = !label && heading != null;
-      const radius = label.length > 2 ? 14 : kind === 'truck' ? 12 : label ? 10 : 7;
+      const radius =
+        label.length > 2 ? 14 : kind === 'truck' ? 12 : label ? 10 : tone === 'neutral' ? 3.5 : 7;
       return {
         type: 'Feature',
         geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
@@ -61,7 +62,8 @@ export function drawMarkers(
           fill: hollow ? colors.surface : color,
           edge: hollow ? color : colors.surface,
           ink: hollow ? color : colors.surface,
-          rank: STACKING[kind] + (selected ? 10 : 0),
+          // Among its kind, one that says more lies on top.
+          rank: STACKING[kind] + (label ? 0.4 : 0) + (caption ? 0.2 : 0) + (selected ? 10 : 0),
         },
       };
     },

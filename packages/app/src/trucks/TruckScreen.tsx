@@ -2,9 +2,10 @@ import { trucksApi } from '@haulyard/core/trucks/api';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
 import { History } from '../audit/History';
+import { GpsDevices } from '../fleet/sources/GpsDevices';
 import { useParams } from '../navigation';
 import { archivedBadge, oneOf, RecordActions, RecordPage } from '../records/RecordPage';
-import { Details, Page, Text } from '../ui';
+import { Details, Link, Page, Text } from '../ui';
 import { TruckDialog } from './TruckDialog';
 import { useTruckFacts } from './useTruckFacts';
 
@@ -30,8 +31,10 @@ export function TruckScreen(): ReactNode {
               Carries: facts.sizes(truck),
               Height: facts.height(truck),
               'Loaded weight': facts.weight(truck),
+              Position: <Link to={`/fleet?truck=${id}`}>Show on the map</Link>,
             }}
           />
+          <GpsDevices truckId={id} />
           <History recordId={id} />
           {editing && <TruckDialog truck={truck} onClose={() => setEditing(false)} />}
         </Page>

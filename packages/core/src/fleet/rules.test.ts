@@ -3,6 +3,7 @@ import { dwell } from './arrival';
 import { filterReport } from './filter';
 import type { SourcedFix } from './fix';
 import { follow } from './follow';
+import { haltsIn } from './halts';
 import { isStale, staleFrom } from './staleness';
 
 const at = (time: string) => Date.parse(`2027-03-10T${time}Z`);
@@ -119,4 +120,24 @@ test('a truck last placed at 09:00 is stale from 09:10', () => {
   expect(staleFrom('2027-03-10T09:00:00Z').getTime()).toBe(at('09:10:00'));
   expect(isStale('2027-03-10T09:00:00Z', new Date(at('09:09:59')))).toBe(false);
   expect(isStale('2027-03-10T09:00:00Z', new Date(at('09:10:00')))).toBe(true);
+});
+
+test('a replay marks where the truck stood for minutes, and not where it waited at a light', () => {
+  const way = {
+    '09:00': 0,
+    '09:01': 600,
+    '09:03': 605,
+    '09:05': 2000,
+    '09:11': 2030,
+    '09:17': 1990,
+    '09:18': 2500,
+  };
+  const trail = Object.entries(way).map(([time, meters]) => ({
+    lat: 39.8 + meters / 111_320,
+    lon: -89.64,
+    speedKph: null,
+    heading: null,
+    recordedAt: `2027-03-01T${time}:00Z`,
+  }));
+  expect(haltsIn(trail)).toEqual([{ ...trail[3], seconds: 12 * 60 }]);
 });
