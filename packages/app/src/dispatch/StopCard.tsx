@@ -2,9 +2,11 @@ import type { BoardStop } from '@haulyard/core/dispatch/board';
 import { STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
 import { jobName, type ServiceType } from '@haulyard/core/orders/service';
 import Check from 'lucide-react-native/icons/check';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { STATUS_TONES } from '../orders/StatusBadge';
+import { StopPreview } from '../planner/PreviewNotes';
 import { Icon, makeStyles, Menu, RADIUS, Text, type Tone, Touchable, useTheme } from '../ui';
 import { CARD_GAP } from './Band';
 import { useDesk, useFact } from './desk';
@@ -104,10 +106,16 @@ export const StopCard = memo(function StopCard({
         <Text variant="caption" muted lines={1}>
           {stop.address.replace(/,[^,\d]*$/, '')}
         </Text>
+        <StopPreview id={id} />
         <View style={styles.news}>
           <Text variant="caption" weight="medium" muted tone={tone} lines={1}>
             {news}
           </Text>
+          {stop.pinned && !stop.endedAt && (
+            <View role="img" aria-label="Pinned" style={styles.pin}>
+              <Icon icon={Pin} size={12} />
+            </View>
+          )}
           {!stop.endedAt && stop.requestedDate === setting.date && (
             <Text
               variant="caption"
@@ -193,6 +201,7 @@ const useStyles = makeStyles(({ colors, tones, wide }) => {
       gap: wide ? 4 : 8,
       ...(!wide && { position: 'absolute', top: 8, right: 12, maxWidth: '52%' }),
     },
+    pin: { marginLeft: 'auto', alignSelf: 'center' },
     window: { flexShrink: 0 },
     tick: {
       position: 'absolute',

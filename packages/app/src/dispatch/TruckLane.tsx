@@ -2,6 +2,7 @@ import { count } from '@haulyard/core/company/format';
 import { isFinished, type Lane, remaining } from '@haulyard/core/dispatch/board';
 import type { StopTest } from '@haulyard/core/dispatch/problems';
 import { memo, type ReactNode, useMemo } from 'react';
+import { LanePreview } from '../planner/PreviewNotes';
 import { Badge, Menu, ProgressBar, Row, Spacer, Stack, Text, Touchable, useTheme, webProps } from '../ui';
 import { Band } from './Band';
 import { useDesk, useFact } from './desk';
@@ -44,7 +45,12 @@ export const TruckLane = memo(function TruckLane({
     <Band
       ref={listed}
       label={name}
-      head={<Head {...head} />}
+      head={
+        <>
+          <Head {...head} />
+          <LanePreview truckId={truckId} />
+        </>
+      }
       targeted={targeted}
       note={shown.length === 0 && note}
     >

@@ -9,11 +9,15 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import User from 'lucide-react-native/icons/user';
 import { call } from '../api';
+import { startPlan, togglePin } from '../planner/actions';
 import { toast, toastError } from '../ui';
 import type { MenuProps } from '../ui/Menu';
 import type { Desk } from './desk';
@@ -59,6 +63,12 @@ export function stopMenu(desk: Desk, setting: Setting, stop: BoardStop, around: 
       icon: ArrowDown,
       onPress: () => desk.move([nextId], { truckId, beforeId: stop.id }),
     },
+    movable &&
+      !!truckId && {
+        label: stop.pinned ? 'Unpin' : 'Pin to this truck',
+        icon: stop.pinned ? PinOff : Pin,
+        onPress: () => togglePin(stop),
+      },
     movable && !!truckId && { label: 'Unassign', icon: Inbox, onPress: () => desk.move(ids, NO_TRUCK) },
     failed && !!truckId && { label: 'Try again', icon: RotateCcw, onPress: tryAgain },
     (movable || failed) && {
@@ -72,6 +82,7 @@ export function stopMenu(desk: Desk, setting: Setting, stop: BoardStop, around: 
 export function laneMenu(desk: Desk, { locked, date }: Setting, { truckId, stops }: Lane): Items {
   const ids = locked ? [] : remaining(stops);
   return [
+    ids.length > 0 && { label: 'Plan this truck', icon: Route, onPress: () => startPlan({ date, truckId }) },
     ids.length > 0 && {
       label: 'Move remaining stops to…',
       icon: Truck,

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useApi, useMe, useToday } from '../api';
 import { Form, useApiForm } from '../forms';
 import { go, useParams } from '../navigation';
+import { BestTruck } from '../planner/BestTruck';
 import { Loading, Page, toast } from '../ui';
 import { CustomerFields } from './form/CustomerFields';
 import { JobFields } from './form/JobFields';
@@ -56,6 +57,7 @@ function NewOrderForm({ start }: { start: OrderDraft }): ReactNode {
   const customer = useApi(customersApi.get, customerId ? { id: customerId } : null).data;
   const allSites = useApi(customersApi.sites, customerId ? { customerId } : null).data ?? [];
   const sites = allSites.filter(({ archived }) => !archived);
+  const site = sites.find(({ id }) => id === siteId);
   const quoted = useQuote(form.values);
   return (
     <Page title="New order" footer={<QuoteFooter form={form} quote={quoted?.quote} submit="Create order" />}>
@@ -65,11 +67,8 @@ function NewOrderForm({ start }: { start: OrderDraft }): ReactNode {
         <JobFields form={form}>
           <RentalField form={form} joinsId={quoted?.rentalId} />
         </JobFields>
-        <NoteFields
-          form={form}
-          site={sites.find(({ id }) => id === siteId)}
-          requiresPo={customer?.requiresPo}
-        />
+        <BestTruck job={{ ...(site ?? form.values.newSite), ...form.values }} />
+        <NoteFields form={form} site={site} requiresPo={customer?.requiresPo} />
       </Form>
     </Page>
   );

@@ -9,15 +9,14 @@ import { Banner, Button } from '../ui';
 interface BestTruckProps {
   /** Nothing shows until it is complete. With an `orderId`, the order can be put there. */
   job: Partial<Record<keyof JobToFit, unknown>>;
-  onPlaced?: () => void;
 }
 
 /** The truck, and the place in its route, where a job adds least. */
-export function BestTruck({ job, onPlaced }: BestTruckProps): ReactNode {
+export function BestTruck({ job }: BestTruckProps): ReactNode {
   const format = useFormat();
   const input = JobToFit.safeParse(job).data ?? null;
   const spot = useApi(plannerApi.bestSpot, input, { persist: false }).data?.spot;
-  const place = useAction(plannerApi.place, { onDone: onPlaced });
+  const place = useAction(plannerApi.place);
   if (!input || !spot) return null;
 
   const { orderId } = input;

@@ -25,6 +25,7 @@ export async function bestSpot(
   const { company, whole } = found;
   const id = job.orderId ?? randomUUID();
   const saved = openStops(whole).find((other) => other.id === id);
+  if (job.orderId && !saved) return { spot: null };
   const stop: DayStop = { facilityId: null, ...saved, ...job, id, status: 'assigned' };
   const trucks = whole.trucks
     .filter((truck) => !truck.unused && !cannotCarry(truck, stop))
