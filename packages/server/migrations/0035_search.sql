@@ -79,5 +79,6 @@ call make_searchable('containers', '{}', '{code}');
 call make_searchable('tickets', '{}', '{number}');
 
 -- For the change log's filters.
+alter table audit_entries add area text not null;
 create index on audit_entries (company_id, user_id, id);
-create index on audit_entries (company_id, record_table, id);
+create index on audit_entries (company_id, area, id);

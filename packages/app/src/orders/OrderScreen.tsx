@@ -9,6 +9,7 @@ import { BookingNote } from '../booking/BookingNote';
 import { OrderThread } from '../messages/OrderThread';
 import { urlOf, useParams } from '../navigation';
 import { allowanceText } from '../prices/terms';
+import { TrackingLinkSection } from '../tracking/TrackingLinkSection';
 import { Details, Link, Page, QueryView, Section, Stack, Text } from '../ui';
 import { OfficeReports } from './OfficeReports';
 import { OrderActions } from './OrderActions';
@@ -34,6 +35,7 @@ export function OrderScreen(): ReactNode {
             <Facts order={order} />
             <OfficeReports order={order} />
             <WorkInvoices orderId={order.id} />
+            <TrackingLinkSection order={order} />
             <Section title="Timeline">
               <Timeline order={order} />
             </Section>

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { type Area, areaOf } from '@haulyard/core/audit/areas';
 import type { FieldChange } from '@haulyard/core/audit/words';
 import type { Generated } from 'kysely';
 import type { CompanyRow, Json, Timestamp } from '../database/columns';
@@ -11,6 +12,7 @@ export interface AuditTables {
     userId: string | null;
     recordTable: string;
     recordId: string;
+    area: Area;
     summary: string;
     changes: Json<FieldChange[]>;
   };
@@ -31,6 +33,7 @@ export async function audit(
       userId: work.actor?.id,
       recordTable,
       recordId,
+      area: areaOf(recordTable),
       summary,
       changes: JSON.stringify(changes),
     })

@@ -1,5 +1,4 @@
 import type { auditApi, AuditEntry } from '@haulyard/core/audit/api';
-import { AREAS, WORK_TABLES } from '@haulyard/core/audit/areas';
 import { changeInWords } from '@haulyard/core/audit/words';
 import { formatFor } from '@haulyard/core/company/format';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
@@ -19,9 +18,8 @@ export async function listChanges(
     );
   if (recordId) query = query.where('recordId', '=', recordId);
   if (userId) query = query.where('userId', '=', userId);
-  if (area === 'settings') query = query.where('recordTable', 'not in', WORK_TABLES);
-  else if (area) query = query.where('recordTable', 'in', AREAS[area].tables);
-  if (actor.role !== 'admin') query = query.where('recordTable', 'in', WORK_TABLES);
+  if (area) query = query.where('area', '=', area);
+  if (actor.role !== 'admin') query = query.where('area', '!=', 'settings');
 
   const { items, nextCursor } = await paged(query, { by: ['id'], direction: 'desc' }, page);
   const format = formatFor(company);
