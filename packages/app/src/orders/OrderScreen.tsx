@@ -8,6 +8,7 @@ import { WorkInvoices } from '../billing/WorkInvoices';
 import { BookingNote } from '../booking/BookingNote';
 import { OrderThread } from '../messages/OrderThread';
 import { urlOf, useParams } from '../navigation';
+import { OrdersBestTruck } from '../planner/BestTruck';
 import { allowanceText } from '../prices/terms';
 import { TrackingLinkSection } from '../tracking/TrackingLinkSection';
 import { Details, Link, Page, QueryView, Section, Stack, Text } from '../ui';
@@ -30,6 +31,7 @@ export function OrderScreen(): ReactNode {
             <Stack>
               <Text variant="title">{jobName(order)}</Text>
               <OrderActions order={order} />
+              <OrdersBestTruck order={order} />
             </Stack>
             <BookingNote order={order} />
             <Facts order={order} />

@@ -8,15 +8,19 @@ import type { TestServer } from '../../testing/server';
 
 type OrderFields = Parameters<Hauler['order']>[0];
 
-/** More trucks, and orders spread over the sample town. */
-export function withTown(hauler: Hauler) {
-  const { call } = hauler.admin;
+function inTheSampleTown() {
   const random = seededRandom(1);
-  const somewhere = () => ({ lat: 39.79 + 0.02 * random(), lon: -89.66 + 0.03 * random() });
+  return () => ({ lat: 39.79 + 0.02 * random(), lon: -89.66 + 0.03 * random() });
+}
+
+/** More trucks, and orders spread over a town. */
+export function withTown(hauler: Hauler, somewhere = inTheSampleTown()) {
+  const { call } = hauler.admin;
   let sites = 0;
   return {
     ...hauler,
     call,
+    somewhere,
     async addTruck(name: string, sizes: number[] = []) {
       const truck = await call(trucksApi.create, { name, sizes });
       await hauler.addUser('driver', { truckId: truck.id });
