@@ -35,6 +35,7 @@ jest.mock('react-native-camera-kit', () => ({ Camera: 'Camera' }));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-inappbrowser-reborn', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('rollbar-react-native', () => ({}));
 jest.mock('react-native-keychain', () => {
   let kept = false;
   return {

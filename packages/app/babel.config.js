@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod has `export * as`, which the preset leaves alone. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['ROLLBAR_CLIENT_TOKEN'] }],
+    'react-native-worklets/plugin',
+  ],
 };

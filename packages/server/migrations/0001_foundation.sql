@@ -1,15 +1,22 @@
--- All of a company's work runs as this role, which row-level security always binds.
+-- All of a company's work runs as haulyard_tenant, which row-level security always binds. haulyard_owner stands for
+-- the user in DATABASE_URL, so that a backup restores under another user's name.
 do $$
+declare
+  name text;
 begin
-  if not exists (select from pg_roles where rolname = 'haulyard_tenant') then
-    create role haulyard_tenant nologin nobypassrls;
-  end if;
-  if not (select rolsuper from pg_roles where rolname = current_user) then
-    execute format('grant haulyard_tenant to %I', current_user);
-  end if;
-exception
-  -- Roles belong to the cluster, so another database's migration may have made it just now.
-  when unique_violation or duplicate_object then null;
+  foreach name in array '{haulyard_tenant, haulyard_owner}'::text[] loop
+    begin
+      if not exists (select from pg_roles where rolname = name) then
+        execute format('create role %I nologin nobypassrls', name);
+      end if;
+      if not pg_has_role(name, 'usage') then
+        execute format('grant %I to %I', name, current_user);
+      end if;
+    exception
+      -- Roles belong to the cluster, so another database's migration may have made it just now.
+      when unique_violation or duplicate_object then null;
+    end;
+  end loop;
 end $$;
 
 grant usage on schema public to haulyard_tenant;
@@ -23,7 +30,7 @@ create procedure confine_to_company(target regclass, company_column text default
 begin
   execute format('alter table %s enable row level security, force row level security', target);
   execute format('create policy tenant on %s to haulyard_tenant using (%I = current_company())', target, company_column);
-  execute format('create policy owner on %s to current_user using (true)', target);
+  execute format('create policy owner on %s to haulyard_owner using (true)', target);
   execute format('grant select, insert, update, delete on %s to haulyard_tenant', target);
 end $$;
 
@@ -176,7 +183,7 @@ create table mails (
   recipients text[] not null,
   subject text not null,
   -- Encrypted, since links in it may open an account, an invoice or a truck's position.
-  sealed_content text not null,
+  content text not null,
   carries_credential boolean not null,
   -- What it is about, such as an invoice or an order.
   about_id uuid,

@@ -2,6 +2,7 @@ import { accounting } from './accounting/feature';
 import { accounts } from './accounts/feature';
 import { alerts } from './alerts/feature';
 import { audit } from './audit/feature';
+import { backups } from './backups/feature';
 import { billing } from './billing/feature';
 import { booking } from './booking/feature';
 import { company } from './company/feature';
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   accounts,
   alerts,
   audit,
+  backups,
   billing,
   booking,
   company,

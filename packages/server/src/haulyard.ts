@@ -9,7 +9,28 @@ program.name('haulyard').description('Software for roll-off waste haulers').vers
 program
   .command('start')
   .description('run the server')
-  .action(async () => (await import('./cli/start')).start());
+  .option('--no-jobs', 'leave mail, syncing and backups to a worker')
+  .action(async (options) => (await import('./cli/start')).start(options));
+
+program
+  .command('worker')
+  .description('run only the jobs, for servers started with --no-jobs')
+  .action(async () => (await import('./cli/start')).worker());
+
+program
+  .command('doctor')
+  .description('check the database, files, backups, address, mail and map')
+  .action(async () => (await import('./operations/doctor')).doctor());
+
+program
+  .command('backup <file>')
+  .description('save the database and all files as one .tar, while the server runs or not')
+  .action(async (file) => (await import('./backups/commands')).backUpTo(file));
+
+program
+  .command('restore <file-or-folder>')
+  .description('check a backup, then replace the data with it')
+  .action(async (source) => (await import('./backups/commands')).restoreFrom(source));
 
 program
   .command('demo')

@@ -2,6 +2,7 @@ import { accounting } from '../accounting/screens';
 import { accounts } from '../accounts/screens';
 import { alerts } from '../alerts/screens';
 import { audit } from '../audit/screens';
+import { backups } from '../backups/screens';
 import { billing } from '../billing/screens';
 import { booking } from '../booking/screens';
 import { company } from '../company/screens';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   accounts,
   alerts,
   audit,
+  backups,
   billing,
   booking,
   company,

@@ -1,3 +1,7 @@
-import type { Feature } from '../navigation/feature';
+import { SIGNED_IN } from '@haulyard/core/accounts/roles';
+import { type Feature, load } from '../navigation/feature';
 
-export const operations: Feature = { screens: [] };
+export const operations: Feature = {
+  screens: [],
+  extras: [{ roles: SIGNED_IN, slot: 'root', component: load(() => import('./Monitoring'), 'Monitoring') }],
+};

@@ -27,11 +27,13 @@ export function isPrivateServer({ host, publicUrl }: Config): boolean {
   return isLoopback(host) && !publicUrl;
 }
 
-/** Only someone at this machine may sign up without the code, unless the operator has opened sign-up. */
-export function needsSetupCode(config: Config, request: FastifyRequest): boolean {
-  if (config.openSignUp) return false;
+export function isFromOperatorsMachine(config: Config, request: FastifyRequest): boolean {
   const direct = isLoopback(request.hostname) && !PROXY_HEADERS.some((name) => name in request.headers);
-  return !(isPrivateServer(config) && direct);
+  return isPrivateServer(config) && direct;
+}
+
+export function needsSetupCode(config: Config, request: FastifyRequest): boolean {
+  return !config.openSignUp && !isFromOperatorsMachine(config, request);
 }
 
 export function setupCode({ secrets }: Services): string {

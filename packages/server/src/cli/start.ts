@@ -1,7 +1,7 @@
 import { isPrivateServer, setupCode } from '../accounts/sign-up';
-import { readConfig } from '../runtime/config';
-import { messageOf } from '../runtime/operator-error';
-import { type Server, startServer } from '../runtime/start-server';
+import { type Config, readConfig } from '../runtime/config';
+import { messageOf, OperatorError } from '../runtime/operator-error';
+import { type Server, type ServerOptions, startServer } from '../runtime/start-server';
 
 /** Ctrl-C stops everything, the database too. One that comes during the start takes effect after it. */
 export function stopOnSignal(starting: Promise<Pick<Server, 'stop'>>): void {
@@ -20,11 +20,31 @@ export function stopOnSignal(starting: Promise<Pick<Server, 'stop'>>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 }
 
-export async function start(): Promise<void> {
-  const config = readConfig();
-  const starting = startServer(config);
+async function runServer(config: Config, options: ServerOptions): Promise<Server> {
+  const starting = startServer(config, options);
   stopOnSignal(starting);
-  const { services } = await starting;
+  const server = await starting;
+  process.once('uncaughtException', (err) => {
+    server.services.log.fatal({ err }, 'The server crashed');
+    setTimeout(() => process.exit(1), 10_000);
+    void server.stop().finally(() => process.exit(1));
+  });
+  return server;
+}
+
+export async function worker(): Promise<void> {
+  const config = readConfig();
+  if (!config.databaseUrl || !config.publicUrl)
+    throw new OperatorError(
+      'A worker needs the DATABASE_URL and PUBLIC_URL of the servers that it works for.',
+    );
+  await runServer(config, { http: false });
+  console.log(`A worker is running for ${config.publicUrl}`);
+}
+
+export async function start({ jobs }: { jobs: boolean }): Promise<void> {
+  const config = readConfig();
+  const { services } = await runServer(config, { jobs });
   console.log(`Haulyard is running at ${services.publicUrl}`);
   if (!config.openSignUp) {
     console.log(

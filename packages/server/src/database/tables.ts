@@ -2,6 +2,7 @@ import type { AccountingTables } from '../accounting/tables';
 import type { AccountTables } from '../accounts/tables';
 import type { AlertTables } from '../alerts/alerts';
 import type { AuditTables } from '../audit/audit';
+import type { BackupTables } from '../backups/tables';
 import type { BillingTables } from '../billing/tables';
 import type { BookingTables } from '../booking/tables';
 import type { CompanyTables } from '../company/tables';
@@ -17,6 +18,7 @@ import type { InspectionTables } from '../inspections/tables';
 import type { MailTables } from '../mail/send-mail';
 import type { MessageTables } from '../messages/tables';
 import type { NoticeTables } from '../notices/tables';
+import type { OperationTables } from '../operations/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { PlannerTables } from '../planner/tables';
@@ -38,6 +40,7 @@ export interface Database
     AccountingTables,
     AlertTables,
     AuditTables,
+    BackupTables,
     BillingTables,
     BookingTables,
     CompanyTables,
@@ -54,6 +57,7 @@ export interface Database
     MailTables,
     MessageTables,
     NoticeTables,
+    OperationTables,
     OrderTables,
     PaymentTables,
     PlannerTables,

@@ -10,6 +10,11 @@ export interface FileStore {
   remove(key: string): Promise<void>;
 }
 
+export function isMissingFile(error: unknown): boolean {
+  const { code, name } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' || name === 'NoSuchKey';
+}
+
 export function diskStore(folder: string): FileStore {
   return {
     async put(key, bytes) {

@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@haulyard/core/contract/errors';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { observeRequests } from '../operations/metrics';
 import type { Feature } from '../runtime/feature';
 import type { Services } from '../runtime/services';
 import { openApiDocument } from './openapi';
@@ -23,6 +24,7 @@ export async function createApp(services: Services, features: Feature[]): Promis
   });
   app.decorateRequest('caller', null);
   app.setErrorHandler(sendError);
+  observeRequests(app, services);
 
   const https = config.publicUrl?.startsWith('https:') ?? false;
   await app.register(helmet, {

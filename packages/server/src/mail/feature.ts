@@ -19,7 +19,7 @@ export const mail: Feature = {
       const { items, nextCursor } = await paged(query, { by: ['createdAt', 'id'], direction: 'desc' }, page);
       return {
         items: items.map((item) => {
-          const letter = item.carriesCredential ? null : letterIn(services, item.sealedContent);
+          const letter = item.carriesCredential ? null : letterIn(services, item);
           return { ...item, text: letter && letterAsText(letter, company) };
         }),
         nextCursor,

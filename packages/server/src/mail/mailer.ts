@@ -3,6 +3,8 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 export interface Mailer {
   /** Gives the recipients that the mail server refused. It throws if it took the mail for none. */
   send(message: SendMailOptions): Promise<string[]>;
+  /** Connects and signs in, and sends nothing. */
+  verify(): Promise<unknown>;
 }
 
 const TIMEOUT_MS = 30_000;
@@ -14,5 +16,8 @@ export function smtpMailer(url: string): Mailer {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  return { send: async (message) => (await transport.sendMail(message)).rejected.map(String) };
+  return {
+    send: async (message) => (await transport.sendMail(message)).rejected.map(String),
+    verify: () => transport.verify(),
+  };
 }

@@ -12,7 +12,8 @@ export interface MailTables {
   mails: CompanyRecord & {
     recipients: string[];
     subject: string;
-    sealedContent: string;
+    /** The letter as JSON, sealed if it carries a credential. */
+    content: string;
     carriesCredential: boolean;
     aboutId: string | null;
     status: MailStatus;
@@ -44,7 +45,7 @@ export async function sendMail(
       subject,
       aboutId,
       carriesCredential,
-      sealedContent: secrets.seal(JSON.stringify(letter)),
+      content: carriesCredential ? secrets.seal(JSON.stringify(letter)) : JSON.stringify(letter),
       status: mailer ? 'queued' : 'notDelivered',
       createdAt: work.now,
     })
@@ -55,8 +56,11 @@ export async function sendMail(
   return mail;
 }
 
-export function letterIn({ secrets }: Services, sealedContent: string): Letter | null {
-  return JSON.parse(secrets.unseal(sealedContent) ?? 'null');
+export function letterIn(
+  { secrets }: Services,
+  mail: { content: string; carriesCredential: boolean },
+): Letter | null {
+  return JSON.parse(mail.carriesCredential ? (secrets.unseal(mail.content) ?? 'null') : mail.content);
 }
 
 export const deliverMail: Job<{ id: string }> = {
@@ -75,7 +79,7 @@ export const deliverMail: Job<{ id: string }> = {
         work.changed('mail', id);
       });
 
-    const letter = letterIn(services, mail.sealedContent);
+    const letter = letterIn(services, mail);
     if (!services.mailer) return record({ status: 'notDelivered' });
     if (!letter)
       return record({ status: 'failed', error: "It was stored under another of the server's keys." });

@@ -1,17 +1,19 @@
 import { join } from 'node:path';
-import { pino } from 'pino';
+import { backupSettings, keepBackup } from '../backups/keep-backup';
 import { connect } from '../database/connect';
-import { migrate } from '../database/migrate';
+import { migrate, pendingMigrations } from '../database/migrate';
 import { startPrivateCluster } from '../database/private-cluster';
 import { diskStore } from '../files/file-store';
 import { smtpMailer } from '../mail/mailer';
 import { openMaps } from '../maps/maps';
+import { openLog } from '../operations/log';
 import { openHub } from '../realtime/hub';
 import type { Config } from './config';
 import { makeDataFolder } from './data-folder';
 import type { Stop } from './feature';
+import { repeat } from './repeat';
 import { createSecrets, keptSecret } from './secrets';
-import type { Clock, Services } from './services';
+import type { Clock, Services, Storage } from './services';
 
 /** Collects what must be stopped, to stop it in reverse. */
 export interface Teardown {
@@ -36,40 +38,57 @@ export interface ServiceOptions {
   demo?: Services['demo'];
 }
 
-/** Opens the database (starting the private one if need be), migrates it, and builds what rests on it. */
+/** Opens the files and the database, starting the private one if need be. */
+export async function openStorage(config: Config, teardown: Teardown, clock?: Clock): Promise<Storage> {
+  const { log, flush } = openLog(config);
+  teardown.add(flush);
+  await makeDataFolder(config.dataFolder);
+  const files = config.variables.S3_BUCKET
+    ? (await import('../files/s3-store')).s3Store(config.variables)
+    : diskStore(join(config.dataFolder, 'files'));
+
+  let databaseUrl = config.databaseUrl;
+  const cluster = databaseUrl ? undefined : await startPrivateCluster(config.dataFolder);
+  if (cluster) teardown.add(cluster.stop);
+  const { db, pool } = await connect((databaseUrl ??= cluster!.url), log);
+  teardown.add(() => pool.end());
+  if (cluster) {
+    const check = (): Promise<unknown> => pool.query('select').catch(cluster.revive);
+    teardown.add(repeat(1000, check, (err) => log.warn({ err }, 'PostgreSQL could not be restarted')));
+  }
+  return {
+    config,
+    clock: clock ?? { now: () => new Date() },
+    log,
+    databaseUrl,
+    allCompanies: db,
+    pool,
+    files,
+  };
+}
+
+/** Opens the storage, migrates it, and builds what rests on it. */
 export async function openServices(
   config: Config,
   teardown: Teardown,
   options: ServiceOptions = {},
 ): Promise<Services> {
-  const log = pino({ level: config.logLevel }, process.stderr);
-  await makeDataFolder(config.dataFolder);
+  const storage = await openStorage(config, teardown, options.clock);
+  const { fresh, pending } = await pendingMigrations(storage.allCompanies);
+  if (backupSettings(config).keptDays > 0 && !fresh && pending.length > 0)
+    storage.log.warn({ backup: await keepBackup(storage, 'upgrade') }, 'Backed up before the upgrade');
+  await migrate(storage.allCompanies, storage.pool);
 
-  let databaseUrl = config.databaseUrl;
-  if (!databaseUrl) {
-    const cluster = await startPrivateCluster(config.dataFolder);
-    teardown.add(cluster.stop);
-    databaseUrl = cluster.url;
-  }
-  const { db, pool } = await connect(databaseUrl, log);
-  teardown.add(() => pool.end());
-  await migrate(db, pool);
-
-  const hub = openHub(pool, databaseUrl, log);
+  const hub = openHub(storage.pool, storage.databaseUrl, storage.log);
   teardown.add(hub.close);
   const maps = openMaps(config.dataFolder);
   teardown.add(maps.close);
 
   return {
-    config,
+    ...storage,
     publicUrl: config.publicUrl ?? `http://localhost:${config.port}`,
-    clock: options.clock ?? { now: () => new Date() },
-    log,
     secrets: createSecrets(config.secret ?? keptSecret(join(config.dataFolder, 'secret.key'))),
-    allCompanies: db,
-    pool,
     hub,
-    files: diskStore(join(config.dataFolder, 'files')),
     mailer: config.smtpUrl ? smtpMailer(config.smtpUrl) : null,
     maps,
     demo: options.demo ?? null,

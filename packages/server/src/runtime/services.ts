@@ -19,19 +19,24 @@ export interface DemoUser {
   password: string;
 }
 
-/** What one running server has. */
-export interface Services {
+/** The database, as yet unmigrated, and the files. */
+export interface Storage {
   config: Config;
-  /** Where people reach this server, for links. */
-  publicUrl: string;
   clock: Clock;
   log: Logger;
-  secrets: Secrets;
+  databaseUrl: string;
   /** Sees every company. Only for finding the company behind a credential, and for server-wide upkeep. */
   allCompanies: Db;
   pool: Pool;
-  hub: Hub;
   files: FileStore;
+}
+
+/** What one running server has. */
+export interface Services extends Storage {
+  /** Where people reach this server, for links. */
+  publicUrl: string;
+  secrets: Secrets;
+  hub: Hub;
   /** Null where the operator has set up no mail server. */
   mailer: Mailer | null;
   maps: Maps;

@@ -4,6 +4,7 @@ import { adoptPrivateCluster } from '../database/private-cluster';
 import { features } from '../features';
 import { createApp } from '../http/create-app';
 import { startJobs } from '../jobs/runner';
+import { announceProcess } from '../operations/presence';
 import type { Config } from './config';
 import { lockDataFolder, makeDataFolder } from './data-folder';
 import type { Stop } from './feature';
@@ -21,6 +22,8 @@ export interface Server {
 export interface ServerOptions extends ServiceOptions {
   /** False leaves jobs to another process. */
   jobs?: boolean;
+  /** False makes a worker, which runs only jobs. */
+  http?: boolean;
 }
 
 export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
@@ -32,13 +35,18 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
       teardown.add(await adoptPrivateCluster(config.dataFolder));
     }
     const services = await openServices(config, teardown, options);
-    const app = await createApp(services, features);
-    teardown.add(() => app.close());
-    const url = await listen(app, config);
-    services.publicUrl = config.publicUrl ?? url;
+    const presence = await announceProcess(services);
+    teardown.add(presence.stop);
 
-    if (options.jobs !== false) teardown.add(await startJobs(services, features));
-    for (const { start } of features) if (start) teardown.add(await start(services));
+    let url = services.publicUrl;
+    if (options.http !== false) {
+      const app = await createApp(services, features);
+      teardown.add(() => app.close());
+      url = await listen(app, config);
+      services.publicUrl = config.publicUrl ?? url;
+      for (const { start } of features) if (start) teardown.add(await start(services));
+    }
+    if (options.jobs !== false) teardown.add(await startJobs(services, features, presence));
     return { url, services, stop: teardown.run };
   } catch (error) {
     await teardown.run();

@@ -44,7 +44,7 @@ export async function spawnServer(variables: Variables, args = ['start']): Promi
     if (String(chunk).includes('"level":50')) process.stderr.write(chunk);
   });
   for await (const line of createInterface(child.stdout)) {
-    const url = /running at (\S+)/.exec(line)?.[1];
+    const url = /running (?:at|for) (\S+)/.exec(line)?.[1];
     if (!url) continue;
     child.stdout.resume();
     return {
