@@ -29,7 +29,11 @@ export interface Rollbar {
 
 /** Posts to Rollbar's API. Its SDK adds fields after any filter of ours, and sends everything if the filter throws. */
 export function openRollbar(variables: Variables, onRefused: (error: unknown) => void): Rollbar {
-  const { ROLLBAR_TOKEN: token, ROLLBAR_ENVIRONMENT: environment, ROLLBAR_ENDPOINT: url } = readVariables(Settings, variables);
+  const {
+    ROLLBAR_TOKEN: token,
+    ROLLBAR_ENVIRONMENT: environment,
+    ROLLBAR_ENDPOINT: url,
+  } = readVariables(Settings, variables);
   const inFlight = new Set<Promise<void>>();
   return {
     flush: async () => void (await Promise.all(inFlight)),
@@ -41,7 +45,12 @@ export function openRollbar(variables: Variables, onRefused: (error: unknown) =>
         uuid: randomUUID(),
         code_version: VERSION,
         custom: { platform, route, job, companyId, role },
-        body: { trace: { frames: fault.frames.toReversed(), exception: { class: fault.class, message: fault.code } } },
+        body: {
+          trace: {
+            frames: fault.frames.toReversed(),
+            exception: { class: fault.class, message: fault.code },
+          },
+        },
       };
       const sending = fetch(url, {
         method: 'POST',
