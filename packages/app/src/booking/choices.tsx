@@ -1,11 +1,16 @@
 import type { Offer } from '@haulyard/core/booking/api';
-import type { Format } from '@haulyard/core/company/format';
+import { count, type Format } from '@haulyard/core/company/format';
 import { includedText } from '@haulyard/core/prices/included';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge, Button, makeStyles, RADIUS, Row, Stack, Text, Touchable } from '../ui';
 
 const FIRST_DATES = 6;
+const YARDS_IN_A_PICKUP = 2.5;
+
+/** Few homeowners can picture a cubic yard. */
+const holds = (size: number): string =>
+  `Holds about ${count(Math.ceil(size / YARDS_IN_A_PICKUP), 'pickup-truck load')}`;
 
 interface TileProps {
   chosen: boolean;
@@ -61,7 +66,7 @@ export function SizeChoice({
               )}
             </Row>
             {!gone &&
-              includedText(offer, format).map((line) => (
+              [holds(offer.size), ...includedText(offer, format)].map((line) => (
                 <Text key={line} variant="caption" muted>
                   {line}
                 </Text>

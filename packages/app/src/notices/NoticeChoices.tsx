@@ -17,7 +17,7 @@ function summary(
     email && mailNotices.length > 0 && `Email: ${named(mailNotices)}`,
     canText && smsNumber && smsNotices.length > 0 && `Text: ${optedOut ? 'stopped' : named(smsNotices)}`,
   ];
-  return ways.filter(Boolean).join(' · ') || 'Gets nothing';
+  return ways.filter(Boolean).join('\n') || 'Gets nothing';
 }
 
 /** Which notices go to whom, for the portal and for the office's page of a customer. */

@@ -33,7 +33,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
     <ListRow
       to={`/orders/${notice.orderId}`}
       title={<Text weight="medium">{headline(notice, format)}</Text>}
-      subtitle={`${format.ago(notice.at, now)} · Order ${notice.number} · ${notice.address}`}
+      subtitle={`${notice.address}\nOrder ${notice.number} · ${format.ago(notice.at, now)}`}
       trailing={isNew && <Badge tone="blue" label="New" />}
     />
   );

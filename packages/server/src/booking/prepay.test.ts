@@ -2,6 +2,7 @@ import { DEFAULT_BILLING_SETTINGS } from '@haulyard/core/billing/settings';
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { bookingApi } from '@haulyard/core/booking/api';
 import { companyApi } from '@haulyard/core/company/api';
+import { customersApi } from '@haulyard/core/customers/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { stopsApi } from '@haulyard/core/stops/api';
@@ -67,6 +68,14 @@ test('Pay gives the same page each time, and none once it is paid', async () => 
   await server.runJobs();
   expect(await read()).toMatchObject({ status: 'requested', prepayment: 'paid' });
   await expect(pay()).rejects.toThrow('nothing to pay');
+});
+
+test('a second payment page closes the first', async () => {
+  const { hauler, order, pay } = await booked();
+  const first = await pay();
+  await hauler.call(customersApi.update, { id: order.customerId, billingEmail: 'corrected@example.test' });
+  const second = await pay();
+  expect([first, second].map(({ url }) => stripe.sessionAt(url).status)).toEqual(['expired', 'open']);
 });
 
 test('an unpaid booking lets its container go, and its payment page is closed', async () => {

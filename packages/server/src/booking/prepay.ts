@@ -7,7 +7,7 @@ import { lockOrder } from '../orders/queries';
 import { closePage } from '../payments/close-pages';
 import { lockPayment } from '../payments/queries';
 import { startPayment } from '../payments/start-payment';
-import { transactIn } from '../payments/transact';
+import { type Transact, transactIn } from '../payments/transact';
 import type { Services } from '../runtime/services';
 import type { Work } from '../runtime/work';
 import { bookingOf, findByKey, ownBooking } from './queries';
@@ -22,6 +22,15 @@ async function lockPayable(
   return { customerId, amount: total, description: `${size} yd container, order ${number}` };
 }
 
+/** A booking has one payment page open at most, so that it cannot be paid twice. */
+async function closeEarlierPage(transact: Transact, orderId: string, newPaymentId?: string): Promise<void> {
+  const payment = await transact(async (work) => {
+    const paymentId = (await bookingOf(work, orderId))?.paymentId;
+    return paymentId && paymentId !== newPaymentId ? lockPayment(work, paymentId) : null;
+  });
+  if (payment?.status === 'started') await closePage(transact, payment);
+}
+
 /** The money becomes credit, which pays the delivery's and the pickup's invoices as they are issued. */
 export async function prepay(services: Services, key: string): Promise<{ url: string }> {
   const { companyId, orderId } = await findByKey(services, key);
@@ -32,8 +41,9 @@ export async function prepay(services: Services, key: string): Promise<{ url: st
     invoiceIds: [],
     returnPath: `/booking/${key}`,
   });
+  await closeEarlierPage(transact, orderId, paymentId);
   await transact(async (work) => {
-    // The hold may have run out while the provider made its page.
+    // The hold may have run out while the provider made its page, or the earlier page have been paid.
     await lockPayable(work, orderId);
     await work.db.updateTable('bookings').set({ paymentId }).where('orderId', '=', orderId).execute();
   });
@@ -47,11 +57,7 @@ export const releaseUnpaid: Job<{ orderId: string }> = {
   async run({ services, companyId }, { orderId }) {
     const transact = transactIn(services, companyId);
     // Its payment page is closed first, so that nobody can pay for a cancelled booking.
-    const payment = await transact(async (work) => {
-      const paymentId = (await bookingOf(work, orderId))?.paymentId;
-      return paymentId ? lockPayment(work, paymentId) : null;
-    });
-    if (payment?.status === 'started') await closePage(transact, payment);
+    await closeEarlierPage(transact, orderId);
     await transact((work) => cancelIfUnpaid(work, orderId));
   },
 };
