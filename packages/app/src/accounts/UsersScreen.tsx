@@ -1,5 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
+import { ExportButton } from '../exports/ExportButton';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Page } from '../ui';
 import { InviteDialog } from './InviteDialog';
@@ -14,7 +15,10 @@ export function UsersScreen(): ReactNode {
       fill
       title="Users"
       actions={
-        <Button kind="main" icon={UserPlus} title="Invite" onPress={() => setParams({ invite: '1' })} />
+        <>
+          <ExportButton list="users" />
+          <Button kind="main" icon={UserPlus} title="Invite" onPress={() => setParams({ invite: '1' })} />
+        </>
       }
     >
       <People fill />

@@ -3,6 +3,7 @@ import { count } from '@haulyard/core/company/format';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useAction, useApi, useNow, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Empty, List, Page, QueryView, Tabs } from '../ui';
 import { AlertRow } from './AlertRow';
@@ -10,7 +11,8 @@ import { AlertRow } from './AlertRow';
 export function AlertsScreen(): ReactNode {
   const closed = useParams().show === 'closed';
   const setParams = useSetParams();
-  const alerts = usePages(alertsApi.list, { closed }, { keepPrevious: false });
+  const shown = { closed };
+  const alerts = usePages(alertsApi.list, shown, { keepPrevious: false });
   const open = useApi(alertsApi.summary, {}).data?.open;
   const now = useNow();
   const ids = alerts.data?.map(({ id }) => id) ?? [];
@@ -27,7 +29,12 @@ export function AlertsScreen(): ReactNode {
       narrow
       title="Alerts"
       actions={
-        !closed && ids.length > 1 && <Button title="Dismiss all" onPress={() => void dismiss.run({ ids })} />
+        <>
+          <ExportButton list="alerts" filter={shown} />
+          {!closed && ids.length > 1 && (
+            <Button title="Dismiss all" onPress={() => void dismiss.run({ ids })} />
+          )}
+        </>
       }
       toolbar={
         <Tabs

@@ -3,6 +3,7 @@ import { Area, AREAS } from '@haulyard/core/audit/areas';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { SelectField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Dialog, Empty, Page, QueryView, Table } from '../ui';
@@ -26,7 +27,8 @@ export function ChangesScreen(): ReactNode {
   const { userId, ...params } = useParams();
   const area = Area.safeParse(params.area).data;
   const setParams = useSetParams();
-  const entries = usePages(auditApi.list, { area, userId });
+  const shown = { area, userId };
+  const entries = usePages(auditApi.list, shown);
   const people = useApi(auditApi.people, {}).data ?? [];
   const [openId, setOpenId] = useState<number>();
   const open = entries.data?.find(({ id }) => id === openId);
@@ -60,7 +62,7 @@ export function ChangesScreen(): ReactNode {
     </>
   );
   return (
-    <Page fill title="Change log" toolbar={toolbar}>
+    <Page fill title="Change log" toolbar={toolbar} actions={<ExportButton list="changes" filter={shown} />}>
       <QueryView query={entries}>
         {(rows) => (
           <Table

@@ -1,6 +1,7 @@
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { SyncNow, SyncTrouble } from '../accounting/SyncNow';
 import { useApi } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { PaymentList } from '../payments/PaymentList';
@@ -31,19 +32,22 @@ export function BillingScreen(): ReactNode {
       fill
       title="Billing"
       actions={
-        wide ? (
-          <>
-            <Button title={payment.label} onPress={payment.onPress} />
-            <Button
-              kind={value === 'review' ? 'plain' : 'main'}
-              icon={Plus}
-              title={invoice.label}
-              onPress={invoice.onPress}
-            />
-          </>
-        ) : (
-          <Menu icon={Plus} title="New" items={[invoice, payment]} />
-        )
+        <>
+          <SyncNow />
+          {wide ? (
+            <>
+              <Button title={payment.label} onPress={payment.onPress} />
+              <Button
+                kind={value === 'review' ? 'plain' : 'main'}
+                icon={Plus}
+                title={invoice.label}
+                onPress={invoice.onPress}
+              />
+            </>
+          ) : (
+            <Menu icon={Plus} title="New" items={[invoice, payment]} />
+          )}
+        </>
       }
       toolbar={
         <Tabs
@@ -54,6 +58,7 @@ export function BillingScreen(): ReactNode {
         />
       }
     >
+      <SyncTrouble />
       <View />
       {adding === 'invoice' && <DraftDialog onClose={() => setAdding(undefined)} />}
       {adding === 'payment' && <RecordPaymentDialog onClose={() => setAdding(undefined)} />}

@@ -2,6 +2,7 @@ import { invoicesApi } from '@haulyard/core/billing/api';
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import { type ReactNode, useState } from 'react';
 import { useApi, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { MailAbout } from '../mail/MailAbout';
 import { RecordPaymentDialog } from '../payments/RecordPaymentDialog';
 import { SavedMethodSection } from '../payments/SavedMethodSection';
@@ -51,7 +52,7 @@ export function CustomerBilling({ customerId }: { customerId: string }): ReactNo
               <InvoiceTable rows={drafts.data} more={drafts} />
             </Section>
           ) : null}
-          <Section title="Ledger">
+          <Section title="Ledger" actions={<ExportButton list="ledger" filter={{ customerId }} />}>
             <Ledger customerId={customerId} />
           </Section>
           <Preferences customerId={customerId} preferences={preferences} />

@@ -1,13 +1,14 @@
 import { invoicesApi, type InvoiceView } from '@haulyard/core/billing/api';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
+import { ConnectAccounting } from '../accounting/SyncNow';
 import { usePages } from '../api';
 import { Empty, QueryView } from '../ui';
 import { InvoiceTable } from './InvoiceTable';
 import { useListFilters } from './useListFilters';
 
 export function InvoiceList(): ReactNode {
-  const { filter, isFiltered, controls } = useListFilters<InvoiceView>({
+  const { filter, isFiltered, controls } = useListFilters<InvoiceView>('invoices', {
     draft: 'Drafts',
     unpaid: 'Unpaid',
     overdue: 'Overdue',
@@ -23,6 +24,7 @@ export function InvoiceList(): ReactNode {
       icon={Receipt}
       title="No invoices yet"
       message="Complete an order, and its invoice is made from your price list."
+      action={<ConnectAccounting />}
     />
   );
   return (

@@ -3,6 +3,7 @@ import { type InvoiceDetail, invoiceTitle } from '@haulyard/core/billing/invoice
 import { paymentsApi } from '@haulyard/core/payments/api';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
+import { InvoiceSync } from '../accounting/InvoiceSync';
 import { useAction, useApi } from '../api';
 import { copyText, printDownload, saveDownload } from '../files';
 import { MailAbout } from '../mail/MailAbout';
@@ -180,7 +181,9 @@ function IssuedPage({ invoice }: { invoice: InvoiceDetail }): ReactNode {
       {pending?.map((payment) => (
         <PendingPayment key={payment.id} payment={payment} />
       ))}
+      {invoice.syncState === 'error' && <InvoiceSync invoice={invoice} />}
       <InvoiceBody invoice={invoice} />
+      {invoice.syncState !== 'error' && <InvoiceSync invoice={invoice} />}
       {kind !== 'writeOff' && (
         <Section title="Mail">
           <MailAbout

@@ -1,18 +1,12 @@
-import type { Invoice, SyncState } from '@haulyard/core/billing/invoice';
+import type { Invoice } from '@haulyard/core/billing/invoice';
 import type { ReactNode } from 'react';
+import { SyncBadge } from '../accounting/SyncBadge';
 import { useFormat, useMe } from '../api';
 import { dotted } from '../records/lists';
-import { Badge, Table } from '../ui';
-import type { BadgeProps } from '../ui/Badge';
+import { Table } from '../ui';
 import type { TableProps } from '../ui/table-types';
 import { Figure } from './Figure';
 import { InvoiceBadge } from './InvoiceBadge';
-
-const SYNC_BADGES: Record<SyncState, BadgeProps> = {
-  pending: { label: 'Syncing' },
-  synced: { label: 'Synced' },
-  error: { label: 'Sync error', tone: 'red' },
-};
 
 interface InvoiceTableProps extends Pick<TableProps<Invoice>, 'rows' | 'more' | 'empty' | 'fill'> {
   /** For a list of several customers' invoices. */
@@ -65,7 +59,7 @@ export function InvoiceTable({ named = false, ...table }: InvoiceTableProps): Re
         table.rows.some(({ syncState }) => syncState) && {
           title: 'Accounting',
           width: 100,
-          cell: ({ syncState }) => syncState && <Badge {...SYNC_BADGES[syncState]} />,
+          cell: ({ syncState }) => syncState && <SyncBadge state={syncState} />,
         },
         {
           title: 'Total',

@@ -3,6 +3,7 @@ import { type Debtor, receivablesApi } from '@haulyard/core/billing/receivables-
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { type Column, Empty, Menu, QueryView, Spacer, Stack, Stat, Table, Text, useTheme } from '../ui';
 import { Figure } from './Figure';
 import { useReminder } from './mailing';
@@ -96,7 +97,7 @@ function Totals(): ReactNode {
     <Strip gap={32} padding={16}>
       <Stat label="Unpaid" value={money(ageing.current + overdue)} />
       <Stat label="Overdue" value={money(overdue)} tone={overdue > 0 ? 'red' : undefined} />
-      {wide && <Spacer />}
+      <Spacer />
       {wide &&
         [
           ...AGEING_BANDS.map(({ key, name }) => ({ name, amount: ageing[key] })),
@@ -109,6 +110,7 @@ function Totals(): ReactNode {
             <Text weight="medium">{money(amount)}</Text>
           </Stack>
         ))}
+      <ExportButton list="receivables" />
     </Strip>
   );
 }

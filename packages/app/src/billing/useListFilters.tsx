@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { CustomerField } from '../customers/CustomerField';
+import { ExportButton } from '../exports/ExportButton';
 import { SelectField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { Chip, IconButton, optionsOf, Spacer, Stack, useTheme } from '../ui';
@@ -8,6 +9,7 @@ import { Strip } from './Strip';
 
 /** A list's status and customer, kept in the URL, with the controls that change them. */
 export function useListFilters<Status extends string>(
+  list: 'invoices' | 'payments',
   names: Partial<Record<Status, string>>,
 ): { filter: { status?: Status; customerId?: string }; isFiltered: boolean; controls: ReactNode } {
   const { wide } = useTheme();
@@ -51,6 +53,7 @@ export function useListFilters<Status extends string>(
           onPress={() => setParams({ customerId: undefined })}
         />
       ) : null}
+      <ExportButton list={list} filter={{ status, customerId } as object} />
     </Strip>
   );
   return { filter: { status, customerId }, isFiltered: Boolean(status ?? customerId), controls };

@@ -5,6 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useFormat, usePages, useToday } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { printDownload } from '../files';
 import { SearchField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
@@ -24,7 +25,8 @@ export function ContainerList(): ReactNode {
   const status = ContainerStatus.safeParse(useParams().status).data;
   const size = useSizeFilter();
   const [archived] = useFlag('archived');
-  const containers = usePages(containersApi.list, { q, status, size, archived, limit: 100 }, { persist: !q });
+  const shown = { q, status, size, archived, limit: 100 };
+  const containers = usePages(containersApi.list, shown, { persist: !q });
 
   const controls = (
     <>
@@ -39,6 +41,7 @@ export function ContainerList(): ReactNode {
       <SizeChips />
       <FlagChip name="archived" label="Archived" />
       <Spacer />
+      <ExportButton list="containers" filter={shown} />
       <Button
         icon={QrCode}
         title={

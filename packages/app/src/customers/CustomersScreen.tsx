@@ -3,6 +3,7 @@ import { customersApi } from '@haulyard/core/customers/api';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { SearchField } from '../forms';
 import { AddButton, dotted, FlagChip, useFlag, useSearch } from '../records/lists';
 import { Button, Empty, Page, QueryView, Row, Table } from '../ui';
@@ -14,7 +15,8 @@ export function CustomersScreen(): ReactNode {
   const [archived] = useFlag('archived');
   const [creditHold] = useFlag('hold');
   const [adding, setAdding] = useFlag('add');
-  const customers = usePages(customersApi.list, { q, archived, creditHold }, { persist: !q });
+  const shown = { q, archived, creditHold };
+  const customers = usePages(customersApi.list, shown, { persist: !q });
   const empty =
     q || archived || creditHold ? (
       <Empty icon={Users} title="No customers match" message="Try another word, or turn a filter off." />
@@ -35,7 +37,12 @@ export function CustomersScreen(): ReactNode {
     <Page
       fill
       title="Customers"
-      actions={<AddButton kind="main" title="Add customer" />}
+      actions={
+        <>
+          <ExportButton list="customers" filter={shown} />
+          <AddButton kind="main" title="Add customer" />
+        </>
+      }
       toolbar={
         <>
           <SearchField label="Name, email or phone" {...search} />

@@ -3,6 +3,7 @@ import { siteName } from '@haulyard/core/customers/site';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { urlOf } from '../navigation';
 import { archivedLast, dotted } from '../records/lists';
 import { archivedBadge } from '../records/RecordPage';
@@ -39,7 +40,15 @@ export function Sites({
     />
   );
   return (
-    <Section title="Sites" actions={<Button icon={Plus} title="Add site" onPress={() => setOpen({})} />}>
+    <Section
+      title="Sites"
+      actions={
+        <>
+          <ExportButton list="sites" filter={{ customerId }} />
+          <Button icon={Plus} title="Add site" onPress={() => setOpen({})} />
+        </>
+      }
+    >
       <QueryView query={sites}>
         {(rows) => (
           <Table

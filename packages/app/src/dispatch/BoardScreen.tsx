@@ -10,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useApi, useFormat, useToday } from '../api';
+import { PinsBanner } from '../imports/PinsBanner';
 import { urlOf, useParams, useSetParams } from '../navigation';
 import { dotted } from '../records/lists';
 import { Button, IconButton, Menu, Page, QueryView, useTheme } from '../ui';
@@ -81,6 +82,7 @@ export function BoardScreen(): ReactNode {
           onPress={() => setParams({ map: showsMap ? 'off' : 'on' })}
         />
       </BoardToolbar>
+      <PinsBanner workOnly />
       <QueryView query={board}>
         {(saved) => (
           <BoardView

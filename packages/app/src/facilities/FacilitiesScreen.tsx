@@ -3,6 +3,7 @@ import { facilitiesApi, type Facility, FACILITY_KIND_NAMES } from '@haulyard/cor
 import Factory from 'lucide-react-native/icons/factory';
 import type { ReactNode } from 'react';
 import { useApi, useToday } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { AddButton, archivedLast, dotted, useFlag } from '../records/lists';
 import { archivedBadge } from '../records/RecordPage';
 import { Empty, Page, QueryView, Table } from '../ui';
@@ -18,7 +19,16 @@ export function FacilitiesScreen(): ReactNode {
   const weekday = weekdayOf(useToday());
   const [adding, setAdding] = useFlag('add');
   return (
-    <Page fill title="Facilities" actions={<AddButton kind="main" title="Add facility" />}>
+    <Page
+      fill
+      title="Facilities"
+      actions={
+        <>
+          <ExportButton list="facilities" />
+          <AddButton kind="main" title="Add facility" />
+        </>
+      }
+    >
       <QueryView query={facilities}>
         {(rows) => (
           <Table

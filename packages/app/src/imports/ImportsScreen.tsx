@@ -3,6 +3,7 @@ import { IMPORT_KIND_NAMES, ImportKind, MAX_IMPORT_MB } from '@haulyard/core/imp
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useApi, useFormat } from '../api';
+import { ArchiveSection } from '../exports/ArchiveSection';
 import { saveDownload } from '../files';
 import { IconButton, List, ListRow, Page, QueryView, Row, Section, Stack, Text } from '../ui';
 import { ChooseFile } from './ChooseFile';
@@ -46,6 +47,7 @@ export function ImportsScreen(): ReactNode {
           ))}
         </List>
       </Section>
+      <ArchiveSection />
       <QueryView query={recent}>
         {(files) =>
           files.length > 0 && (

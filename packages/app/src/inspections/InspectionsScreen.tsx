@@ -4,6 +4,7 @@ import { trucksApi } from '@haulyard/core/trucks/api';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { SelectField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { Chip, Empty, Page, QueryView, Table } from '../ui';
@@ -16,7 +17,8 @@ export function InspectionsScreen(): ReactNode {
   const { truckId, show } = useParams();
   const setParams = useSetParams();
   const needsRepair = show === 'open';
-  const inspections = usePages(inspectionsApi.list, { truckId, needsRepair });
+  const shown = { truckId, needsRepair };
+  const inspections = usePages(inspectionsApi.list, shown);
   const trucks = useApi(trucksApi.list, {}).data ?? [];
   const toolbar = (
     <>
@@ -41,7 +43,12 @@ export function InspectionsScreen(): ReactNode {
     </>
   );
   return (
-    <Page fill title="Inspections" toolbar={toolbar}>
+    <Page
+      fill
+      title="Inspections"
+      toolbar={toolbar}
+      actions={<ExportButton list="inspections" filter={shown} />}
+    >
       <QueryView query={inspections}>
         {(rows) => (
           <Table

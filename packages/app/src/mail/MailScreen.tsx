@@ -2,6 +2,7 @@ import { type Mail, MAIL_STATUS_NAMES, mailApi, type MailStatus } from '@haulyar
 import MailIcon from 'lucide-react-native/icons/mail';
 import { type ReactNode, useState } from 'react';
 import { useAction, useFormat, usePages } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { copyText } from '../files';
 import { dotted, FlagChip, useFlag } from '../records/lists';
 import {
@@ -34,12 +35,18 @@ const recipientsOf = ({ recipients }: Mail): string => recipients.join(', ');
 export function MailScreen(): ReactNode {
   const format = useFormat();
   const [unsent] = useFlag('unsent');
-  const mails = usePages(mailApi.list, { unsent });
+  const shown = { unsent };
+  const mails = usePages(mailApi.list, shown);
   const [openId, setOpenId] = useState<string>();
   const open = mails.data?.find(({ id }) => id === openId);
   const hasMailServer = mails.firstPage?.hasMailServer;
   return (
-    <Page fill title="Mail log" toolbar={<FlagChip name="unsent" label="Not delivered or failed" />}>
+    <Page
+      fill
+      title="Mail log"
+      toolbar={<FlagChip name="unsent" label="Not delivered or failed" />}
+      actions={<ExportButton list="mail" filter={shown} />}
+    >
       {hasMailServer === false && (
         <Banner flush tone="amber" title="No mail server is set up">
           Mail is kept here and not delivered. Once whoever runs the server sets SMTP_URL, you can send it

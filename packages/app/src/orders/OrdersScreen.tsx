@@ -6,6 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormat, usePages, useToday } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Empty, Page, QueryView, Table, Text, useTheme } from '../ui';
 import { OrderFilters, useOrderFilter } from './OrderFilters';
@@ -18,7 +19,8 @@ export function OrdersScreen(): ReactNode {
   const setParams = useSetParams();
   const descending = useParams().direction !== 'asc';
   const { filter, active, clear } = useOrderFilter();
-  const orders = usePages(ordersApi.list, { ...filter, direction: descending ? 'desc' : 'asc' });
+  const shown = { ...filter, direction: descending ? 'desc' : 'asc' } as const;
+  const orders = usePages(ordersApi.list, shown);
   const empty =
     active > 0 ? (
       <Empty title="No orders match" action={<Button title="Clear the filters" onPress={clear} />} />
@@ -35,13 +37,16 @@ export function OrdersScreen(): ReactNode {
       title="Orders"
       toolbar={<OrderFilters />}
       actions={
-        <Button
-          kind="main"
-          icon={Plus}
-          title={wide ? 'New order' : undefined}
-          aria-label="New order"
-          to="/orders/new"
-        />
+        <>
+          <ExportButton list="orders" filter={shown} />
+          <Button
+            kind="main"
+            icon={Plus}
+            title={wide ? 'New order' : undefined}
+            aria-label="New order"
+            to="/orders/new"
+          />
+        </>
       }
     >
       <QueryView query={orders}>

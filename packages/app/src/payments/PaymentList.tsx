@@ -12,7 +12,7 @@ import { PaymentBadge } from './PaymentBadge';
 export function PaymentList(): ReactNode {
   const { money, date } = useFormat();
   const { country } = useMe().company;
-  const { filter, isFiltered, controls } = useListFilters({
+  const { filter, isFiltered, controls } = useListFilters('payments', {
     pending: 'Pending',
     confirmed: 'Received',
     failed: 'Failed',

@@ -1,6 +1,7 @@
 import { pricesApi, type SavedPrice } from '@haulyard/core/prices/api';
 import type { ReactNode } from 'react';
 import { useApi } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { AddButton, useFlag } from '../records/lists';
 import { QueryView, Section, Text } from '../ui';
 import { PriceDialog } from './PriceDialog';
@@ -20,7 +21,12 @@ export function CustomerPrices({ customerId }: { customerId: string }): ReactNod
       <Section
         title="Their own prices"
         description="These come before your price list."
-        actions={<AddButton title="Add price" />}
+        actions={
+          <>
+            <ExportButton list="prices" filter={{ customerId }} />
+            <AddButton title="Add price" />
+          </>
+        }
       >
         <QueryView query={own}>
           {(rows) => (

@@ -3,6 +3,7 @@ import { unpricedJobs } from '@haulyard/core/prices/prices';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { useApi, useMe } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { AddButton, useFlag } from '../records/lists';
 import { Banner, Button, Empty, Page, QueryView } from '../ui';
 import { FirstPricesDialog } from './FirstPricesDialog';
@@ -31,6 +32,7 @@ export function PricesScreen(): ReactNode {
       title="Prices"
       actions={
         <>
+          <ExportButton list="prices" />
           <Button title="Extra items" to="/prices/extra-items" />
           {company.sizes.length > 0 && <AddButton kind="main" title="Add price" />}
         </>

@@ -7,6 +7,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useFormat, usePages, useToday } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { AddButton, dotted, useFlag } from '../records/lists';
 import { Button, Empty, Page, QueryView, Spacer, Table, Tabs } from '../ui';
 import { RecurringDialog } from './RecurringDialog';
@@ -22,12 +23,18 @@ export function RecurringScreen(): ReactNode {
   const today = useToday();
   const [ended, setEnded] = useFlag('ended');
   const [adding, setAdding] = useFlag('add');
-  const services = usePages(recurringApi.list, { ended });
+  const shown = { ended };
+  const services = usePages(recurringApi.list, shown);
   return (
     <Page
       fill
       title="Recurring"
-      actions={<AddButton kind="main" title="New service" />}
+      actions={
+        <>
+          <ExportButton list="recurring" filter={shown} />
+          <AddButton kind="main" title="New service" />
+        </>
+      }
       toolbar={
         <>
           <Tabs label="Recurring services" options={VIEWS} value={ended} onChange={setEnded} />

@@ -5,6 +5,7 @@ import { type Rental, rentalsApi } from '@haulyard/core/rentals/api';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, usePages, useToday } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { SearchField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
 import { AddButton, dotted, SizeChips, useFlag, useSearch, useSizeFilter } from '../records/lists';
@@ -33,11 +34,8 @@ export function RentalsScreen(): ReactNode {
   const { value: view, none } = VIEWS.find(({ value }) => value === params.view) ?? VIEWS[0];
   const status = view === 'overdue' ? 'active' : view;
   const [q, search] = useSearch();
-  const rentals = usePages(
-    rentalsApi.list,
-    { status, overdue: view === 'overdue', size: useSizeFilter(), q },
-    { persist: !q },
-  );
+  const shown = { status, overdue: view === 'overdue', size: useSizeFilter(), q };
+  const rentals = usePages(rentalsApi.list, shown, { persist: !q });
   const counts = useApi(rentalsApi.counts, {}).data;
   const earnings = useEarnings(rentals.data);
 
@@ -55,7 +53,12 @@ export function RentalsScreen(): ReactNode {
     <Page
       fill
       title="Rentals"
-      actions={<AddButton title="Add one already out" />}
+      actions={
+        <>
+          <ExportButton list="rentals" filter={shown} />
+          <AddButton title="Add one already out" />
+        </>
+      }
       toolbar={
         <>
           <Tabs

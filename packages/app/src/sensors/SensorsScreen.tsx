@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useAction, useApi, useFormat, useNow } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { LongList } from '../fleet/sources/LongList';
 import { Sources } from '../fleet/sources/Sources';
 import { KEEP_COUNTING } from '../fleet/sources/words';
@@ -63,7 +64,12 @@ export function SensorsScreen(): ReactNode {
             />
             <Section
               title="Sensors"
-              actions={<Button icon={Plus} title="Link sensor" onPress={() => setLinking({})} />}
+              actions={
+                <>
+                  <ExportButton list="sensors" />
+                  <Button icon={Plus} title="Link sensor" onPress={() => setLinking({})} />
+                </>
+              }
             >
               <QueryView query={sensors}>
                 {(rows) => (

@@ -2,6 +2,7 @@ import { trucksApi } from '@haulyard/core/trucks/api';
 import TruckIcon from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useApi } from '../api';
+import { ExportButton } from '../exports/ExportButton';
 import { AddButton, archivedLast, dotted, useFlag } from '../records/lists';
 import { archivedBadge } from '../records/RecordPage';
 import { Empty, Page, QueryView, Table } from '../ui';
@@ -13,7 +14,16 @@ export function TrucksScreen(): ReactNode {
   const facts = useTruckFacts();
   const [adding, setAdding] = useFlag('add');
   return (
-    <Page fill title="Trucks" actions={<AddButton kind="main" title="Add truck" />}>
+    <Page
+      fill
+      title="Trucks"
+      actions={
+        <>
+          <ExportButton list="trucks" />
+          <AddButton kind="main" title="Add truck" />
+        </>
+      }
+    >
       <QueryView query={trucks}>
         {(rows) => (
           <Table

@@ -42,6 +42,8 @@ export interface WorkOptions {
   actor?: Actor;
   /** Work that has not finished by then (epoch milliseconds) is rolled back. */
   deadline?: number;
+  /** Reads everything as it stood at one moment. */
+  snapshot?: boolean;
   onCommitted?: (hints: AddressedHint[]) => void;
 }
 
@@ -52,10 +54,12 @@ export async function inCompany<Result>(
   services: Services,
   companyId: string,
   operation: (work: Work) => Promise<Result>,
-  { actor, deadline, onCommitted }: WorkOptions = {},
+  { actor, deadline, snapshot, onCommitted }: WorkOptions = {},
 ): Promise<Result> {
   const hints: AddressedHint[] = [];
-  const result = await services.allCompanies.transaction().execute(async (db) => {
+  const usual = services.allCompanies.transaction();
+  const transaction = snapshot ? usual.setIsolationLevel('repeatable read') : usual;
+  const result = await transaction.execute(async (db) => {
     const timeout = deadline ? Math.max(1, deadline - Date.now()) : 0;
     const company = await db
       .selectFrom('companies')
