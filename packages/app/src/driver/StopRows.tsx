@@ -4,13 +4,14 @@ import { jobName } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useNow } from '../api';
 import { StatusBadge } from '../orders/StatusBadge';
+import { StopErrands } from '../planner/StopErrands';
 import { Badge, Icon, ListRow, makeStyles, RADIUS, Row, Stack, Text, Touchable } from '../ui';
 import { useQueuedStops } from './commands';
+import { useDay } from './useDay';
 
 /** With no signal an ETA is not renewed, and one this far past says nothing. */
 const ETA_LAPSES_MS = 5 * 60_000;
@@ -40,9 +41,6 @@ export function StopStanding({ stop }: { stop: Stop }): ReactNode {
 
 export function NextStop({ day, stop }: { day: Day; stop: Stop }): ReactNode {
   const styles = useStyles();
-  const errand =
-    stop.status === 'assigned' &&
-    day.legs.find(({ kind, orderId }) => kind === 'yard' && orderId === stop.id);
   return (
     <Touchable to={`/stops/${stop.id}`} style={styles.next}>
       <Stack gap={4} grow>
@@ -55,12 +53,7 @@ export function NextStop({ day, stop }: { day: Day; stop: Stop }): ReactNode {
           {placeOf(stop)}
         </Text>
         <StopStanding stop={stop} />
-        {errand && (
-          <Row style={styles.errand}>
-            <Icon icon={Warehouse} />
-            <Text weight="medium">{errand.task}</Text>
-          </Row>
-        )}
+        <StopErrands legs={day.legs} stop={stop} style={styles.errand} />
       </Stack>
       <Icon icon={ChevronRight} size={28} />
     </Touchable>
@@ -69,6 +62,7 @@ export function NextStop({ day, stop }: { day: Day; stop: Stop }): ReactNode {
 
 export function StopRow({ stop, place }: { stop: Stop; place: number }): ReactNode {
   const styles = useStyles();
+  const legs = useDay().data?.legs ?? [];
   return (
     <ListRow
       to={`/stops/${stop.id}`}
@@ -84,6 +78,7 @@ export function StopRow({ stop, place }: { stop: Stop; place: number }): ReactNo
             {stop.customerName} · {placeOf(stop)}
           </Text>
           <StopStanding stop={stop} />
+          <StopErrands {...{ legs, stop }} />
         </Stack>
       }
     />

@@ -34,7 +34,9 @@ export function timetableOf(day: Day, travel: Travel, truck: DayTruck, toDo: rea
     if (leg.kind === 'yard' && (index > 0 || trip.meters > 0)) totals.yardTrips++;
     if (leg.kind === 'site') {
       if (stop.window === 'am' && at >= noon) totals.lateStops++;
-      const offMap = travel.between(depot.yard, stop).source !== 'road';
+      const offMap = [travel.between(depot.yard, stop), travel.between(stop, depot.yard)].some(
+        ({ source }) => source !== 'road',
+      );
       timed.push({
         orderId: stop.id,
         facilityId: null,
