@@ -8,10 +8,15 @@ import LayoutList from 'lucide-react-native/icons/layout-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useApi, useFormat, useToday } from '../api';
 import { PinsBanner } from '../imports/PinsBanner';
 import { urlOf, useParams, useSetParams } from '../navigation';
+import { undoPlan } from '../planner/actions';
+import { PlanBar } from '../planner/PlanBar';
+import { PlanButton } from '../planner/PlanButton';
+import { PreviewContext, usePlanning } from '../planner/usePlanning';
 import { dotted } from '../records/lists';
 import { Button, IconButton, Menu, Page, QueryView, useTheme } from '../ui';
 import { BoardToolbar } from './BoardToolbar';
@@ -26,7 +31,9 @@ export function BoardScreen(): ReactNode {
   const setParams = useSetParams();
   const date = CalendarDate.safeParse(params.date).data ?? today;
   const board = useApi(dispatchApi.board, { date });
-  const problems = useProblems(board.data, date);
+  const planning = usePlanning(date, board.data);
+  const { plan, preview, undoableId } = planning;
+  const problems = useProblems(preview?.board ?? board.data, date);
   const [typed, setTyped] = useState('');
 
   const words = useDeferredValue(typed.trim());
@@ -56,6 +63,11 @@ export function BoardScreen(): ReactNode {
           <Menu
             label="Board actions"
             items={[
+              !!undoableId && {
+                label: 'Undo the last plan',
+                icon: Undo,
+                onPress: () => undoPlan(undoableId),
+              },
               { label: 'Print route sheets', icon: Printer, onPress: () => printRouteSheet(date) },
               {
                 label: hidesCompleted ? 'Show completed stops' : 'Hide completed stops',
@@ -64,6 +76,7 @@ export function BoardScreen(): ReactNode {
               },
             ]}
           />
+          {date >= today && <PlanButton {...{ date, planning }} />}
           <Button
             kind="main"
             icon={Plus}
@@ -85,13 +98,16 @@ export function BoardScreen(): ReactNode {
       <PinsBanner workOnly />
       <QueryView query={board}>
         {(saved) => (
-          <BoardView
-            key={date}
-            board={saved}
-            locked={date < today}
-            isLate={problems.late.test}
-            {...{ filter, hidesCompleted, showsMap, showMap }}
-          />
+          <PreviewContext value={preview}>
+            {plan && <PlanBar plan={plan} board={saved} />}
+            <BoardView
+              key={date}
+              board={preview?.board ?? saved}
+              locked={date < today || !!preview}
+              isLate={problems.late.test}
+              {...{ filter, hidesCompleted, showsMap, showMap }}
+            />
+          </PreviewContext>
         )}
       </QueryView>
     </Page>
