@@ -1,6 +1,6 @@
 import type { Offer } from '@haulyard/core/booking/api';
+import { includedText } from '@haulyard/core/booking/offer';
 import { count, type Format } from '@haulyard/core/company/format';
-import { includedText } from '@haulyard/core/prices/included';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge, Button, makeStyles, RADIUS, Row, Stack, Text, Touchable } from '../ui';

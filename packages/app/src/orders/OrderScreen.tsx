@@ -1,6 +1,7 @@
 import { type OrderDetail, ordersApi } from '@haulyard/core/orders/api';
 import { jobName } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
+import { allowanceText } from '@haulyard/core/prices/terms';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useToday } from '../api';
 import { History } from '../audit/History';
@@ -9,7 +10,6 @@ import { BookingNote } from '../booking/BookingNote';
 import { OrderThread } from '../messages/OrderThread';
 import { urlOf, useParams } from '../navigation';
 import { OrdersBestTruck } from '../planner/BestTruck';
-import { allowanceText } from '../prices/terms';
 import { TrackingLinkSection } from '../tracking/TrackingLinkSection';
 import { Details, Link, Page, QueryView, Section, Stack, Text } from '../ui';
 import { OfficeReports } from './OfficeReports';

@@ -1,11 +1,11 @@
 import { SERVICE_NAMES } from '@haulyard/core/orders/service';
 import { pricesApi, type SavedPrice } from '@haulyard/core/prices/api';
 import { inListOrder, priceName } from '@haulyard/core/prices/prices';
+import { allowanceText } from '@haulyard/core/prices/terms';
 import { type ReactNode, useState } from 'react';
 import { useAction, useFormat } from '../api';
 import { Menu, Table } from '../ui';
 import { PriceDialog } from './PriceDialog';
-import { allowanceText } from './terms';
 
 interface PriceTableProps {
   label: string;

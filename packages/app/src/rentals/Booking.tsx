@@ -4,11 +4,11 @@ import { siteName } from '@haulyard/core/customers/site';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { jobName, SERVICE_NAMES, type ServiceType } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
+import { allowanceText } from '@haulyard/core/prices/terms';
 import type { Rental } from '@haulyard/core/rentals/api';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useToday } from '../api';
 import { ChoiceField, DateField, FormDialog, TextField, useApiForm } from '../forms';
-import { allowanceText } from '../prices/terms';
 import { dotted } from '../records/lists';
 import { Banner, Button, type ButtonProps, Columns, Details, optionsOf, toast } from '../ui';
 

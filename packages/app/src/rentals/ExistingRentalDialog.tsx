@@ -1,5 +1,6 @@
 import { pricesApi } from '@haulyard/core/prices/api';
 import { quoteFrom } from '@haulyard/core/prices/prices';
+import { rentText } from '@haulyard/core/prices/terms';
 import { rentalsApi } from '@haulyard/core/rentals/api';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, useToday } from '../api';
@@ -14,7 +15,6 @@ import {
   TextField,
   useApiForm,
 } from '../forms';
-import { rentText } from '../prices/terms';
 import { sizeOptions } from '../records/fields';
 import { Columns, optionsOf, Stack, Text } from '../ui';
 

@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { type TaxRules, taxesOn, totalsOf } from '../billing/totals';
 import { dueFor } from '../billing/work-charges';
+import type { Format } from '../company/format';
 import { Amount } from '../contract/fields';
 import { sum } from '../money/money';
 import { type OfferedPrice, Quote, quoteFrom } from '../prices/prices';
+import { allowanceText } from '../prices/terms';
 
 /** What one container costs from its delivery to its pickup. */
 export const FullPrice = Quote.omit({ tonUnit: true }).extend({ fuel: Amount, tax: Amount, total: Amount });
@@ -56,4 +58,11 @@ export function fullPrice(
     includedTons,
     overagePerTon,
   };
+}
+
+/** The days and the tons that it includes, and what more costs. */
+export function includedText(price: FullPrice, format: Format): string[] {
+  return (['delivery', 'pickup'] as const).map((serviceType) =>
+    allowanceText({ ...price, serviceType }, format),
+  );
 }

@@ -1,9 +1,9 @@
 import { HOLD_MINUTES, type NewBooking, type Offer } from '@haulyard/core/booking/api';
+import { includedText } from '@haulyard/core/booking/offer';
 import type { BookingSettings } from '@haulyard/core/booking/settings';
 import { formatFor } from '@haulyard/core/company/format';
 import { howToReach } from '@haulyard/core/company/reach';
 import { ApiError, conflict, invalid } from '@haulyard/core/contract/errors';
-import { includedText } from '@haulyard/core/prices/included';
 import { lock } from '../database/locks';
 import { enqueue } from '../jobs/job';
 import { sendMail } from '../mail/send-mail';

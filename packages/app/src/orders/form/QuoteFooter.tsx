@@ -1,10 +1,10 @@
 import type { OutputOf } from '@haulyard/core/contract/endpoint';
 import { ordersApi } from '@haulyard/core/orders/api';
 import type { Quote } from '@haulyard/core/prices/prices';
+import { allowanceText } from '@haulyard/core/prices/terms';
 import type { ReactNode } from 'react';
 import { useApi, useFormat } from '../../api';
 import { FormError } from '../../forms';
-import { allowanceText } from '../../prices/terms';
 import { Button, Row, Stack, Text } from '../../ui';
 import type { OrderDraft, OrderForm } from './order-form';
 
