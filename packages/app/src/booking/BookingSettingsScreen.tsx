@@ -91,6 +91,7 @@ function SettingsForm({
       <TextField
         label="Terms"
         multiline
+        input={{ style: { minHeight: 160 } }}
         hint="Each booking keeps the words that were accepted."
         {...form.field('terms')}
       />

@@ -4,7 +4,7 @@ import { PortalPage } from './PortalPage';
 
 export function MyInvoicesScreen(): ReactNode {
   return (
-    <PortalPage narrow title="Invoices">
+    <PortalPage title="Invoices">
       <CustomerInvoices />
     </PortalPage>
   );

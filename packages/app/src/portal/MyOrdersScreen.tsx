@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { type Pages, useFormat, usePages, useToday } from '../api';
 import { StatusBadge } from '../orders/StatusBadge';
 import { PagedRows } from '../records/lists';
-import { Button, Empty, ListRow, QueryView, Section, useTheme } from '../ui';
+import { Button, Columns, Empty, ListRow, QueryView, Section, Stack, useTheme } from '../ui';
 import { ContainerCard } from './ContainerCard';
 import { CreditHold, useOwnCustomer } from './own-account';
 import { PortalPage } from './PortalPage';
@@ -23,11 +23,11 @@ export function MyOrdersScreen(): ReactNode {
     <Button kind="main" icon={Plus} title="New order" to="/orders/new" />
   );
   return (
-    <PortalPage narrow title="Orders" {...(wide ? { actions: newOrder } : { footer: newOrder })}>
+    <PortalPage title="Orders" {...(wide ? { actions: newOrder } : { footer: newOrder })}>
       <CreditHold />
       <QueryView query={containers}>
         {(rentals) => (
-          <>
+          <Columns min={420} gap={24}>
             {rentals.length > 0 && (
               <Section title="My containers">
                 <PagedRows pages={containers} empty="">
@@ -35,16 +35,18 @@ export function MyOrdersScreen(): ReactNode {
                 </PagedRows>
               </Section>
             )}
-            <Orders title="Upcoming" orders={open} />
-            <Orders title="Past orders" orders={past} />
-            {[rentals, open.data, past.data].every((items) => items?.length === 0) && (
-              <Empty
-                icon={ClipboardList}
-                title="No orders yet — create your first order"
-                message="Once a container is delivered, you can swap it or have it picked up from here."
-              />
-            )}
-          </>
+            <Stack gap={24}>
+              <Orders title="Upcoming" orders={open} />
+              <Orders title="Past orders" orders={past} />
+              {[rentals, open.data, past.data].every((items) => items?.length === 0) && (
+                <Empty
+                  icon={ClipboardList}
+                  title="No orders yet — create your first order"
+                  message="Once a container is delivered, you can swap it or have it picked up from here."
+                />
+              )}
+            </Stack>
+          </Columns>
         )}
       </QueryView>
     </PortalPage>

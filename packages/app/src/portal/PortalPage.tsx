@@ -43,11 +43,11 @@ function Inbox({
   to: string;
   unread: number;
 }): ReactNode {
-  const corner = useTheme().wide ? -4 : 1;
+  const top = useTheme().wide ? -4 : 1;
   return (
     <View>
       <IconButton {...button} label={unread > 0 ? `${label}, ${unread} unread` : label} />
-      <View aria-hidden style={{ position: 'absolute', top: corner, right: corner, pointerEvents: 'none' }}>
+      <View aria-hidden style={{ position: 'absolute', top, left: '55%', pointerEvents: 'none' }}>
         <CountPill count={unread} />
       </View>
     </View>

@@ -62,7 +62,7 @@ export function Page({
           {leading}
           <View style={styles.titles}>
             <Row>
-              <Text level={panel ? 2 : 1} variant={wide || onBack ? 'heading' : 'title'} lines={1}>
+              <Text level={panel ? 2 : 1} variant={wide || onBack || leading ? 'heading' : 'title'} lines={1}>
                 {title}
               </Text>
               {badge}
