@@ -46,6 +46,7 @@ const installable = () =>
       globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,mjs,css}', 'assets/*-latin-*.woff2'],
       // The server has pages of its own, such as tracking and payment, which the worker must leave alone.
       navigateFallbackAllowlist: [/^\/($|\?|(route|stops|loads|shift|inspect|outbox|messages|profile)\b)/],
+      importScripts: ['open-on-tap.js'],
       clientsClaim: true,
       inlineWorkboxRuntime: true,
     },

@@ -1,9 +1,11 @@
 import { escape } from 'html-escaper';
 import { Platform } from 'react-native';
 import notifee, { AndroidImportance } from 'react-native-notify-kit';
+import { checkPermission } from './system-permissions';
 
 /** A notification from the system, with its sound. */
 export async function notify(title: string, body: string): Promise<void> {
+  if ((await checkPermission('notifications')) !== 'allowed') return;
   const channelId = await notifee.createChannel({
     id: 'dispatch',
     name: 'Dispatch',

@@ -15,7 +15,7 @@ function note(ability: Ability, permission: Permission): Permission {
   return permission;
 }
 
-export async function recheck(ability: Ability): Promise<Permission> {
+async function recheck(ability: Ability): Promise<Permission> {
   const found = await checkPermission(ability);
   if (found !== 'unasked') return note(ability, found);
   if (allowedThisRun.has(ability)) return note(ability, 'allowed');

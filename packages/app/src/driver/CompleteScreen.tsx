@@ -5,15 +5,15 @@ import { jobName, SERVICE_STEPS } from '@haulyard/core/orders/service';
 import { Completion } from '@haulyard/core/stops/report';
 import type { ReactNode } from 'react';
 import { useApi, useMe } from '../api';
-import { Field, Form, SelectField, SubmitButton, TextField } from '../forms';
+import { Form, SelectField, SubmitButton, TextField } from '../forms';
 import { go } from '../navigation';
 import { PhotosField } from '../outbox/PhotosField';
 import { useKeptForm } from '../outbox/useKeptForm';
 import { confirmedWeight } from '../tickets/TicketFields';
 import { confirm, optionsOf, Page, toast } from '../ui';
 import { BigChoice } from './BigChoice';
+import { CodeField } from './CodeField';
 import { record } from './commands';
-import { ContainerField } from './ContainerField';
 import { ExtrasField } from './ExtrasField';
 import { WithStop } from './FromDay';
 import { ScaleFields, useBlankTicket } from './ScaleFields';
@@ -78,14 +78,10 @@ function CompletePage({ stop }: { stop: Stop }): ReactNode {
     >
       <Form form={form}>
         {numbersContainers && drops && (
-          <ContainerField label="Container dropped" codes={free} {...form.field('droppedCode')} />
+          <CodeField label="Container dropped" codes={free} {...form.field('droppedCode')} />
         )}
         {numbersContainers && collects && (
-          <ContainerField
-            label="Container collected"
-            codes={stop.codesOnSite}
-            {...form.field('collectedCode')}
-          />
+          <CodeField label="Container collected" codes={stop.codesOnSite} {...form.field('collectedCode')} />
         )}
         <PhotosField label="Photos" {...form.field('photoIds')} />
         {collects && (
@@ -96,16 +92,16 @@ function CompletePage({ stop }: { stop: Stop }): ReactNode {
               valueLabel={stop.material}
               {...form.field('material')}
             />
-            <Field label="Weight">
-              <BigChoice
-                label="Weight"
-                options={TIPPED}
-                value={form.values.ticket ? 'now' : 'later'}
-                onChange={(when) =>
-                  form.set('ticket', when === 'now' ? (form.values.ticket ?? blankTicket) : null)
-                }
-              />
-            </Field>
+
+            <BigChoice
+              label="Weight"
+              options={TIPPED}
+              value={form.values.ticket ? 'now' : 'later'}
+              onChange={(when) =>
+                form.set('ticket', when === 'now' ? (form.values.ticket ?? blankTicket) : null)
+              }
+            />
+
             {form.values.ticket && <ScaleFields form={form} />}
           </>
         )}

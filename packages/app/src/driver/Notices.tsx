@@ -43,7 +43,7 @@ export function Notices(): ReactNode {
           {next.reply?.message}
         </Banner>
       )}
-      {news.length > 0 && (
+      {news.length > 0 && !next && (
         <Banner
           flush
           tone="blue"

@@ -1,8 +1,9 @@
 import { extraItemsApi } from '@haulyard/core/billing/settings-api';
 import { driverApi, stopCommands } from '@haulyard/core/driver/api';
 import { routeChanges } from '@haulyard/core/driver/changes';
+import { stopCommandsIn } from '@haulyard/core/driver/overlay';
 import type { Message } from '@haulyard/core/messages/api';
-import { inputTo } from '@haulyard/core/outbox/command';
+import { inputTo, newerThan } from '@haulyard/core/outbox/command';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useApi, useLive, useMe, useOnline } from '../api';
@@ -46,18 +47,25 @@ function useLocationSharing(): void {
 }
 
 function useRouteAlerts(): void {
-  const day = useApi(driverApi.day, {}).data;
-  const seen = useRef(day);
+  const { data: day, dataUpdatedAt: readAt } = useApi(driverApi.day, {});
+  const seen = useRef({ day, readAt });
   useEffect(() => {
     const before = seen.current;
-    seen.current = day;
-    if (!day || before?.date !== day.date) return;
-    const commands = ownOutbox().commands.get() ?? [];
-    const skipped = commands.flatMap((command) => inputTo(stopCommands.skip, command)?.id ?? []);
-    const changes = routeChanges(before.stops, day.stops, skipped);
+    seen.current = { day, readAt };
+    if (!day || before.day?.date !== day.date) return;
+    const commands = newerThan(before.readAt, ownOutbox().commands.get() ?? []);
+    // The driver knows of a stop that they skipped, or that the answer to their own work has told them about.
+    const known = stopCommandsIn(commands).filter(
+      (one) => one.reply?.message || inputTo(stopCommands.skip, one),
+    );
+    const changes = routeChanges(
+      before.day.stops,
+      day.stops,
+      known.map(({ input }) => input.id),
+    );
     if (changes.length === 0) return;
     routeNews.set([...routeNews.get().filter((old) => !changes.includes(old)), ...changes]);
     void notify('Your route changed', changes.join('. '));
-  }, [day]);
+  }, [day, readAt]);
   useEffect(() => () => routeNews.set([]), []);
 }

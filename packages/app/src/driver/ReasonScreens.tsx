@@ -70,7 +70,7 @@ function ReasonPage({ verb, stop }: { verb: 'skip' | 'fail'; stop: Stop }): Reac
     >
       <Form form={form}>
         <Text variant="heading" weight="regular">
-          {lead} Why?
+          {lead}
         </Text>
         <BigChoice label="Reason" options={optionsOf([...reasons, OTHER])} {...form.field('choice')} />
         <TextField

@@ -5,7 +5,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useFormat, useToday } from '../api';
 import { useParams, useSetParams } from '../navigation';
-import { Button, Empty, List, ListRow, optionsOf, Page, QueryView, Section, Segmented, Stack } from '../ui';
+import { dotted } from '../records/lists';
+import { Empty, List, ListRow, optionsOf, Page, QueryView, Section, Segmented, Stack } from '../ui';
 import { RouteMap } from './RouteMap';
 import { ShiftCard } from './ShiftCard';
 import { NextStop, StopRow } from './StopRows';
@@ -27,7 +28,7 @@ export function RouteScreen(): ReactNode {
     <Page
       narrow
       title="Route"
-      subtitle={day && [format.day(day.date, today), day.truck?.name, progress].filter(Boolean).join(' · ')}
+      subtitle={day && dotted(format.day(day.date, today), day.truck?.name, progress)}
       fill={view === 'map'}
       toolbar={
         (stops.length > 0 || view === 'map') && (
@@ -41,7 +42,6 @@ export function RouteScreen(): ReactNode {
           </Stack>
         )
       }
-      footer={day && !day.shift && <Button kind="main" size="driver" title="Start shift" to="/shift" />}
     >
       <QueryView query={query}>
         {(own) => (view === 'map' ? <RouteMap day={own} /> : <Stops day={own} />)}
@@ -71,13 +71,11 @@ function Stops({ day }: { day: OwnDay }): ReactNode {
                 icon={Scale}
                 to={`/loads/${load.id}`}
                 title={`${load.size} yd from ${load.customerName}`}
-                subtitle={[
+                subtitle={dotted(
                   load.collectedCode,
                   load.material,
                   `${format.day(load.collectedAt, today)} ${format.time(load.collectedAt)}`,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
+                )}
               />
             ))}
           </List>

@@ -24,7 +24,14 @@ export function ShiftCard({ day }: { day: OwnDay }): ReactNode {
     </Banner>
   );
   const { shift } = day;
-  if (!shift) return silenced;
+  if (!shift) {
+    return (
+      <Stack gap={8}>
+        <Button kind="main" size="driver" title="Start shift" to="/shift" />
+        {silenced}
+      </Stack>
+    );
+  }
 
   const blocked = location && location !== 'allowed';
   const sharing = online ? 'Sharing your location' : 'Saving your location to send later';

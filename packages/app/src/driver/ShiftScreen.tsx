@@ -7,6 +7,7 @@ import { askFor, isRefused, usePermission } from '../device/permissions';
 import { SettingsButton } from '../device/SettingsButton';
 import { OpenDefects } from '../inspections/OpenDefects';
 import { go } from '../navigation';
+import { dotted } from '../records/lists';
 import { Button, confirm, Empty, Page, QueryView, Section, Text, toastError } from '../ui';
 import { BigChoice } from './BigChoice';
 import { startShift } from './commands';
@@ -87,6 +88,7 @@ export function ShiftScreen(): ReactNode {
           ) : (
             <Section title="Which truck are you in?">
               <BigChoice
+                hideLabel
                 label="Truck"
                 value={truck?.id}
                 onChange={setPickedId}
@@ -95,7 +97,7 @@ export function ShiftScreen(): ReactNode {
                   .map((one) => ({
                     value: one.id,
                     label: one.name,
-                    detail: [one.plate, holder(one)].filter(Boolean).join(' · '),
+                    detail: dotted(one.plate, holder(one)),
                   }))}
               />
             </Section>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useFormat, useNow } from '../api';
 import { StatusBadge } from '../orders/StatusBadge';
 import { StopErrands } from '../planner/StopErrands';
+import { dotted } from '../records/lists';
 import { Badge, Icon, ListRow, makeStyles, RADIUS, Row, Stack, Text, Touchable } from '../ui';
 import { useQueuedStops } from './commands';
 import { useDay } from './useDay';
@@ -33,7 +34,7 @@ export function StopStanding({ stop }: { stop: Stop }): ReactNode {
   return (
     <Row wrap>
       {status !== 'assigned' && <StatusBadge status={status} />}
-      <Text weight="medium">{times.filter(Boolean).join(' · ')}</Text>
+      <Text weight="medium">{dotted(...times)}</Text>
       {queued && <Badge icon={Smartphone} label="Saved on this phone" />}
     </Row>
   );

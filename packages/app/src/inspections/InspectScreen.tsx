@@ -16,7 +16,7 @@ import { endShift } from '../driver/commands';
 import { FromDay } from '../driver/FromDay';
 import { useBigInput } from '../driver/useBigInput';
 import { useDay } from '../driver/useDay';
-import { Field, Form, IntegerField, SubmitButton, TextField } from '../forms';
+import { Form, IntegerField, SubmitButton, TextField } from '../forms';
 import { go, useParams } from '../navigation';
 import { enqueue } from '../outbox';
 import { PhotoField } from '../outbox/PhotosField';
@@ -159,14 +159,12 @@ function Checklist({
           })}
         </List>
         {defects.length > 0 && (
-          <Field label="Can the truck be driven?">
-            <BigChoice
-              label="Can the truck be driven?"
-              options={SAFETY}
-              value={String(form.values.safeToDrive)}
-              onChange={(safe) => form.set('safeToDrive', safe === 'true')}
-            />
-          </Field>
+          <BigChoice
+            label="Can the truck be driven?"
+            options={SAFETY}
+            value={String(form.values.safeToDrive)}
+            onChange={(safe) => form.set('safeToDrive', safe === 'true')}
+          />
         )}
       </Form>
     </Page>

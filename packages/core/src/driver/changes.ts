@@ -12,11 +12,11 @@ export function isOpen({ status }: Stop): boolean {
   return ON_A_TRUCK.includes(status);
 }
 
-/** What dispatch changed between two reads of a route, in words. `skipped` are the stops that the driver gave back. */
+/** What dispatch changed between two reads of a route, in words. The driver knows of `knownGone` already. */
 export function routeChanges(
   before: readonly Stop[],
   after: readonly Stop[],
-  skipped: readonly string[],
+  knownGone: readonly string[],
 ): string[] {
   const [was, is] = [before.filter(isOpen), after.filter(isOpen)];
   const twin = (stops: readonly Stop[], { id }: Stop): Stop | undefined => stops.find((one) => one.id === id);
@@ -24,7 +24,7 @@ export function routeChanges(
   const reordered = was.filter((stop) => twin(is, stop)).some(({ id }, at) => kept[at]!.id !== id);
   return [
     ...was
-      .filter((stop) => !twin(after, stop) && !skipped.includes(stop.id))
+      .filter((stop) => !twin(after, stop) && !knownGone.includes(stop.id))
       .map((stop) => `Removed: ${nameOf(stop)}`),
     ...is.filter((stop) => !twin(before, stop)).map((stop) => `Added: ${nameOf(stop)}`),
     ...kept

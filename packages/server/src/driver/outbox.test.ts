@@ -101,6 +101,8 @@ test('a refusal holds back its own order, and no other', async () => {
   ]);
   expect((await officeView(hauler, other.id)).status).toBe('completed');
 
+  await outbox.retry(refused.id);
+  expect(await device.unsent()).toEqual([refused, second]);
   await outbox.discard(refused.id).then(outbox.flush);
   expect((await officeView(hauler, id)).ticket?.netTons).toBe('3.2');
 });

@@ -8,10 +8,7 @@ import { useBigInput } from './useBigInput';
 const SUGGESTED = 3;
 
 /** A container's number: scanned, picked from `codes`, or typed, which narrows them. */
-export function ContainerField({
-  codes,
-  ...field
-}: TextFieldProps & { codes: readonly string[] }): ReactNode {
+export function CodeField({ codes, ...field }: TextFieldProps & { codes: readonly string[] }): ReactNode {
   const input = useBigInput();
   const typed = field.value?.trim().toUpperCase() ?? '';
   const narrowing = codes.includes(typed) ? '' : typed;
