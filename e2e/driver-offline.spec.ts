@@ -35,7 +35,7 @@ async function stored(page: Page, database: string, pattern: RegExp) {
 
 async function loseSignal(page: Page) {
   await expect(page.getByRole('link', { name: /^Stop 1/ })).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 0 });
   for (const read of [/driver\/day/, /driver\/choices/])
     await expect.poll(() => stored(page, 'haulyard-cache', read)).toBe(true);
   await page.context().setOffline(true);
@@ -71,6 +71,11 @@ test('a stop completed offline with a photo and 3.2 tons is queued, then sent @c
   await expect
     .poll(async () => (await hauler.admin.call(fleetApi.positions, {})).positions)
     .toMatchObject([{ truckId: hauler.truck.id, lat: 39.79 }]);
+
+  await hauler.assigned({ serviceType: 'pickup' });
+  const notified = async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body);
+  await expect.poll(() => page.evaluate(notified)).toEqual(['Added: Pickup 20 yd for Acme Roofing']);
 });
 
 test('work outlasts a killed app and a lost session, and arrives once after sign-in @driver', async ({

@@ -103,6 +103,11 @@ test('a swap is scanned, signed for and completed, and its scale ticket follows 
   await expect(page.getByRole('group', { name: 'Hauls today' })).toContainText('1');
   await expect(page.getByText('Allowed')).toHaveCount(3);
   await expectAccessible(page);
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect
+    .poll(async () => (await hauler.driver.call(driverApi.day, {})).shifts[0]?.endedAt)
+    .toBeTruthy();
 });
 
 test("dispatch's changes arrive with an alert, and stops are skipped and failed with reasons @driver", async ({

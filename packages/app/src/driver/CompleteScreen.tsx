@@ -1,5 +1,5 @@
 import { invalid } from '@haulyard/core/contract/errors';
-import { driverApi } from '@haulyard/core/driver/api';
+import { driverApi, stopCommands } from '@haulyard/core/driver/api';
 import type { Stop } from '@haulyard/core/driver/day';
 import { jobName, SERVICE_STEPS } from '@haulyard/core/orders/service';
 import { Completion } from '@haulyard/core/stops/report';
@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useApi, useMe } from '../api';
 import { Form, SelectField, SubmitButton, TextField } from '../forms';
 import { go } from '../navigation';
+import { usePending } from '../outbox';
 import { PhotosField } from '../outbox/PhotosField';
 import { useKeptForm } from '../outbox/useKeptForm';
 import { confirmedWeight } from '../tickets/TicketFields';
@@ -37,9 +38,18 @@ async function checkNumber(field: 'droppedCode' | 'collectedCode', report: Compl
   if (!report[field] && !(await confirm(question))) throw invalid(field, 'Scan, pick or type its number');
 }
 
+/** The containers of a size that are free to drop, less those that this phone has dropped since it last heard. */
+function useFreeCodes(size: number): string[] {
+  const { data, dataUpdatedAt } = useApi(driverApi.choices, {});
+  const dropped = usePending(stopCommands.complete, dataUpdatedAt).map(({ input }) => input.droppedCode);
+  return (data?.containers ?? [])
+    .filter((one) => one.size === size && !dropped.includes(one.code))
+    .map(({ code }) => code);
+}
+
 function CompletePage({ stop }: { stop: Stop }): ReactNode {
   const { numbersContainers, materials, tonUnit } = useMe().company;
-  const containers = useApi(driverApi.choices, {}).data?.containers ?? [];
+  const free = useFreeCodes(stop.size);
   const blankTicket = useBlankTicket(stop);
   const { drops, collects } = SERVICE_STEPS[stop.serviceType];
   const expected =
@@ -68,7 +78,6 @@ function CompletePage({ stop }: { stop: Stop }): ReactNode {
   });
   if (stop.status === 'completed' && !form.dirty) return <StopPage stop={stop} />;
 
-  const free = containers.filter(({ size }) => size === stop.size).map(({ code }) => code);
   return (
     <Page
       narrow

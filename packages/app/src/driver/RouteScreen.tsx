@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useToday } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { dotted } from '../records/lists';
-import { Empty, List, ListRow, optionsOf, Page, QueryView, Section, Segmented, Stack } from '../ui';
+import { Empty, List, ListRow, optionsOf, Page, QueryView, Section, Segmented, Stack, useTheme } from '../ui';
 import { RouteMap } from './RouteMap';
 import { ShiftCard } from './ShiftCard';
 import { NextStop, StopRow } from './StopRows';
@@ -16,6 +16,7 @@ const VIEWS = optionsOf({ list: 'Stops', map: 'Map' });
 
 export function RouteScreen(): ReactNode {
   const query = useDay();
+  const { wide } = useTheme();
   const format = useFormat();
   const today = useToday();
   const view = useParams().view === 'map' ? 'map' : 'list';
@@ -32,7 +33,7 @@ export function RouteScreen(): ReactNode {
       fill={view === 'map'}
       toolbar={
         (stops.length > 0 || view === 'map') && (
-          <Stack grow>
+          <Stack grow={!wide}>
             <Segmented
               label="View"
               options={VIEWS}

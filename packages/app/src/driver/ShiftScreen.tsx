@@ -1,3 +1,5 @@
+import { count } from '@haulyard/core/company/format';
+import { isOpen } from '@haulyard/core/driver/changes';
 import type { DriverTruck } from '@haulyard/core/driver/day';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Truck from 'lucide-react-native/icons/truck';
@@ -23,12 +25,19 @@ export function ShiftScreen(): ReactNode {
 
   async function start(chosen: DriverTruck): Promise<void> {
     const takeOver = chosen.driverId !== userId;
-    const question = {
-      title: `Take over ${chosen.name}?`,
-      message: `${chosen.driverName} has it today. Its stops become yours.`,
-      action: 'Take it over',
-    };
-    if (takeOver && chosen.driverId && !(await confirm(question))) return;
+    const own = query.data?.stops.filter(isOpen).length;
+    const message = [
+      chosen.driverName && `${chosen.driverName} has it today. Its stops become yours.`,
+      own && `You leave ${count(own, 'stop')} on your present truck, for dispatch to move.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (
+      takeOver &&
+      message &&
+      !(await confirm({ title: `Take ${chosen.name}?`, message, action: 'Take it' }))
+    )
+      return;
     if ((await askFor('location')) !== 'allowed') return;
     await startShift(chosen, takeOver);
     void askFor('notifications');

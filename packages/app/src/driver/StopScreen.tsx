@@ -101,6 +101,14 @@ export function StopPage({ stop }: { stop: Stop }): ReactNode {
         }}
       />
       <Stack gap={8}>
+        {facility && stop.serviceType === 'dumpAndReturn' && stop.status === 'onSite' && (
+          <Button
+            size="gloved"
+            icon={Navigation}
+            title={`Navigate to ${facility.name}`}
+            onPress={() => navigateTo(facility)}
+          />
+        )}
         <ThreadButton orderId={id} title="Message dispatch" size="gloved" />
         {isOpen(stop) && (
           <Columns min={120} gap={8}>

@@ -3,6 +3,7 @@ import { invalid } from '@haulyard/core/contract/errors';
 import { sql } from 'kysely';
 import { audit } from '../audit/audit';
 import { lock } from '../database/locks';
+import { relieveDriver } from '../driver/end-shifts';
 import type { Work } from '../runtime/work';
 import { checkIsDriver, rememberDrivers } from '../trucks/drivers';
 
@@ -28,6 +29,7 @@ export async function setDriver(
       .values({ ...day, truckId: truck.id, date })
       .onConflict((clash) => clash.columns(['companyId', 'date', 'truckId']).doUpdateSet(day))
       .execute();
+    if (date === work.today) await relieveDriver(work, truck.id);
     const change = day.driverId
       ? `Put ${driver?.name} on ${truck.name}`
       : `Left ${truck.name} with no driver`;

@@ -97,13 +97,17 @@ test('after each step, the day that the phone shows offline is the day that the 
   });
 });
 
-test('a driver who takes over a truck gets its stops, for that day', async () => {
+test("a driver who takes over a truck gets its stops for that day, and ends its last driver's shift", async () => {
   const hauler = await stockedHauler(server);
   const { id } = await hauler.assigned();
+  await hauler.driver.call(driverApi.startShift, { id: randomUUID(), truckId: hauler.truck.id, at });
   const relief = await hauler.addUser('driver');
   await relief.call(driverApi.startShift, { id: randomUUID(), truckId: hauler.truck.id, at, takeOver: true });
-  expect((await relief.call(driverApi.day, {})).stops).toMatchObject([{ id }]);
-  expect((await hauler.driver.call(driverApi.day, {})).stops).toEqual([]);
+  expect(await relief.call(driverApi.day, {})).toMatchObject({
+    stops: [{ id }],
+    shifts: [{ endedAt: null }],
+  });
+  expect(await hauler.driver.call(driverApi.day, {})).toMatchObject({ stops: [], shifts: [{ endedAt: at }] });
 
   server.setTime('2027-03-02T15:00:00Z');
   expect((await relief.call(driverApi.day, {})).trucks).toMatchObject([{ driverId: hauler.driver.id }]);

@@ -2,6 +2,7 @@ import { invalid } from '@haulyard/core/contract/errors';
 import { ON_A_TRUCK } from '@haulyard/core/orders/lifecycle';
 import { sql } from 'kysely';
 import { nextVersion } from '../database/versions';
+import { relieveDriver } from '../driver/end-shifts';
 import type { Work } from '../runtime/work';
 
 /** Who drives a truck on a date: the board's choice for that day, or else its usual driver. */
@@ -39,5 +40,6 @@ export async function setUsualDriver(work: Work, truckId: string, driverId: stri
     .where('id', '=', truckId)
     .execute();
   await rememberDrivers(work, truckId);
+  await relieveDriver(work, truckId);
   work.changed('trucks', truckId, { roles: ['driver'] });
 }
