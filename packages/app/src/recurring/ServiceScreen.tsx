@@ -46,7 +46,6 @@ function ServicePage({ orders, ...service }: OutputOf<typeof recurringApi.get>):
     <Page
       title={jobName(service)}
       subtitle={patternText(service.pattern)}
-      badge={<ServiceBadge service={service} />}
       actions={
         <>
           <Button title="Edit" onPress={() => setEditing(true)} />
@@ -69,6 +68,7 @@ function ServicePage({ orders, ...service }: OutputOf<typeof recurringApi.get>):
       ) : null}
       <Details
         items={{
+          Status: <ServiceBadge service={service} />,
           Customer: <Link to={`/customers/${service.customerId}`}>{service.customerName}</Link>,
           Site: dotted(site.label, site.address),
           Material: service.material,

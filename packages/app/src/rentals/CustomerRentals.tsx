@@ -16,12 +16,7 @@ export function CustomerRentals({ customerId }: { customerId: string }): ReactNo
             key={rental.id}
             to={`/rentals/${rental.id}`}
             title={siteName(rental.site)}
-            subtitle={dotted(
-              `${rental.size} yd`,
-              rental.containerCode,
-              rental.material,
-              count(rental.daysOut ?? 0, 'day'),
-            )}
+            subtitle={dotted(`${rental.size} yd`, rental.containerCode, count(rental.daysOut ?? 0, 'day'))}
             trailing={<RentalBadge rental={rental} />}
           />
         )}

@@ -104,12 +104,7 @@ export function RentalsScreen(): ReactNode {
             ]}
             phone={(rental) => ({
               title: rental.customerName,
-              subtitle: dotted(
-                `${rental.size} yd`,
-                siteName(rental.site),
-                rental.daysOut !== null && count(rental.daysOut, 'day'),
-                earned(rental),
-              ),
+              subtitle: `${siteName(rental.site)}\n${dotted(`${rental.size} yd`, rental.daysOut !== null && count(rental.daysOut, 'day'), earned(rental))}`,
               trailing: <RentalBadge rental={rental} />,
             })}
             actionsWidth={132}

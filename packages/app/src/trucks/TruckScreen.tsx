@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
 import { History } from '../audit/History';
 import { GpsDevices } from '../fleet/sources/GpsDevices';
-import { useParams } from '../navigation';
+import { urlOf, useParams } from '../navigation';
 import { archivedBadge, oneOf, RecordActions, RecordPage } from '../records/RecordPage';
-import { Details, Link, Page, Text } from '../ui';
+import { Details, Link, List, ListRow, Page, Text } from '../ui';
 import { TruckDialog } from './TruckDialog';
 import { useTruckFacts } from './useTruckFacts';
 
@@ -35,6 +35,10 @@ export function TruckScreen(): ReactNode {
             }}
           />
           <GpsDevices truckId={id} />
+          <List>
+            <ListRow title="Its orders" to={urlOf('/orders', { truckId: id })} />
+            <ListRow title="Its inspections" to={urlOf('/inspections', { truckId: id })} />
+          </List>
           <History recordId={id} />
           {editing && <TruckDialog truck={truck} onClose={() => setEditing(false)} />}
         </Page>

@@ -2,6 +2,7 @@ import { usersApi } from '@haulyard/core/accounts/users-api';
 import { companyApi } from '@haulyard/core/company/api';
 import { containersApi } from '@haulyard/core/containers/api';
 import { facilitiesApi } from '@haulyard/core/facilities/api';
+import { mailApi } from '@haulyard/core/mail/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { trucksApi } from '@haulyard/core/trucks/api';
 import { emptyHauler, QUARRY_ROAD, stockedHauler } from '../testing/hauler';
@@ -58,4 +59,14 @@ test("a truck with stops to do can't be archived, nor a truck or facility with h
   await expect(admin.call(trucksApi.update, { id: truck.id, archived: true })).rejects.toThrow(
     '1 stop to do',
   );
+});
+
+test('with no mail server an invite is listed as not delivered, without its text', async () => {
+  const { call } = (await emptyHauler(server)).admin;
+  await call(usersApi.invite, { role: 'driver', name: 'Test driver', email: 'driver@example.test' });
+  await server.runJobs();
+  expect(await call(mailApi.list, { unsent: true })).toMatchObject({
+    hasMailServer: false,
+    items: [{ status: 'notDelivered', text: null }],
+  });
 });

@@ -7,15 +7,11 @@ import { checkVersion } from '../database/versions';
 import { passContainerOn } from '../rentals/advance-rental';
 import type { Work } from '../runtime/work';
 import { moveContainer } from './move-container';
+import { lockContainer } from './queries';
 
 export async function correctPlace(work: Work, input: ParsedInputOf<typeof movesApi.correct>): Promise<void> {
   const { id, status } = input;
-  const container = await work.db
-    .selectFrom('containers')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const container = await lockContainer(work, id);
   checkVersion('container', container, input.version);
   const siteId = (status === 'deployed' && input.siteId) || null;
   const truckId = (status === 'inTransit' && input.truckId) || null;

@@ -67,7 +67,10 @@ function drawQr(pdf: Pdf, text: string, left: number, top: number): void {
     .save()
     .translate(left, top)
     .scale(QR_SIDE / size);
-  for (const [index, dark] of data.entries())
-    if (dark) pdf.rect(index % size, Math.floor(index / size), 1, 1);
+  // Written as one piece, since a `rect()` for each square is most of the time that a label takes.
+  const squares = [...data].flatMap((dark, at) =>
+    dark ? `${at % size} ${Math.floor(at / size)} 1 1 re` : [],
+  );
+  pdf.addContent(squares.join(' '));
   pdf.fill('#000000').restore();
 }

@@ -1,4 +1,4 @@
-import type { containersApi, ListedContainer } from '@haulyard/core/containers/api';
+import type { Container, containersApi, ListedContainer } from '@haulyard/core/containers/api';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import type { Page } from '@haulyard/core/contract/fields';
 import { type SelectQueryBuilder, sql } from 'kysely';
@@ -21,6 +21,15 @@ export function selectContainers({ db }: Work): SelectQueryBuilder<Database, 'co
       ).as('site'),
       eb.selectFrom('trucks').select('name').whereRef('trucks.id', '=', 'containers.truckId').as('truckName'),
     ]);
+}
+
+export function lockContainer({ db }: Work, id: string): Promise<Container> {
+  return db
+    .selectFrom('containers')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }
 
 export function listContainers(

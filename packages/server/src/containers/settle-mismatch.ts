@@ -2,6 +2,7 @@ import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 import { followLedger, UNKNOWN_NUMBER } from './move-container';
+import { lockContainer } from './queries';
 
 interface Numbered {
   id: string;
@@ -20,15 +21,8 @@ export async function settleMismatch(
     .where('settledAt', 'is', null)
     .returningAll()
     .executeTakeFirstOrThrow(() => conflict('This mismatch is already settled.'));
-  const numbered = (containerId: string): Promise<Numbered> =>
-    work.db
-      .selectFrom('containers')
-      .select(['id', 'code'])
-      .where('id', '=', containerId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-  const reported = await numbered(move.containerId);
-  const actual = actualId ? await numbered(actualId) : reported;
+  const reported = await lockContainer(work, move.containerId);
+  const actual = actualId ? await lockContainer(work, actualId) : reported;
   work.changed('containers', reported.id);
   if (actual.id === reported.id || !move.orderId)
     return audit(

@@ -90,10 +90,20 @@ async function containerIsGone(
   return rentals.length > 0 && rentals.every(({ status }) => status === 'ended');
 }
 
+async function rentalHasEnded({ db }: Work, { rentalId }: OrderRow): Promise<boolean> {
+  const rental = await db
+    .selectFrom('rentals')
+    .select('status')
+    .where('id', '=', rentalId)
+    .executeTakeFirst();
+  return rental?.status === 'ended';
+}
+
 async function reviseOrders(work: Work, service: RecurringRow, visits: Visit[]): Promise<void> {
   for (const { dueOn, ...order } of await comingOrders(work, service.id)) {
     const date = visits.find((visit) => visit.dueOn === dueOn)?.date;
-    if (!date) {
+    // Where the site has a second container, the visit is then made again for that one.
+    if (!date || (await rentalHasEnded(work, order))) {
       await moveOrder(work, order, 'cancelled', {
         reason: 'The recurring service no longer comes on this day',
       });

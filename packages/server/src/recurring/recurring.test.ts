@@ -111,3 +111,13 @@ test('once its container is picked up, no truck is sent to swap it', async () =>
   expect(await days()).toEqual([]);
   expect((await call(recurringApi.get, { id })).problem).toContain('picked up');
 });
+
+test('when one of two containers is picked up, the service goes on with the other', async () => {
+  const { completed, open } = await withService({ startsOn: '2027-03-16' });
+  const first = await completed({ serviceType: 'delivery' });
+  await runOn('2027-03-02');
+  const second = await completed({ serviceType: 'delivery' });
+  await completed({ serviceType: 'pickup', rentalId: first.rentalId, tons: '1' });
+  await runOn('2027-03-02');
+  expect(await open()).toMatchObject([{ requestedDate: '2027-03-16', rentalId: second.rentalId }]);
+});

@@ -5,6 +5,7 @@ import type { rentalsApi } from '@haulyard/core/rentals/api';
 import { audit } from '../audit/audit';
 import { checkMaterial, checkSize } from '../company/offered';
 import { moveContainer } from '../containers/move-container';
+import { lockContainer } from '../containers/queries';
 import { siteInUse } from '../customers/queries';
 import { offeredPrices } from '../prices/offered-prices';
 import type { Work } from '../runtime/work';
@@ -33,12 +34,7 @@ export async function addExistingRental(work: Work, fields: Existing): Promise<{
 }
 
 async function place(work: Work, id: string, { size, siteId }: Existing): Promise<void> {
-  const container = await work.db
-    .selectFrom('containers')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const container = await lockContainer(work, id);
   if (container.size !== size) throw invalid('containerId', `${container.code} is a ${container.size} yd.`);
   const out = work.db.selectFrom('rentals').select('id').where('status', '=', 'active');
   if (await out.where('containerId', '=', id).executeTakeFirst())
