@@ -3,13 +3,13 @@ import { fleetMapApi } from '@haulyard/core/fleet/map-api';
 import { sourcesApi } from '@haulyard/core/fleet/sources-api';
 import { openRoute, route } from '../http/route';
 import type { Feature } from '../runtime/feature';
-import { forgetStaleEtas, refreshEtas } from './etas';
+import { etaRound, forgetStaleEtas, refreshEtas } from './etas';
 import { expirePings, recountDistance, trailOf } from './history';
 import { mapContainers, mapTrucks } from './map';
 import { receive } from './pipeline/receive';
 import { fromPing } from './protocols/message';
 import { latestPositions } from './queries';
-import { routeAhead } from './route-ahead';
+import { routesAhead } from './route-ahead';
 import { linkDevice, listDevices, removeDevice } from './sources/devices';
 import { inboundRoutes } from './sources/inbound';
 import { addSource, removeSource, replaceKey } from './sources/keys';
@@ -28,8 +28,8 @@ export const fleet: Feature = {
     route(fleetApi.trail, trailOf),
     route(fleetMapApi.trucks, mapTrucks),
     route(fleetMapApi.containers, mapContainers),
-    openRoute(fleetMapApi.route, ({ services, caller }, { truckId }) =>
-      routeAhead(services, caller!.companyId, truckId),
+    openRoute(fleetMapApi.route, async ({ services, caller }, { truckId }) =>
+      [...(await routesAhead(services, caller!.companyId, [truckId])).values()].flat(),
     ),
     ...inboundRoutes,
     route(sourcesApi.list, async ({ db, services }) => ({
@@ -43,7 +43,7 @@ export const fleet: Feature = {
     route(sourcesApi.linkDevice, linkDevice),
     route(sourcesApi.removeDevice, removeDevice),
   ],
-  jobs: [refreshEtas, recountDistance, pollProvider],
+  jobs: [refreshEtas, etaRound, recountDistance, pollProvider],
   schedules: [expirePings, forgetStaleEtas, resumePolls],
   start: openTrackerPort,
 };

@@ -2,16 +2,16 @@ import type { Point } from '@haulyard/core/contract/fields';
 import { carryEtas } from '@haulyard/core/fleet/eta';
 import type { RouteLeg } from '@haulyard/core/fleet/map-api';
 import { isStale } from '@haulyard/core/fleet/staleness';
+import { ON_A_TRUCK } from '@haulyard/core/orders/lifecycle';
 import { windowBounds } from '@haulyard/core/orders/window';
+import { isUnderWay, type Leg } from '@haulyard/core/planner/legs';
 import type { Route } from '@haulyard/geo/routing/straight-line';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Maps, Vehicle } from '../maps/maps';
-import { selectOrders } from '../orders/queries';
+import type { OrderRow } from '../orders/tables';
 import { truckLegs } from '../planner/truck-legs';
 import type { Services } from '../runtime/services';
-import { inCompany } from '../runtime/work';
-import { currentStopOf } from './queries';
+import { inCompany, type Work } from '../runtime/work';
 
 /** Only the first leg starts from a moving truck. The rest would be routed again, unchanged, every 30 seconds. */
 const fixedRoutes = new LRUCache<string, Route>({
@@ -34,66 +34,91 @@ export async function fixedRoute(maps: Maps, from: Point, to: Point, truck: Vehi
   return route;
 }
 
-/** Every site, facility and yard call that a truck has left, timed from where it is. No connection is held to route. */
-export async function routeAhead(
-  services: Services,
-  companyId: string,
-  truckId: string,
-): Promise<RouteLeg[]> {
-  const { truck, marker, legs, orders, timezone, now } = await inCompany(
-    services,
-    companyId,
-    async (work) => {
-      const { db, today } = work;
-      // A stop that was started before midnight keeps its own day's route.
-      const { rows } = await currentStopOf(sql`${truckId}`, today).execute(db);
-      const date = (rows[0] as { requestedDate: string } | undefined)?.requestedDate ?? today;
-      return {
-        truck: await db.selectFrom('trucks').selectAll().where('id', '=', truckId).executeTakeFirst(),
-        marker: await db
-          .selectFrom('truckPositions')
-          .selectAll()
-          .where('truckId', '=', truckId)
-          .executeTakeFirst(),
-        legs: (await truckLegs(work, date, truckId)).get(truckId.toLowerCase()) ?? [],
-        orders: await selectOrders(work)
-          .where('truckId', '=', truckId)
-          .where('requestedDate', '=', date)
-          .execute(),
-        timezone: work.company.timezone,
-        now: work.now,
-      };
-    },
-  );
-  if (!truck) return [];
+type Stop = Pick<OrderRow, 'id' | 'status' | 'requestedDate' | 'window' | 'arrivedAt'> &
+  Record<'address' | 'customerName', string>;
 
-  const ahead = await Promise.all(
-    legs.map(async (leg, at) => {
-      const from = legs[at - 1];
-      const order = leg.kind === 'site' ? orders.find(({ id }) => id === leg.orderId) : undefined;
-      return {
-        ...leg,
-        ...(await (from
-          ? fixedRoute(services.maps, from, leg, truck)
-          : services.maps.route(marker ?? leg, leg, truck))),
-        order: order ? { ...order, address: order.site.address } : null,
-      };
-    }),
+/** A truck, where it is, and what it has left to do. */
+interface Journey extends Vehicle {
+  id: string;
+  marker: (Point & { recordedAt: string }) | null;
+  legs: (Leg & { order: Stop | null })[];
+}
+
+async function readJourneys(work: Work, truckIds: string[]): Promise<Journey[]> {
+  const trucks = await work.db
+    .selectFrom('trucks')
+    .leftJoin('truckPositions', 'truckPositions.truckId', 'trucks.id')
+    .select(['id', 'heightMeters', 'weightKg', 'lat', 'lon', 'recordedAt'])
+    .where('id', 'in', truckIds)
+    .execute();
+  const stops = await work.db
+    .selectFrom('orders')
+    .innerJoin('sites', 'sites.id', 'orders.siteId')
+    .innerJoin('customers', 'customers.id', 'orders.customerId')
+    .select(['orders.id', 'truckId', 'orders.status', 'requestedDate', 'window', 'arrivedAt'])
+    .select(['sites.address', 'customers.name as customerName'])
+    .where('truckId', 'in', truckIds)
+    .where('orders.status', 'in', ON_A_TRUCK)
+    .orderBy('startedAt')
+    .execute();
+  // A stop that was started before midnight keeps its own day's route.
+  const dates = new Map(
+    stops.filter(isUnderWay).map(({ truckId, requestedDate }) => [truckId, requestedDate]),
+  );
+  const days = new Map<string, Map<string, Leg[]>>();
+  for (const date of new Set([work.today, ...dates.values()]))
+    days.set(date, await truckLegs(work, date, truckIds));
+
+  const orders = new Map<string | null, Stop>(stops.map((stop) => [stop.id, stop]));
+  return trucks.map(({ lat, lon, recordedAt, ...truck }) => ({
+    ...truck,
+    marker: recordedAt ? { lat: lat!, lon: lon!, recordedAt } : null,
+    legs: (days.get(dates.get(truck.id) ?? work.today)!.get(truck.id) ?? []).map((leg) => ({
+      ...leg,
+      order: (leg.kind === 'site' && orders.get(leg.orderId)) || null,
+    })),
+  }));
+}
+
+async function timed({ maps, clock }: Services, truck: Journey, timezone: string): Promise<RouteLeg[]> {
+  const { marker, legs } = truck;
+  const routes = await Promise.all(
+    legs.map((leg, at) =>
+      at > 0 ? fixedRoute(maps, legs[at - 1]!, leg, truck) : maps.route(marker ?? leg, leg, truck),
+    ),
   );
   const etas = carryEtas(
-    +now,
-    ahead.map(({ seconds, source, workSeconds, order }) => ({
-      driveSeconds: seconds,
-      source,
+    +clock.now(),
+    legs.map(({ workSeconds, order }, at) => ({
+      driveSeconds: routes[at]!.seconds,
+      source: routes[at]!.source,
       staySeconds: workSeconds,
       // A driver who has set off is not waiting for the window.
-      notBefore: order?.status === 'assigned' ? +windowBounds(order, timezone).opens : undefined,
+      notBefore:
+        order?.status === 'assigned' && order.window === 'pm'
+          ? +windowBounds(order, timezone).opens
+          : undefined,
       arrivedAt: order?.status === 'onSite' ? Date.parse(order.arrivedAt!) : undefined,
     })),
   );
-  const fresh = marker && !isStale(marker.recordedAt, now);
-  return ahead.map((leg, index) => {
+  const fresh = marker && !isStale(marker.recordedAt, clock.now());
+  return legs.map((leg, index) => {
     const { at, source } = etas[index]!;
-    return { ...leg, eta: fresh ? { at: new Date(at).toISOString(), source } : null };
+    return { ...leg, ...routes[index]!, eta: fresh ? { at: new Date(at).toISOString(), source } : null };
   });
+}
+
+/** Every site, facility and yard call that each truck has left, timed from where it is. No connection is held to route. */
+export async function routesAhead(
+  services: Services,
+  companyId: string,
+  truckIds: string[],
+): Promise<Map<string, RouteLeg[]>> {
+  const { journeys, timezone } = await inCompany(services, companyId, async (work) => ({
+    journeys: await readJourneys(work, truckIds),
+    timezone: work.company.timezone,
+  }));
+  const routes = new Map<string, RouteLeg[]>();
+  for (const journey of journeys) routes.set(journey.id, await timed(services, journey, timezone));
+  return routes;
 }

@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@haulyard/core/contract/errors';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import helmet from 'helmet';
 import { observeRequests } from '../operations/metrics';
 import type { Feature } from '../runtime/feature';
 import type { Services } from '../runtime/services';
@@ -27,7 +27,8 @@ export async function createApp(services: Services, features: Feature[]): Promis
   observeRequests(app, services);
 
   const https = config.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Built once. Fastify's plugin for it parses the policy anew with every request.
+  const secure = helmet({
     strictTransportSecurity: https && { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
@@ -42,6 +43,7 @@ export async function createApp(services: Services, features: Feature[]): Promis
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

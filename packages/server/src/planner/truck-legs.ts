@@ -16,7 +16,11 @@ export const STOP_COLUMNS = [
 ] as const;
 
 /** What each truck carries, going by the last stop that it finished on `date`. A truck that is left out carries nothing. */
-export async function truckLoads(work: Work, date: string, truckId?: string): Promise<Map<string, Load>> {
+export async function truckLoads(
+  work: Work,
+  date: string,
+  truckId?: string | string[],
+): Promise<Map<string, Load>> {
   const lastStops = await work.db
     .selectFrom('orders')
     .innerJoin('sites', 'sites.id', 'orders.siteId')
@@ -31,7 +35,7 @@ export async function truckLoads(work: Work, date: string, truckId?: string): Pr
     .distinctOn('orders.truckId')
     .where('requestedDate', '=', date)
     .where('orders.status', 'in', ['completed', 'failed'])
-    .where('orders.truckId', truckId ? '=' : 'is not', truckId ?? null)
+    .where('orders.truckId', truckId ? 'in' : 'is not', truckId ? [truckId].flat() : null)
     .orderBy('orders.truckId')
     .orderBy('endedAt', 'desc')
     .orderBy('sequence', 'desc')
@@ -45,8 +49,12 @@ export async function truckLoads(work: Work, date: string, truckId?: string): Pr
   );
 }
 
-/** The legs that each truck, or one, has left on `date`. A stop under way comes first, wherever it stands in the route. */
-export async function truckLegs(work: Work, date: string, truckId?: string): Promise<Map<string, Leg[]>> {
+/** The legs that each truck, or each that is named, has left on `date`. A stop under way comes first, wherever it stands in the route. */
+export async function truckLegs(
+  work: Work,
+  date: string,
+  truckId?: string | string[],
+): Promise<Map<string, Leg[]>> {
   const loads = await truckLoads(work, date, truckId);
   const facilities = await work.db
     .selectFrom('facilities')
@@ -59,7 +67,7 @@ export async function truckLegs(work: Work, date: string, truckId?: string): Pro
     .select(STOP_COLUMNS)
     .where('requestedDate', '=', date)
     .where('orders.status', 'in', ON_A_TRUCK)
-    .where('orders.truckId', truckId ? '=' : 'is not', truckId ?? null)
+    .where('orders.truckId', truckId ? 'in' : 'is not', truckId ? [truckId].flat() : null)
     .orderBy('sequence')
     .execute();
   stops.sort((a, b) => Number(isUnderWay(b)) - Number(isUnderWay(a)));

@@ -3,11 +3,10 @@ import { dwell } from '@haulyard/core/fleet/arrival';
 import { ETA_EVERY_MS } from '@haulyard/core/fleet/eta';
 import { shownFix } from '@haulyard/core/fleet/fix';
 import { UNDER_WAY } from '@haulyard/core/orders/lifecycle';
-import { enqueue } from '../../jobs/job';
 import { moveOrder } from '../../orders/move-order';
 import { lockOrder } from '../../orders/queries';
 import type { Work } from '../../runtime/work';
-import { refreshEtas } from '../etas';
+import { bookEtaRound } from '../etas';
 import type { Move } from './markers';
 
 /** Only the stop that the driver has started can arrive. */
@@ -33,7 +32,7 @@ export async function askForEtas(work: Work, moves: Move[]): Promise<void> {
   const due = moves.filter(({ stop, etasAskedAt }) => stop && now - (etasAskedAt ?? 0) >= ETA_EVERY_MS);
   if (due.length === 0) return;
   for (const move of due) move.etasAskedAt = now;
-  await enqueue(work, refreshEtas, { truckIds: due.map(({ truckId }) => truckId) });
+  await bookEtaRound(work);
 }
 
 /** The office hears of every truck, and a customer of the one that is under way to them. */
