@@ -1,8 +1,28 @@
-import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
+import { billingSettingsApi, extraItemsApi } from '@haulyard/core/billing/settings-api';
 import { companyApi } from '@haulyard/core/company/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import { choose, dialog, menu, press, test } from './support/billing';
+import { arrive, completeStop, DRIVERS_PHONE, startShift, startStop } from './support/driving';
 import { expect, expectAccessible, PHONE } from './support/test';
+
+test('with 2 t included and $60 a ton, a 3.2 t completion makes an invoice with a $72 overage line @check-07 @billing', async ({
+  books,
+  openAs,
+}) => {
+  await books.assigned({ serviceType: 'pickup' });
+  const driver = await openAs(books.driver, undefined, DRIVERS_PHONE);
+  await startShift(driver);
+  await startStop(driver);
+  await arrive(driver);
+  await completeStop(driver, { collected: '2017', photos: 1, tons: '3.2' });
+
+  const office = await openAs(books.admin, '/billing');
+  await office.getByText('INV-1001').click();
+  await expect(office.getByRole('region', { name: 'Details' })).toContainText(
+    'Overage: 3.2 t, 2 t included1.2 × $60.00$72.00',
+  );
+  await expect(office.getByRole('group', { name: 'Total' })).toContainText('$372.00');
+});
 
 for (const [size, options] of [
   ['wide', {}],
@@ -112,7 +132,7 @@ test('an invoice of free lines is issued, downloaded, credited, and voided into 
   await expect(page.getByRole('group', { name: 'Total' })).toContainText('$150.00');
 });
 
-test("an admin's fees, extra items and a site's tax rate reach the next invoice @billing", async ({
+test("a surcharge, an extra item and a site's tax rate reach a customer's monthly draft @billing", async ({
   books,
   openAs,
 }) => {
@@ -133,4 +153,22 @@ test("an admin's fees, extra items and a site's tax rate reach the next invoice 
   await dialog(page).getByLabel('Price each').fill('15');
   await press(page, 'Save item');
   await expect(page.getByText('$15.00 each')).toBeVisible();
+
+  await page.goto(`/customers/${books.customerId}?tab=sites`);
+  await page.getByRole('button', { name: /actions.*Quarry/i }).click();
+  await page.getByRole('menuitem', { name: 'Tax and billing' }).click();
+  await page.getByRole('checkbox', { name: "Use the company's tax rate" }).click();
+  await press(page, 'City tax (2%)');
+  await press(dialog(page), 'Save');
+  await page.getByRole('tab', { name: 'Billing' }).click();
+  await press(page, 'Change invoicing');
+  await choose(page, 'When to invoice', 'Monthly');
+  await press(dialog(page), 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const extras = (await books.call(extraItemsApi.list, {})).map(({ id }) => ({ itemId: id, quantity: '2' }));
+  await books.call(stopsApi.complete, { id: (await books.assigned({ serviceType: 'delivery' })).id, extras });
+  await expect(page.getByText('Not yet issued')).toBeVisible();
+  await expect(page.getByText('$479.40')).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,4 +1,5 @@
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
+import { STRIPE_KEY } from '../packages/server/src/payments/testing/stripe-stand-in';
 import { dialog, menu, press, test } from './support/billing';
 import { expect, expectAccessible, PHONE } from './support/test';
 
@@ -59,4 +60,56 @@ test('the mailed link pays part of an invoice with no sign-in, until the office 
   await menu(office, 'Revoke pay link');
   await press(dialog(office), 'Revoke');
   await expect(page.getByText('This pay link is no longer active')).toBeVisible();
+});
+
+test('with Stripe a customer pays after a retry and agrees to autopay, and the office refunds @billing', async ({
+  books,
+  openAs,
+  stripe,
+}) => {
+  const office = await openAs(books.admin, '/integrations/stripe');
+  await office.getByLabel('Secret key').fill(STRIPE_KEY);
+  await press(office, 'Connect');
+  await expect(office.getByText('Connected to a sandbox')).toBeVisible();
+  await expectAccessible(office);
+
+  const { id } = await books.issued(50_000);
+  const customer = await openAs(
+    await books.addUser('customer', { customerId: books.customerId }),
+    '/invoices',
+    PHONE,
+  );
+  async function fillInStripesPage() {
+    await customer.waitForURL(`${stripe.url}/**`);
+    stripe.submit(customer.url());
+    await stripe.deliver();
+    await customer.goto(stripe.sessionAt(customer.url()).success_url!);
+  }
+  stripe.faults.down = true;
+  await press(customer, 'Pay $500.00');
+  await expect(customer.getByRole('alert')).toContainText('nothing was charged');
+  expect(await books.invoice(id)).toMatchObject({ status: 'sent' });
+  stripe.faults.down = false;
+  await press(customer, 'Try again');
+  await fillInStripesPage();
+  await expect(customer.getByRole('group', { name: 'Balance due' })).toContainText('$0.00');
+
+  await customer.goto('/my-account');
+  await press(customer, 'Add card or bank');
+  await fillInStripesPage();
+  await customer.getByRole('switch', { name: 'Autopay' }).click();
+  await expect(dialog(customer)).toContainText('Test Hauling to charge my saved payment method');
+  await press(customer, 'I agree');
+  await expect(customer.getByText('Agreed by Test customer')).toBeVisible();
+  await books.issued(30_000);
+  await expect.poll(() => stripe.deliver().then(() => books.balance())).toBe(0);
+
+  await office.goto('/billing?tab=payments');
+  await office.getByText('$300.00').click();
+  await menu(office, 'Refund…');
+  await dialog(office).getByLabel('Amount').fill('100');
+  await dialog(office).getByLabel('Reason').fill('Charged too much');
+  await press(office, 'Send refund');
+  await expect(office.getByRole('region', { name: 'Details' })).toContainText('Part returned');
+  expect([...stripe.refunds.values()]).toMatchObject([{ amount: 10_000 }]);
 });

@@ -1,14 +1,31 @@
 import { AGEING_BANDS, overdueOf } from '@haulyard/core/billing/receivables';
 import { type Debtor, receivablesApi } from '@haulyard/core/billing/receivables-api';
+import { count } from '@haulyard/core/company/format';
+import { sum } from '@haulyard/core/money/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { useApi, useFormat, usePages } from '../api';
+import { useAction, useApi, useFormat, usePages } from '../api';
 import { ExportButton } from '../exports/ExportButton';
-import { type Column, Empty, Menu, QueryView, Spacer, Stack, Stat, Table, Text, useTheme } from '../ui';
+import {
+  Button,
+  type Column,
+  Empty,
+  Menu,
+  QueryView,
+  Row,
+  Spacer,
+  Stat,
+  Table,
+  Text,
+  toast,
+  useTheme,
+} from '../ui';
 import { Figure } from './Figure';
-import { useReminder } from './mailing';
+import { useMailedToast, useReminder } from './mailing';
 import { StatementDialog } from './StatementDialog';
 import { Strip } from './Strip';
+
+const FIGURE_WIDTH = 112;
 
 export function Receivables(): ReactNode {
   const { money } = useFormat();
@@ -17,7 +34,7 @@ export function Receivables(): ReactNode {
   const [statementFor, setStatementFor] = useState<string>();
   const bands = AGEING_BANDS.map(({ key, name }): Column<Debtor> => ({
     title: name,
-    width: 124,
+    width: FIGURE_WIDTH,
     align: 'right',
     cell: ({ ageing }) => (ageing[key] ? money(ageing[key]) : <Text muted>—</Text>),
     sortBy: ({ ageing }) => ageing[key],
@@ -44,7 +61,7 @@ export function Receivables(): ReactNode {
               ...bands,
               {
                 title: 'Balance',
-                width: 124,
+                width: FIGURE_WIDTH,
                 align: 'right',
                 cell: ({ balance }) => <Figure amount={balance} />,
                 sortBy: ({ balance }) => balance,
@@ -79,6 +96,7 @@ export function Receivables(): ReactNode {
           />
         )}
       </QueryView>
+      {debtors.data?.length ? <ColumnSums /> : null}
       {statementFor ? (
         <StatementDialog customerId={statementFor} onClose={() => setStatementFor(undefined)} />
       ) : null}
@@ -90,27 +108,67 @@ function Totals(): ReactNode {
   const { money } = useFormat();
   const { wide } = useTheme();
   const { data } = useApi(receivablesApi.overview, {});
+  const mailed = useMailedToast('statement run');
+  const sendAll = useAction(receivablesApi.sendStatements, {
+    confirm: {
+      title: 'Mail a statement to everyone who owes you?',
+      message: 'Each runs from the start of last month to today.',
+      action: 'Mail statements',
+    },
+    onDone: ({ withoutEmail }) =>
+      toast(
+        withoutEmail > 0
+          ? `${mailed}. Left out ${count(withoutEmail, 'customer')} with no billing email`
+          : mailed,
+      ),
+  });
   if (!data) return null;
   const { ageing, credit } = data;
   const overdue = overdueOf(ageing);
+  const unpaid = ageing.current + overdue;
   return (
     <Strip gap={32} padding={16}>
-      <Stat label="Unpaid" value={money(ageing.current + overdue)} />
+      <Stat label="Unpaid" value={money(unpaid)} />
       <Stat label="Overdue" value={money(overdue)} tone={overdue > 0 ? 'red' : undefined} />
-      <Spacer />
-      {wide &&
-        [
-          ...AGEING_BANDS.map(({ key, name }) => ({ name, amount: ageing[key] })),
-          { name: 'Credit held', amount: credit },
-        ].map(({ name, amount }) => (
-          <Stack key={name} gap={2} align="flex-end">
-            <Text variant="caption" muted>
-              {name}
-            </Text>
-            <Text weight="medium">{money(amount)}</Text>
-          </Stack>
-        ))}
-      <ExportButton list="receivables" />
+      {credit > 0 && <Stat label="Credit held" value={money(credit)} />}
+      {wide && <Spacer />}
+      <Row>
+        {unpaid > 0 && (
+          <Button
+            title="Mail all statements"
+            loading={sendAll.pending}
+            onPress={() => void sendAll.run({})}
+          />
+        )}
+        <ExportButton list="receivables" />
+      </Row>
     </Strip>
+  );
+}
+
+/** The sums of the table's columns, beneath them. */
+function ColumnSums(): ReactNode {
+  const { money } = useFormat();
+  const { wide, control, gutter, colors } = useTheme();
+  const { data } = useApi(receivablesApi.overview, {});
+  if (!data || !wide) return null;
+  const bands = AGEING_BANDS.map(({ key }) => data.ageing[key]);
+  const frame = {
+    height: 40,
+    paddingLeft: gutter,
+    paddingRight: gutter + control,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  };
+  return (
+    <Row gap={0} style={frame}>
+      <Text weight="semibold">All customers</Text>
+      <Spacer />
+      {[...bands, sum(bands) - data.credit].map((amount, column) => (
+        <Text key={column} weight="semibold" align="right" style={{ width: FIGURE_WIDTH }}>
+          {money(amount)}
+        </Text>
+      ))}
+    </Row>
   );
 }

@@ -48,7 +48,11 @@ export function ReviewList(): ReactNode {
               </Stack>
               <Button
                 kind="main"
-                title={`Issue ${chosen.length} ${ticked.length > 0 ? 'selected' : 'ready'}`}
+                title={
+                  chosen.length > 0
+                    ? `Issue ${chosen.length} ${ticked.length > 0 ? 'selected' : 'ready'}`
+                    : 'Issue selected'
+                }
                 disabled={chosen.length === 0}
                 loading={issue.pending}
                 onPress={() => void issueChosen()}

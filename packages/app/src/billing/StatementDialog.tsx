@@ -1,6 +1,5 @@
 import { receivablesApi, StatementRange } from '@haulyard/core/billing/receivables-api';
-import { firstOfMonth } from '@haulyard/core/billing/schedule';
-import { addDays } from '@haulyard/core/calendar/dates';
+import { usualStatementPeriod } from '@haulyard/core/billing/schedule';
 import type { ReactNode } from 'react';
 import { call, useAction, useMe, useToday } from '../api';
 import { saveFile } from '../files';
@@ -22,7 +21,7 @@ export function StatementDialog({
     onDone: onClose,
   });
   const form = useForm(StatementRange, {
-    values: { customerId, from: firstOfMonth(addDays(firstOfMonth(today), -1)), to: today },
+    values: { customerId, ...usualStatementPeriod(today) },
     guard: false,
     onSubmit: (range) =>
       saveFile(call(receivablesApi.statement, range), `Statement ${range.to}.pdf`).then(onClose),

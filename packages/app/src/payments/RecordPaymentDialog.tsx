@@ -44,6 +44,9 @@ export function RecordPaymentDialog({ customerId: given, invoice, onClose }: Rec
   const owedOn = (id: string): number => balances.get(id) ?? 0;
   const inOrder = [...new Set([...tickedIds, ...balances.keys()])].map((id) => ({ id, amount: owedOn(id) }));
   const shares = new Map(spread(amount, inOrder).map((share) => [share.id, share.amount]));
+  const listed = [...(unpaid ?? [])].sort(
+    (a, b) => Number(b.id === invoice?.id) - Number(a.id === invoice?.id),
+  );
   const credit = amount - sum([...shares.values()]);
 
   function tick(id: string, on: boolean): void {
@@ -87,7 +90,7 @@ export function RecordPaymentDialog({ customerId: given, invoice, onClose }: Rec
       {unpaid && unpaid.length > 0 && (
         <Stack gap={4}>
           <Text muted>It pays the invoices that you tick, and then the oldest.</Text>
-          {unpaid.map(({ id, number, balance, dueDate }) => (
+          {listed.map(({ id, number, balance, dueDate }) => (
             <Row key={id}>
               <Stack grow>
                 <Checkbox

@@ -9,5 +9,6 @@ export const AlertKind = z.enum([
   'heldReport',
   'stopFailed',
   'recurringStopped',
+  'paymentProblem',
 ]);
 export type AlertKind = z.infer<typeof AlertKind>;

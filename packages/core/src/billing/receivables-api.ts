@@ -81,6 +81,14 @@ export const receivablesApi = {
     input: StatementRange,
     output: Nothing,
   }),
+  sendStatements: endpoint({
+    method: 'POST',
+    path: '/api/billing/statements',
+    summary: 'Mail everyone who owes money their statement, from the start of last month',
+    access: OFFICE,
+    input: Nothing,
+    output: z.object({ queued: z.int(), withoutEmail: z.int() }),
+  }),
   remind: endpoint({
     method: 'POST',
     path: '/api/customers/:customerId/reminder',

@@ -15,6 +15,15 @@ export function firstOfMonth(date: string): string {
   return `${date.slice(0, 8)}01`;
 }
 
+export function lastMonthEnd(today: string): string {
+  return addDays(firstOfMonth(today), -1);
+}
+
+/** What a statement covers unless other dates are chosen. */
+export function usualStatementPeriod(today: string): { from: string; to: string } {
+  return { from: firstOfMonth(lastMonthEnd(today)), to: today };
+}
+
 /** The day on which work done on `date` is invoiced, or null for at once. */
 export function invoiceDay(schedule: Schedule, date: string): string | null {
   if (schedule === 'eachOrder') return null;

@@ -1,5 +1,5 @@
 import { LONG_RENTAL_DAYS } from '@haulyard/core/billing/rent';
-import { firstOfMonth } from '@haulyard/core/billing/schedule';
+import { firstOfMonth, lastMonthEnd } from '@haulyard/core/billing/schedule';
 import { addDays, momentAt } from '@haulyard/core/calendar/dates';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database/tables';
@@ -51,10 +51,8 @@ export async function runBilling(transact: Transact): Promise<void> {
     throw new AggregateError(failures.slice(0, 5), `${failures.length} accounts could not be billed`);
 }
 
-const lastMonthEnd = ({ today }: Work): string => addDays(firstOfMonth(today), -1);
-
 function longRentals(work: Work): SelectQueryBuilder<Database, 'rentals', object> {
-  const monthEnd = lastMonthEnd(work);
+  const monthEnd = lastMonthEnd(work.today);
   return work.db
     .selectFrom('rentals')
     .where('status', '=', 'active')
@@ -75,7 +73,7 @@ async function chargeMonthsRent(work: Work, customerId: string): Promise<void> {
   await lockAccounts(work, customerId);
   const drafts = new Set<string>();
   for (const rental of await longRentals(work).selectAll().where('customerId', '=', customerId).execute())
-    for (const id of await chargeRent(work, rental, lastMonthEnd(work))) drafts.add(id);
+    for (const id of await chargeRent(work, rental, lastMonthEnd(work.today))) drafts.add(id);
   for (const id of drafts) await advanceDraft(work, { id, customerId });
 }
 

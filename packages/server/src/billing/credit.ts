@@ -10,7 +10,7 @@ import { sum } from '@haulyard/core/money/money';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 import { allocate, applyCredit } from './allocations';
-import { mailInvoice } from './documents/mail-documents';
+import { mailInvoice } from './documents/mail-invoice';
 import { addLines, type NewInvoiceLine, startDraft } from './drafts';
 import { originOf } from './edit-draft';
 import { enterInBooks } from './issue';

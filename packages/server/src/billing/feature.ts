@@ -8,7 +8,8 @@ import { billingRun } from './billing-run';
 import { setPreferences, setSiteBilling, updateBillingSettings } from './change-settings';
 import { creditLines, writeOff } from './credit';
 import { invoicePdf } from './documents/invoice-pdf';
-import { mailInvoicePdf, sendInvoice, sendStatement } from './documents/mail-documents';
+import { mailInvoicePdf, sendInvoice } from './documents/mail-invoice';
+import { mailStatement, sendAllStatements, sendStatement } from './documents/mail-statement';
 import { statementPdf } from './documents/statement-pdf';
 import { earningsOf } from './earnings';
 import { createDraft, decideReview, editDraft, removeDraft } from './edit-draft';
@@ -53,6 +54,7 @@ export const billing: Feature = {
     route(receivablesApi.ledger, listLedger),
     openRoute(receivablesApi.statement, ({ asCaller }, range) => statementPdf(asCaller, range)),
     route(receivablesApi.sendStatement, sendStatement),
+    route(receivablesApi.sendStatements, sendAllStatements),
     route(receivablesApi.remind, remindNow),
 
     route(billingSettingsApi.get, billingSettings),
@@ -70,6 +72,6 @@ export const billing: Feature = {
     route(extraItemsApi.save, saveExtraItem),
     route(extraItemsApi.archive, archiveExtraItem),
   ],
-  jobs: [retaxDrafts, mailInvoicePdf],
+  jobs: [retaxDrafts, mailInvoicePdf, mailStatement],
   schedules: [billingRun],
 };

@@ -5,7 +5,7 @@ import { nextNumber } from '../database/counters';
 import { autopay } from '../payments/charge-saved-method';
 import type { Work } from '../runtime/work';
 import { applyCredit } from './allocations';
-import { mailInvoice } from './documents/mail-documents';
+import { mailInvoice } from './documents/mail-invoice';
 import { deleteDraft, type Draft, type DraftRef, refreshDraft, startDraft } from './drafts';
 import { post } from './ledger';
 import { billedCustomer } from './queries';

@@ -6,7 +6,7 @@ import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
 import { applyCredit, release } from './allocations';
-import { mailInvoice } from './documents/mail-documents';
+import { mailInvoice } from './documents/mail-invoice';
 import { addLines, refreshDraft, startDraft } from './drafts';
 import { originOf } from './edit-draft';
 import { lockInvoice, post } from './ledger';

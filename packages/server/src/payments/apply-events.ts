@@ -1,9 +1,11 @@
 import { invalid } from '@haulyard/core/contract/errors';
 import { Id } from '@haulyard/core/contract/fields';
 import { advances, type ProviderName } from '@haulyard/core/payments/payment';
+import { resolveAlert } from '../alerts/alerts';
 import { accountChanged } from '../billing/ledger';
 import type { Exchange } from '../http/route';
 import type { Work } from '../runtime/work';
+import { alertOffice } from './alert-office';
 import { mailOutcome } from './mail-outcome';
 import type { PaymentEvent, ProviderEvent, ReturnEvent } from './provider';
 import { providerNamed } from './providers';
@@ -61,6 +63,13 @@ export async function movePayment(
   accountChanged(work, payment.customerId);
   if (status === 'confirmed') await confirmPayment(work, moved);
   if (status === 'confirmed' || status === 'failed') await mailOutcome(work, moved);
+  if (payment.status === 'failed') await resolveAlert(work, 'paymentProblem', payment.id);
+  if (status === 'failed' && payment.source === 'stripe')
+    await alertOffice(work, moved, {
+      what: 'Payment failed',
+      amount: moved.amount,
+      reason: moved.failure ?? '',
+    });
 }
 
 async function applyReturn(work: Work, payment: PaymentRow, event: ReturnEvent): Promise<void> {

@@ -1,10 +1,12 @@
 import { formatFor } from '@haulyard/core/company/format';
 import { conflict } from '@haulyard/core/contract/errors';
 import { paymentLabel, returnAdvances, returnName, type ReturnStatus } from '@haulyard/core/payments/payment';
+import { resolveAlert } from '../alerts/alerts';
 import { audit } from '../audit/audit';
 import { applyCredit, release } from '../billing/allocations';
 import { accountChanged, post } from '../billing/ledger';
 import type { Work } from '../runtime/work';
+import { alertOffice } from './alert-office';
 import { lockPayment } from './queries';
 import type { PaymentRow, ReturnRow } from './tables';
 
@@ -29,6 +31,9 @@ export async function moveReturn(work: Work, before: ReturnRow, status: ReturnSt
     status === 'done' ? Math.min(before.amount, payment.amount - payment.returned) : before.amount;
   await work.db.updateTable('paymentReturns').set({ status, amount }).where('id', '=', before.id).execute();
   accountChanged(work, customerId);
+  if (status === (before.kind === 'dispute' ? 'done' : 'undone'))
+    await alertOffice(work, payment, { ...before, what: returnName({ ...before, status }) });
+  else if (status === 'undone') await resolveAlert(work, 'paymentProblem', paymentId);
   const leaving = status === 'done' ? amount : before.status === 'done' ? -amount : 0;
   if (leaving === 0) return;
 

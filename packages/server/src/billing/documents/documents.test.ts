@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import { billingSettingsApi, taxRatesApi } from '@haulyard/core/billing/settings-api';
+import { customersApi } from '@haulyard/core/customers/api';
 import { filesApi } from '@haulyard/core/files/api';
 import { mailApi } from '@haulyard/core/mail/api';
 import { onlinePaymentsApi } from '@haulyard/core/payments/online-api';
@@ -80,6 +81,18 @@ test('the customer is told of a credit note and of a void, and is mailed a state
     'Invoice INV-1001 from Test Hauling is void',
     'Your statement from Test Hauling',
   ]);
+});
+
+test('a statement run reaches everyone who owes money, and counts those who have no address', async () => {
+  const books = await haulerWithBooks(server);
+  await books.addCustomer('Owes nothing');
+  await books.issued(50_000);
+  await books.issued(100, { customerId: (await books.call(customersApi.create, { name: 'No email' })).id });
+  expect(await books.call(receivablesApi.sendStatements, {})).toEqual({ queued: 1, withoutEmail: 1 });
+  await server.runJobs();
+  expect(papersMailed(books).map(({ text }) => text)).toContainEqual(
+    expect.stringMatching(/Feb 1, 2027[^]*balance of \$500/),
+  );
 });
 
 test('$140 with taxes of 5% and 9.975% is $160.97 on the invoice, its PDF, the payment page and the statement', async () => {

@@ -56,15 +56,21 @@ export async function invoicePdf(transact: Transact, id: string): Promise<Paper>
   });
 }
 
-function factsOf(invoice: InvoiceDetail, { date }: Format): Fact[] {
+function factsOf(invoice: InvoiceDetail, { date, money }: Format): Fact[] {
   const { status, issuedOn, dueDate, total, closedBy } = invoice;
   const stamp = status === 'void' ? 'Void' : status === 'paid' && total > 0 && !closedBy ? 'Paid' : '';
   return [
-    { label: 'Bill to', value: invoice.billTo, grow: 2.4 },
+    { label: 'Bill to', value: invoice.billTo, grow: 2.1 },
     { label: 'Date', value: issuedOn ? date(issuedOn) : 'Not issued' },
     { label: 'Due', value: dueDate ? date(dueDate) : '', style: STRONG },
     { label: 'Against', value: invoice.against?.number ?? '' },
     { label: 'PO number', value: invoice.poNumber },
+    {
+      label: 'Amount due',
+      value: invoice.balance > 0 ? money(invoice.balance) : '',
+      style: STRONG,
+      grow: 1.1,
+    },
     { label: 'Status', value: stamp, style: { ...STRONG, color: status === 'void' ? INK.red : INK.green } },
   ];
 }
@@ -100,7 +106,7 @@ function drawTickets(pdf: Pdf, tickets: PrintedTicket[], photos: Picture[]): voi
     pdf,
     [
       { title: 'Order', width: 78 },
-      { title: 'Ticket', width: 80 },
+      { title: 'Ticket', width: 110 },
       { title: 'Facility' },
       { title: 'Material' },
       { title: 'Net weight', width: 70, align: 'right' },
@@ -125,11 +131,11 @@ async function ticketsOf({ db, company }: Work, { lines }: InvoiceDetail): Promi
     .where(sql<boolean>`order_id = any(${[...numbers.keys()]}::uuid[])`)
     .orderBy('tippedAt')
     .execute();
-  return tickets.map(({ orderId, number, disposalSite, material, netKg, photoId }) => {
+  return tickets.map(({ orderId, number, disposalSite, material, netKg, photoId, version }) => {
     const tons = formatFor(company).tons(toTons(netKg, company.tonUnit));
     const order = String(numbers.get(orderId));
     return {
-      cells: [order, number, disposalSite, material, tons],
+      cells: [order, version > 1 ? `${number} (corrected)`.trim() : number, disposalSite, material, tons],
       photoId,
       caption: `Order ${order} · ${tons}`,
     };

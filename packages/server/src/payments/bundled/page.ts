@@ -55,7 +55,7 @@ async function howToPay(work: Work, payment: PaymentRow): Promise<string> {
 <form method="post"><fieldset><legend>How did you pay?</legend>
 <label><input type="radio" name="method" value="transfer" checked>${methodName('transfer', company.country)}</label>
 <label><input type="radio" name="method" value="cheque">${methodName('cheque', company.country)}</label></fieldset>
-<div><label for="reference">Its number or reference (optional)</label>
+<div><label for="reference">Reference (optional)</label>
 <input id="reference" name="reference" maxlength="${MAX_REFERENCE}"></div>
 <button>I have sent the payment</button></form>
 ${work.services.demo ? '<p>In this demo, a pretend bank confirms the payment after a moment.</p>' : ''}`;

@@ -1,3 +1,4 @@
+import { alertsApi } from '@haulyard/core/alerts/api';
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { mailApi } from '@haulyard/core/mail/api';
 import { paymentsApi } from '@haulyard/core/payments/api';
@@ -133,6 +134,9 @@ test('a dispute reopens the invoice, whatever is repeated, and winning it pays t
   const events = stripe.outbox.splice(0);
   await stripe.deliver([...events, ...events]);
   expect(await paid.invoice(paid.invoiceId)).toMatchObject({ status: 'sent', balance: 50_000 });
+  expect((await paid.call(alertsApi.list, {})).items).toMatchObject([
+    { title: 'Disputed: $500.00, Acme Roofing' },
+  ]);
   dispute.win();
   await stripe.deliver([...stripe.outbox.splice(0), ...events]);
   expect(await paid.invoice(paid.invoiceId)).toMatchObject({ status: 'paid' });

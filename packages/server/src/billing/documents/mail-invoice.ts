@@ -3,7 +3,6 @@ import { invoiceTitle } from '@haulyard/core/billing/invoice';
 import { formatFor } from '@haulyard/core/company/format';
 import { conflict, invalid } from '@haulyard/core/contract/errors';
 import { audit } from '../../audit/audit';
-import { storeFile } from '../../files/files';
 import { enqueue, type Job } from '../../jobs/job';
 import type { Letter } from '../../mail/letter';
 import { sendMail } from '../../mail/send-mail';
@@ -15,10 +14,7 @@ import { payLinkOf } from '../pay-links';
 import { billedCustomer } from '../queries';
 import type { InvoiceRow } from '../tables';
 import { invoicePdf } from './invoice-pdf';
-import type { Paper } from './paper';
-import { statementPdf, type StatementRange } from './statement-pdf';
-
-export const NO_EMAIL = 'This customer has no billing email.';
+import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './paper';
 
 /** Mails an issued invoice or credit note, unless there is nobody to mail it to. */
 export async function mailInvoice(
@@ -30,7 +26,7 @@ export async function mailInvoice(
   if (!to) return null;
   // With no mail server no PDF is made for nobody. Should the mail go out later, its link leads to one.
   if (work.services.mailer)
-    await enqueue(work, mailInvoicePdf, { id, to, fileId: randomUUID() }, { queue: 'invoice mail' });
+    await enqueue(work, mailInvoicePdf, { id, to, fileId: randomUUID() }, ONE_AT_A_TIME);
   else await writeInvoiceMail(work, id, to);
   return to;
 }
@@ -52,23 +48,11 @@ export const mailInvoicePdf: Job<{ id: string; to: string; fileId: string }> = {
     // At the last attempt the mail goes with its link alone, rather than not at all.
     const paper = lastAttempt ? null : await invoicePdf(transact, id);
     await transact(async (work) => {
-      const isDone = await work.db
-        .selectFrom('files')
-        .select('id')
-        .where('id', '=', fileId)
-        .executeTakeFirst();
-      if (!isDone) await writeInvoiceMail(work, id, to, paper ? await attach(work, paper, fileId) : []);
+      if (!(await isAttached(work, fileId)))
+        await writeInvoiceMail(work, id, to, paper ? await attach(work, paper, fileId) : []);
     });
   },
 };
-
-async function attach(
-  work: Work,
-  { body, contentType, filename }: Paper,
-  id?: string,
-): Promise<Letter['attachments']> {
-  return [{ filename, fileId: await storeFile(work, body, { id, contentType }) }];
-}
 
 function standingOf(work: Work, { status, total, balance, dueDate, processing }: ListedInvoice): string {
   const { money, date } = formatFor(work.company);
@@ -101,24 +85,5 @@ async function writeInvoiceMail(
       url: await payLinkOf(work, id),
     },
     attachments,
-  });
-}
-
-export async function sendStatement(work: Work, range: StatementRange): Promise<void> {
-  const { id, billingEmail } = await billedCustomer(work, range.customerId);
-  if (!billingEmail) throw conflict(NO_EMAIL);
-  const { date, money } = formatFor(work.company);
-  const paper = await statementPdf((operation) => operation(work), range);
-  await sendMail(work, {
-    to: [billingEmail],
-    aboutId: id,
-    subject: `Your statement from ${work.company.name}`,
-    paragraphs: [
-      `Your statement for ${date(range.from)} to ${date(range.to)} is attached.`,
-      paper.closing < 0
-        ? `It ends ${money(-paper.closing)} in credit.`
-        : `It ends with a balance of ${money(paper.closing)}.`,
-    ],
-    attachments: await attach(work, paper),
   });
 }
