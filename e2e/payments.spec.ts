@@ -94,7 +94,7 @@ test('with Stripe a customer pays after a retry and agrees to autopay, and the o
   await fillInStripesPage();
   await expect(customer.getByRole('group', { name: 'Balance due' })).toContainText('$0.00');
 
-  await customer.goto('/my-account');
+  await customer.goto('/invoices');
   await press(customer, 'Add card or bank');
   await fillInStripesPage();
   await customer.getByRole('switch', { name: 'Autopay' }).click();

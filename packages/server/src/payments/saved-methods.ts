@@ -35,7 +35,7 @@ export async function openSetupPage(
 ): Promise<{ url: string }> {
   const { processor, request } = await asCaller(async (work) => {
     const { id, name, billingEmail: email } = await billedCustomer(work, customerId);
-    const back = work.actor.role === 'customer' ? '/my-account' : `/customers/${id}?tab=billing`;
+    const back = work.actor.role === 'customer' ? '/invoices' : `/customers/${id}?tab=billing`;
     return {
       processor: await processorOf(work),
       request: {
