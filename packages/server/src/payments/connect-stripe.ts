@@ -28,6 +28,7 @@ export async function connectStripe(
   { asCaller, services }: Exchange,
   keys: ParsedInputOf<typeof providersApi.connectStripe>,
 ): Promise<ProviderStatus> {
+  if (services.demo) throw conflict('The demo reaches no real account. Its pretend bank takes the payments.');
   const before = await asCaller(stripeAccountOf);
   const { stripeWebhookUrl } = await asCaller(providerStatus);
   const { openStripeAccount } = await loadStripe();

@@ -6,6 +6,7 @@ import { enqueue } from '../jobs/job';
 import type { Work } from '../runtime/work';
 import { applyEvent } from './apply-events';
 import { movingMoney } from './move-money';
+import { takesCards } from './providers';
 import { lockPayment } from './queries';
 import { addReturn, moveReturn } from './returns';
 import type { PaymentRow, ReturnRow } from './tables';
@@ -16,6 +17,8 @@ export async function refundPayment(
 ): Promise<void> {
   const payment = await lockPayment(work, id);
   if (payment.status !== 'confirmed') throw conflict('Only a received payment can be refunded.');
+  if (payment.source === 'stripe' && !(await takesCards(work)))
+    throw conflict('This payment came through Stripe. Connect Stripe again to refund it.');
   const { money } = formatFor(work.company);
   const underWay = await work.db
     .selectFrom('paymentReturns')
