@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** A truck's lane by its name, or "Unassigned" or "Left over". */
+/** A truck's lane by its name, or "Unassigned". */
 export const lane = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 export const card = (page: Page, text: string) => page.getByRole('group').getByRole('link', { name: text });

@@ -4,7 +4,7 @@ import { facilitiesApi } from '@haulyard/core/facilities/api';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
-import { useApi, useMe } from '../api';
+import { useApi, useDebounced, useMe } from '../api';
 import { usePositions } from '../fleet/usePositions';
 import { type MapLine, type MapMarker, MapView } from '../maps';
 import { go } from '../navigation';
@@ -30,8 +30,8 @@ export function BoardMap({ filter, isLate, ...props }: BoardMapProps): ReactNode
   const { today } = useSetting();
   const desk = useDesk();
   const board = useDeferredValue(props.board);
-  const markedId = useStore(desk.marked);
-  const selected = useStore(desk.selected);
+  const markedId = useDebounced(useStore(desk.marked), 100);
+  const selected = useDeferredValue(useStore(desk.selected));
   const followedId = useStore(desk.followed);
   const followed = board.lanes.find(({ truckId }) => truckId === followedId);
   const { positions } = usePositions();
@@ -60,8 +60,10 @@ export function BoardMap({ filter, isLate, ...props }: BoardMapProps): ReactNode
   );
 
   const stops = useMemo(() => {
+    // While the whole fleet is shown at work, what it has completed is only clutter.
+    const busy = !alone && lanes.some((lane) => !lane.stops.every(isFinished));
     const markerOf = (stop: BoardStop, place?: number): MapMarker | [] =>
-      filter && !filter(stop)
+      (filter ? !filter(stop) : busy && stop.status === 'completed' && stop.id !== markedId)
         ? []
         : {
             id: stop.id,
@@ -76,7 +78,7 @@ export function BoardMap({ filter, isLate, ...props }: BoardMapProps): ReactNode
       ...[...board.leftovers, ...board.unassigned].flatMap((stop) => markerOf(stop)),
       ...lanes.flatMap((lane) => lane.stops.flatMap((stop, at) => markerOf(stop, at + 1))),
     ];
-  }, [board, lanes, filter, isLate, markedId, selected]);
+  }, [board, lanes, alone, filter, isLate, markedId, selected]);
 
   const markers = useMemo(() => {
     const trucks = (board.date === today ? lanes : []).flatMap(({ truckId: id, name }): MapMarker | [] => {

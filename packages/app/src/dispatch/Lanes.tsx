@@ -72,7 +72,7 @@ export function Lanes({ board, filter, isLate, hidesCompleted }: LanesProps): Re
           ListEmptyComponent={<Empty title="No stops match" message="Change the filter to see the rest." />}
           initialNumToRender={wide ? 4 : 2}
           maxToRenderPerBatch={2}
-          windowSize={5}
+          windowSize={3}
           onScrollToIndexFailed={({ index, averageItemLength }) => scrollTo(index * averageItemLength)}
           contentContainerStyle={styles.content}
           {...scrolling}

@@ -1,40 +1,16 @@
 import type { BoardStop } from '@haulyard/core/dispatch/board';
-import { STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
-import { jobName, type ServiceType } from '@haulyard/core/orders/service';
+import { jobName } from '@haulyard/core/orders/service';
 import Check from 'lucide-react-native/icons/check';
-import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { STATUS_TONES } from '../orders/StatusBadge';
-import { StopPreview } from '../planner/PreviewNotes';
-import { Icon, makeStyles, Menu, RADIUS, Text, type Tone, Touchable, useTheme } from '../ui';
+import { Icon, makeStyles, Menu, RADIUS, Text, Touchable, useTheme } from '../ui';
 import { CARD_GAP } from './Band';
 import { useDesk, useFact } from './desk';
 import { listIn } from './drag/dragger';
 import { isMovable, type Neighbours, stopMenu } from './menus';
-import { type Setting, useSetting } from './setting';
-
-const SERVICES: Record<ServiceType, string> = {
-  delivery: 'DELIVERY',
-  swap: 'SWAP',
-  pickup: 'PICKUP',
-  dumpAndReturn: 'D&R',
-};
-const WINDOWS = { am: 'AM', pm: 'PM', any: 'Any' };
-
-/** The one thing that a dispatcher most needs to know about a stop. */
-function newsOf(stop: BoardStop, late: boolean, { format, date, today }: Setting): [string, Tone?] {
-  const { status, etaAt, arrivedAt, endedAt } = stop;
-  const moment = endedAt ?? arrivedAt ?? etaAt;
-  const timed = (word: string): string => (moment ? `${word} ${format.time(moment)}` : word);
-  if (stop.heldReport) return ['Needs review', 'amber'];
-  if (stop.requestedDate < date)
-    return [`${status === 'failed' ? 'Failed' : 'Due'} · ${format.day(stop.requestedDate, today)}`, 'red'];
-  if (late) return [etaAt ? timed('Late ·') : 'Late', 'red'];
-  if (stop.creditHold && !endedAt) return ['Credit hold', 'amber'];
-  if (status === 'assigned') return [etaAt ? timed('ETA') : STATUS_NAMES.assigned];
-  return [timed(STATUS_NAMES[status]), STATUS_TONES[status]];
-}
+import { useSetting } from './setting';
+import { StopSummary } from './StopSummary';
 
 interface StopCardProps extends Neighbours {
   stop: BoardStop;
@@ -73,7 +49,6 @@ export const StopCard = memo(function StopCard({
     (drag) => !!last && drag?.over?.truckId === truckId && !drag.over.beforeId,
   );
 
-  const [news, tone] = newsOf(stop, late, setting);
   const done = status === 'completed';
   const active = status === 'enRoute' || status === 'onSite';
   return (
@@ -90,44 +65,7 @@ export const StopCard = memo(function StopCard({
       ]}
     >
       <Tick {...{ stop, place, movable, selected }} />
-      <Touchable
-        fade
-        to={`/orders/${id}`}
-        onHoverIn={() => dragger.drag.get() || desk.marked.set(id)}
-        onHoverOut={() => desk.marked.set(null)}
-        style={styles.body}
-      >
-        <Text variant="caption" weight="semibold" muted={done} lines={1} style={styles.job}>
-          {SERVICES[stop.serviceType]} {stop.size} yd
-        </Text>
-        <Text weight="medium" muted={done} lines={1} style={styles.customer}>
-          {stop.customerName}
-        </Text>
-        <Text variant="caption" muted lines={1}>
-          {stop.address.replace(/,[^,\d]*$/, '')}
-        </Text>
-        <StopPreview id={id} />
-        <View style={styles.news}>
-          <Text variant="caption" weight="medium" muted tone={tone} lines={1}>
-            {news}
-          </Text>
-          {stop.pinned && !stop.endedAt && (
-            <View role="img" aria-label="Pinned" style={styles.pin}>
-              <Icon icon={Pin} size={12} />
-            </View>
-          )}
-          {!stop.endedAt && stop.requestedDate === setting.date && (
-            <Text
-              variant="caption"
-              weight={stop.window === 'any' ? 'regular' : 'semibold'}
-              muted={stop.window === 'any'}
-              style={styles.window}
-            >
-              {WINDOWS[stop.window]}
-            </Text>
-          )}
-        </View>
-      </Touchable>
+      <StopSummary {...{ stop, late }} />
       <View style={styles.menu}>
         <Menu
           size="small"
@@ -190,19 +128,6 @@ const useStyles = makeStyles(({ colors, tones, wide }) => {
     marked: { borderColor: colors.muted },
     selected: { borderColor: tones.blue.text, backgroundColor: tones.blue.fill },
     lifted: { opacity: 0.4 },
-    body: wide
-      ? { paddingHorizontal: 8, paddingVertical: 6, borderRadius: RADIUS }
-      : { paddingHorizontal: 44, paddingVertical: 8, borderRadius: RADIUS },
-    job: wide ? { marginLeft: 22, marginRight: 14 } : {},
-    customer: wide ? { marginTop: 2, lineHeight: 18 } : {},
-    news: {
-      flexDirection: 'row',
-      justifyContent: 'space-between',
-      gap: wide ? 4 : 8,
-      ...(!wide && { position: 'absolute', top: 8, right: 12, maxWidth: '52%' }),
-    },
-    pin: { marginLeft: 'auto', alignSelf: 'center' },
-    window: { flexShrink: 0 },
     tick: {
       position: 'absolute',
       zIndex: 1,

@@ -1,4 +1,4 @@
-import type { Board, BoardStop } from '@haulyard/core/dispatch/board';
+import type { Board } from '@haulyard/core/dispatch/board';
 import type { StopTest } from '@haulyard/core/dispatch/problems';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -17,7 +17,7 @@ interface Tests {
   isLate: StopTest;
 }
 
-/** The orders that have no truck. They stay at the top while the lanes scroll. */
+/** The orders with no truck for this day, leftovers included. They stay at the top while the lanes scroll. */
 export function Waiting({ board, ...tests }: { board: Board } & Tests): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ScrollViewInstance>(null);
@@ -26,59 +26,55 @@ export function Waiting({ board, ...tests }: { board: Board } & Tests): ReactNod
   return (
     <View ref={frame} style={styles.strip}>
       <ScrollView ref={scroller} {...scrolling}>
-        <Pile title="Unassigned" stops={board.unassigned} {...tests} />
-        {board.leftovers.length > 0 && <Pile leftOver title="Left over" stops={board.leftovers} {...tests} />}
+        <Pile board={board} {...tests} />
       </ScrollView>
     </View>
   );
 }
 
-/** A pile draws this many cards until it is asked for the rest. */
+/** The pile draws this many cards until it is asked for the rest. */
 const FIRST_CARDS = 40;
 
-interface PileProps extends Tests {
-  title: string;
-  stops: BoardStop[];
-  leftOver?: boolean;
-}
-
-function Pile({ title, stops, leftOver = false, filter, isLate }: PileProps): ReactNode {
+function Pile({ board: { unassigned, leftovers }, filter, isLate }: { board: Board } & Tests): ReactNode {
   const { wide } = useTheme();
   const desk = useDesk();
   const setting = useSetting();
   const [limit, setLimit] = useState(FIRST_CARDS);
-  const targeted = useFact(desk.dragger.drag, (drag) => !leftOver && drag?.over?.truckId === null);
+  const targeted = useFact(desk.dragger.drag, (drag) => drag?.over?.truckId === null);
+  const stops = [...unassigned, ...leftovers];
   const shown = filter ? stops.filter(filter) : stops;
   const movable = shown.filter((stop) => isMovable(stop, setting));
+  const leftOver = leftovers.length > 0 && (
+    <Text variant="caption" tone="red">
+      {leftovers.length} left over
+    </Text>
+  );
   const head = (
     <>
       <Row gap={6} style={{ minHeight: wide ? 26 : 44 }}>
         <Text weight="semibold" level={2}>
-          {title}
+          Unassigned
         </Text>
         <Text weight="medium" muted>
           {stops.length}
         </Text>
+        {!wide && leftOver}
         <Spacer />
         {!wide && shown.length > 0 && (
           <IconButton
             icon={limit > 0 ? ChevronUp : ChevronDown}
-            label={`${limit > 0 ? 'Fold' : 'Unfold'} ${title}`}
+            label={limit > 0 ? 'Fold these away' : 'Unfold these'}
             onPress={() => setLimit(limit > 0 ? 0 : FIRST_CARDS)}
           />
         )}
-        <Menu size="small" label={`Actions for ${title}`} items={waitingMenu(desk, setting, movable)} />
+        <Menu size="small" label="Actions for Unassigned" items={waitingMenu(desk, setting, movable)} />
       </Row>
-      {leftOver && wide && (
-        <Text variant="caption" muted>
-          From earlier days
-        </Text>
-      )}
+      {wide && leftOver}
     </>
   );
   const note = stops.length === 0 ? 'Nothing is waiting for a truck' : shown.length === 0 && 'No matches';
   return (
-    <Band label={title} {...{ head, targeted, note }}>
+    <Band label="Unassigned" {...{ head, targeted, note }}>
       {shown.slice(0, limit).map((stop) => (
         <StopCard key={stop.id} stop={stop} truckId={null} late={isLate(stop)} />
       ))}

@@ -109,16 +109,26 @@ export function laneMenu(desk: Desk, { locked, date }: Setting, { truckId, stops
 
 export function waitingMenu(desk: Desk, { date }: Setting, stops: BoardStop[]): Items {
   const ids = stops.map(({ id }) => id);
-  const leftOver = stops.some(({ requestedDate }) => requestedDate < date);
-  const orderIds = leftOver ? [] : stops.filter(({ status }) => status === 'requested').map(({ id }) => id);
-  const confirmAll = (): void =>
-    void call(ordersApi.schedule, { orderIds, requestedDate: date }).then(
-      () => toast(`${count(orderIds.length, 'order')} scheduled`),
+  const leftovers = stops.filter(({ requestedDate }) => requestedDate < date);
+  const requests = stops.filter(
+    ({ requestedDate, status }) => requestedDate === date && status === 'requested',
+  );
+  const schedule = (orders: BoardStop[]): void =>
+    void call(ordersApi.schedule, { orderIds: orders.map(({ id }) => id), requestedDate: date }).then(
+      () => toast(`${count(orders.length, 'order')} scheduled for this day`),
       toastError,
     );
   return [
     ids.length > 0 && { label: 'Select all', icon: ListChecks, onPress: () => desk.selected.set(ids) },
-    leftOver && { label: 'Move all to this day', icon: Calendar, onPress: () => desk.move(ids, NO_TRUCK) },
-    orderIds.length > 0 && { label: 'Confirm the requested dates', icon: CalendarCheck, onPress: confirmAll },
+    leftovers.length > 0 && {
+      label: 'Move leftovers to this day',
+      icon: Calendar,
+      onPress: () => schedule(leftovers),
+    },
+    requests.length > 0 && {
+      label: 'Confirm the requested dates',
+      icon: CalendarCheck,
+      onPress: () => schedule(requests),
+    },
   ];
 }

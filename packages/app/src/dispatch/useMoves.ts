@@ -2,7 +2,6 @@ import { count } from '@haulyard/core/company/format';
 import { dispatchApi } from '@haulyard/core/dispatch/api';
 import { allStops, type Board, type BoardStop } from '@haulyard/core/dispatch/board';
 import { changesFor, reversed, type RouteChange, type Spot, withRoutes } from '@haulyard/core/dispatch/moves';
-import { ordersApi } from '@haulyard/core/orders/api';
 import { jobName } from '@haulyard/core/orders/service';
 import { isUnderWay } from '@haulyard/core/planner/legs';
 import { useQueryClient } from '@tanstack/react-query';
@@ -57,7 +56,8 @@ export function useMoves(desk: Desk, saved: Board): Board {
       if (refusal) throw new Error(refusal);
       const started = arriving.find((stop) => isUnderWay(stop) && stop.requestedDate === date);
       if (started && !(await confirmTakingOff(started))) return;
-      desk.selected.set(desk.selected.get().filter((id) => !ids.includes(id)));
+      if (desk.selected.get().includes(ids[0]!))
+        desk.selected.set(desk.selected.get().filter((id) => !ids.includes(id)));
 
       const changes = changesFor(board, ids, spot);
       const outcome = !lane
@@ -65,11 +65,6 @@ export function useMoves(desk: Desk, saved: Board): Board {
         : `${arriving.length > 0 ? 'assigned to' : 'moved on'} ${lane.name}`;
       const undo = { label: 'Undo', onPress: () => save(reversed(changes), () => toast('Undone')) };
       if (changes.length > 0) save(changes, () => toast(`${nameOf(stops)} ${outcome}`, { action: undo }));
-
-      const leftovers = lane ? [] : stops.filter((stop) => board.leftovers.includes(stop));
-      if (leftovers.length === 0) return;
-      await call(ordersApi.schedule, { orderIds: leftovers.map(({ id }) => id), requestedDate: date });
-      toast(`${nameOf(leftovers)} moved to this day`);
     }
 
     desk.mover.set((ids, spot) => void move(ids, spot).catch(toastError));

@@ -38,10 +38,14 @@ export function useProblems(board: Board | undefined, date: string): Problems {
       count: stops.filter(test).length,
     });
     return {
-      unassigned: problem('Unassigned', 'amber', ({ status }) => UNASSIGNED.includes(status)),
+      unassigned: problem(
+        'Unassigned',
+        'amber',
+        (stop) => UNASSIGNED.includes(stop.status) || stop.requestedDate < date,
+      ),
       late: problem('Late', 'red', isLate),
       stale: { ...problem('Stale', 'amber', ({ id }) => stranded.has(id)), count: silent.length },
       review: problem('Needs review', 'amber', needsReview),
     };
-  }, [board, silentIds, isLate]);
+  }, [board, date, silentIds, isLate]);
 }
