@@ -21,7 +21,7 @@ test('a new admin signs up, and Orders, Fleet and Billing are empty @check-01', 
   const states = {
     Orders: 'No orders yet — create your first order',
     Fleet: 'No trucks — add a truck',
-    Billing: 'No invoices yet',
+    Billing: 'Connect accounting to sync invoices',
   };
   for (const [name, words] of Object.entries(states)) {
     await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();

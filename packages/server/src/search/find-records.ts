@@ -1,39 +1,21 @@
 import { HitKind } from '@haulyard/core/search/api';
 import { sql } from 'kysely';
 import type { Work } from '../runtime/work';
+import { wordHits } from './matching';
 
 export interface Found {
   kind: HitKind;
   id: string;
 }
 
-const MAX_WORDS = 8;
 const HITS_OF_A_KIND = 6;
-/** Counting further would not change which word is worth starting from. */
-const COMMON = 1000;
 
-/**
- * The records that have a word starting with each word typed. It reads the index under the rarest of them, so the time
- * follows the number of hits and not the number of records. Whole words come first, and then newer records.
- */
+/** Whole words come first, and then newer records. */
 async function withWords({ db }: Work, typed: string): Promise<Found[]> {
-  const startsWithIt = sql`record_table = kind and word >= start and word < start || chr(1114111)`;
   const { rows } = await sql<Found>`
-    with typed as materialized (select (words_in(${typed}))[:${sql.lit(MAX_WORDS)}] as starts)
     select kind, record_id as id
-    from typed, unnest(${HitKind.options}::text[]) with ordinality as kinds (kind, place),
-      lateral (
-        select start from unnest(starts) as start
-        order by case when cardinality(starts) > 1 then
-          (select count(*) from (select from search_words where ${startsWithIt} order by word limit ${COMMON}) as counted)
-        end, length(start) desc
-        limit 1
-      ) as rarest,
-      lateral (
-        select record_id, word, position from search_words
-        where ${startsWithIt} and all_words like all (array(select '% ' || unnest(starts) || '%'))
-        order by word, position desc limit ${HITS_OF_A_KIND * 2}
-      ) as hits
+    from unnest(${HitKind.options}::text[]) with ordinality as kinds (kind, place),
+      ${wordHits(sql.ref('kind'), typed, HITS_OF_A_KIND * 2)}
     order by word <> start, place, word, position desc`.execute(db);
   return rows;
 }
