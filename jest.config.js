@@ -19,7 +19,7 @@ const phone = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/e2e/native'],
   transform: {
-    'packages/server/': swc,
+    'packages/server/|e2e/support/': swc,
     '\\.(m?js|tsx?)$': [
       'babel-jest',
       { configFile: './packages/app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] },

@@ -1,5 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { hasSeaweed, offerSeaweed } from './e2e/support/seaweed';
+
+if (!process.env.TEST_WORKER_INDEX) await offerSeaweed();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -7,6 +10,7 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   workers: Math.min(4, Math.max(1, availableParallelism() - 1)),
+  projects: [{ name: 'alone' }, ...(hasSeaweed() ? [{ name: '@cluster', grep: /@check-/ }] : [])],
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

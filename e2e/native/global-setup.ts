@@ -1,4 +1,4 @@
-import { startDemo } from '../support/demo';
+import { startDemo } from '../support/servers';
 
 export default async function setUp() {
   globalThis.demo = await startDemo();

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import {
@@ -8,10 +5,10 @@ import {
   type TwilioStandIn,
 } from '../../packages/server/src/notices/testing/twilio-stand-in';
 import { startStripe, type StripeStandIn } from '../../packages/server/src/payments/testing/stripe-stand-in';
-import { type RunningServer, spawnServer } from '../../packages/server/src/testing/command';
 import { type Hauler, stockedHauler } from '../../packages/server/src/testing/hauler';
 import { type Mailbox, startMailbox } from '../../packages/server/src/testing/mailbox';
 import { chromiumOptions } from './chromium';
+import { startAlone, startCluster } from './servers';
 
 export { expect };
 
@@ -42,7 +39,7 @@ interface PerWorker {
   /** Override it with `test.extend` to point the server at a stand-in. */
   serverVariables: Record<string, string>;
   /** The built `haulyard start`, on its own data folder and PostgreSQL. */
-  server: RunningServer & { dataFolder: string };
+  server: { url: string; dataFolder: string };
 }
 
 export async function signIn(page: Page, { email, password }: Credentials) {
@@ -77,18 +74,14 @@ export const test = base.extend<PerTest, PerWorker>({
   twilio: [({}, use) => lend(startTwilioStandIn(), use), { scope: 'worker' }],
   serverVariables: [async ({}, use) => use({}), { scope: 'worker' }],
   server: [
-    async ({ mailbox, stripe, twilio, serverVariables }, use) => {
-      const dataFolder = await mkdtemp(join(tmpdir(), 'haulyard-e2e-'));
-      const server = await spawnServer({
-        HAULYARD_DATA: dataFolder,
+    ({ mailbox, stripe, twilio, serverVariables }, use, { project }) => {
+      const variables = {
         SMTP_URL: mailbox.url,
         STRIPE_API_URL: stripe.url,
         TWILIO_API_URL: twilio.url,
         ...serverVariables,
-      });
-      await use({ ...server, dataFolder });
-      await server.stop();
-      await rm(dataFolder, { recursive: true, force: true });
+      };
+      return lend((project.name === '@cluster' ? startCluster : startAlone)(variables), use);
     },
     { scope: 'worker', timeout: 180_000 },
   ],

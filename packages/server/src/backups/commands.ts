@@ -5,8 +5,9 @@ import * as tar from 'tar';
 import { pendingMigrations } from '../database/migrate';
 import { readConfig } from '../runtime/config';
 import { lockDataFolder, makeDataFolder } from '../runtime/data-folder';
-import { createTeardown, openStorage, type Teardown } from '../runtime/open-services';
+import { openStorage } from '../runtime/open-services';
 import { messageOf, OperatorError } from '../runtime/operator-error';
+import { createTeardown, type Teardown } from '../runtime/teardown';
 import { proveBackup, restore } from './restore';
 import { type Manifest, sizeOf, writeSnapshot } from './snapshot';
 

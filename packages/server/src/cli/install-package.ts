@@ -27,7 +27,7 @@ function commandsFor({ apt, brew, conda }: PackageNames): string[][] {
   }
   if (brew && has('brew')) return [['brew', 'install', ...brew]];
   if (conda && has('micromamba'))
-    return [['micromamba', 'create', '-y', '-p', TOOLS_FOLDER, '-c', 'conda-forge', conda]];
+    return [['micromamba', 'create', '-y', '-p', join(TOOLS_FOLDER, conda), '-c', 'conda-forge', conda]];
   return [];
 }
 

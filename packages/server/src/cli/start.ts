@@ -44,8 +44,8 @@ export async function worker(): Promise<void> {
 
 export async function start({ jobs }: { jobs: boolean }): Promise<void> {
   const config = readConfig();
-  const { services } = await runServer(config, { jobs });
-  console.log(`Haulyard is running at ${services.publicUrl}`);
+  const { url } = await runServer(config, { jobs });
+  console.log(`Haulyard is running at ${url}${config.publicUrl ? ` for ${config.publicUrl}` : ''}`);
   if (!config.openSignUp) {
     console.log(
       `Set-up code for a new company${isPrivateServer(config) ? ', when signing up through a proxy' : ''}: ${setupCode(services)}`,

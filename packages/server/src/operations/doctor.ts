@@ -5,9 +5,10 @@ import { pendingMigrations } from '../database/migrate';
 import { smtpMailer } from '../mail/mailer';
 import { openMaps } from '../maps/maps';
 import { type Config, readConfig } from '../runtime/config';
-import { createTeardown, openStorage } from '../runtime/open-services';
+import { openStorage } from '../runtime/open-services';
 import { messageOf, OperatorError } from '../runtime/operator-error';
 import type { Storage } from '../runtime/services';
+import { createTeardown } from '../runtime/teardown';
 import { liveProcesses } from './presence';
 
 /** A check that throws has failed. */

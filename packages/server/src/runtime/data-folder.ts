@@ -4,7 +4,7 @@ import lockfile from 'proper-lockfile';
 import type { Stop } from './feature';
 import { messageOf, OperatorError } from './operator-error';
 
-const STALE_MS = 10_000;
+const STALE_MS = 5000;
 
 export async function makeDataFolder(folder: string): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error: unknown) => {

@@ -10,28 +10,10 @@ import { openLog } from '../operations/log';
 import { openHub } from '../realtime/hub';
 import type { Config } from './config';
 import { makeDataFolder } from './data-folder';
-import type { Stop } from './feature';
 import { repeat } from './repeat';
 import { createSecrets, keptSecret } from './secrets';
 import type { Clock, Services, Storage } from './services';
-
-/** Collects what must be stopped, to stop it in reverse. */
-export interface Teardown {
-  add(stop: Stop): void;
-  run: Stop;
-}
-
-export function createTeardown(): Teardown {
-  const stops: Stop[] = [];
-  return {
-    add: (stop) => void stops.unshift(stop),
-    async run() {
-      const failures: unknown[] = [];
-      for (const stop of stops.splice(0)) await stop().catch((error: unknown) => failures.push(error));
-      if (failures.length > 0) throw failures[0];
-    },
-  };
-}
+import { createTeardown, type Teardown } from './teardown';
 
 export interface ServiceOptions {
   clock?: Clock;

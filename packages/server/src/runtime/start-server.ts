@@ -8,9 +8,10 @@ import { announceProcess } from '../operations/presence';
 import type { Config } from './config';
 import { lockDataFolder, makeDataFolder } from './data-folder';
 import type { Stop } from './feature';
-import { createTeardown, openServices, type ServiceOptions } from './open-services';
+import { openServices, type ServiceOptions } from './open-services';
 import { messageOf, OperatorError } from './operator-error';
 import type { Services } from './services';
+import { createTeardown } from './teardown';
 
 export interface Server {
   /** The address it listens on, which may differ from the public one. */

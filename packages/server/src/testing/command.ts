@@ -4,7 +4,8 @@ import { createInterface } from 'node:readline';
 import { shipped } from '../paths';
 import type { Variables } from '../runtime/config';
 
-export const HAULYARD = shipped('packages/server/dist/haulyard.js');
+/** The checkout's build, unless HAULYARD_COMMAND names an installed one. */
+export const HAULYARD = process.env.HAULYARD_COMMAND ?? shipped('packages/server/dist/haulyard.js');
 
 // Nothing of the developer's own settings reaches the command.
 const environment = (variables: Variables) => ({

@@ -6,7 +6,7 @@ import type { Role } from '@haulyard/core/accounts/roles';
 import { demoVariables } from '../demo/command';
 import { DEMO_USERS } from '../demo/people';
 import { seedSample } from '../demo/seed';
-import { createTeardown } from '../runtime/open-services';
+import { createTeardown } from '../runtime/teardown';
 import { type Person, signedIn } from './hauler';
 import { startTestServer } from './server';
 
