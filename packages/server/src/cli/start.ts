@@ -44,7 +44,7 @@ export async function worker(): Promise<void> {
 
 export async function start({ jobs }: { jobs: boolean }): Promise<void> {
   const config = readConfig();
-  const { url } = await runServer(config, { jobs });
+  const { url, services } = await runServer(config, { jobs });
   console.log(`Haulyard is running at ${url}${config.publicUrl ? ` for ${config.publicUrl}` : ''}`);
   if (!config.openSignUp) {
     console.log(
