@@ -50,19 +50,15 @@ test('an awkward file is remapped, corrected and answered, and its unknown addre
   const page = await openAs(hauler.admin, '/import');
   const orders = (service: string) =>
     lines('Who;Address;Service;Size;Date', `Acme Roofing;Lot 14, Phase 2;${service};20;03/04/2099`);
-  async function chooseCustomerColumn() {
-    await page.getByRole('combobox', { name: 'Customer' }).click();
-    await page.getByRole('option', { name: 'Who' }).click();
-  }
   await choose(page, 'Choose file of orders', orders('Teleport'));
-  await chooseCustomerColumn();
+  await page.getByRole('combobox', { name: 'Customer' }).click();
+  await page.getByRole('option', { name: 'Who' }).click();
   await expect(page.getByText('Row 2, Service')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
   await expectAccessible(page);
 
   await choose(page, 'Another file', orders('Drop off'));
-  await expect(page.getByText('No column is headed “Customer”')).toBeVisible();
-  await chooseCustomerColumn();
+  await expect(page.getByText('Who, Address, Service, Size, Date')).toBeVisible();
   await page.getByRole('radio', { name: 'Day first' }).click();
   await expect(page.getByRole('row', { name: /Delivery 20 yd/ })).toContainText('Apr 3, 2099');
   await page.getByRole('button', { name: 'Import 1 order' }).click();

@@ -45,21 +45,29 @@ export function ColumnChoices({ kind, report, settings, onChange }: SettingsProp
   ];
   function choose(field: string, column: number): void {
     setOpened(true);
+    const forHeadings = report.headings.map(({ heading }) => heading).join();
     // A column holds one field, so whichever had it gives it up.
     const freed = report.columns
       .filter((other) => other.column === column)
       .map((other) => ({ ...other, column: null }));
     const choices = [
-      ...(settings.columns ?? []),
+      ...((settings.forHeadings === forHeadings && settings.columns) || []),
       ...freed,
       { field, column: column === LEFT_OUT ? null : column },
     ];
-    onChange({ columns: [...new Map(choices.map((choice) => [choice.field, choice])).values()] });
+    onChange({
+      forHeadings,
+      columns: [...new Map(choices.map((choice) => [choice.field, choice])).values()],
+    });
   }
   const pairs = fields.flatMap((_, at) => (at % 2 === 0 ? [fields.slice(at, at + 2)] : []));
 
   return (
-    <Section title="Columns" description="For each field, the column of your file that holds it.">
+    <Section
+      title="Columns"
+      description="For each field, the column of your file that holds it."
+      actions={opened && <Button size="small" title="Done" onPress={() => setOpened(false)} />}
+    >
       <Card>
         {report.sheets.length > 1 && (
           <SelectField

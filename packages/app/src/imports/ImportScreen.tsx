@@ -1,6 +1,6 @@
 import { type Import, importsApi } from '@haulyard/core/imports/api';
 import { IMPORT_KIND_NAMES } from '@haulyard/core/imports/kinds';
-import { changesIn, isClear } from '@haulyard/core/imports/report';
+import { changesIn, isClear, type Report } from '@haulyard/core/imports/report';
 import type { ImportSettings } from '@haulyard/core/imports/settings';
 import type { ReactNode } from 'react';
 import { useAction, useApi, useFormat } from '../api';
@@ -59,6 +59,7 @@ export function ImportScreen(): ReactNode {
                 ) : (
                   file.status !== 'importing' && (
                     <>
+                      <FirstProblem {...report.problems} />
                       <ColumnChoices {...file} report={report} onChange={change} />
                       <Questions {...file} report={report} onChange={change} />
                     </>
@@ -71,6 +72,21 @@ export function ImportScreen(): ReactNode {
         }
       </QueryView>
     </Page>
+  );
+}
+
+function FirstProblem({ count, first: [problem] }: Report['problems']): ReactNode {
+  return (
+    problem && (
+      <Banner
+        tone="red"
+        title={count === 1 ? 'One problem stops the import' : `${count} problems stop the import`}
+      >
+        {problem.row
+          ? 'The list is below. Correct the file and choose it again, or change the columns.'
+          : problem.message}
+      </Banner>
+    )
   );
 }
 

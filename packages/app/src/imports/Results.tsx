@@ -1,10 +1,16 @@
-import { count } from '@haulyard/core/company/format';
 import type { ImportKind } from '@haulyard/core/imports/kinds';
-import { type Line, placeOf, type Remark, type Report, VERDICT_NAMES } from '@haulyard/core/imports/report';
+import {
+  isClear,
+  type Line,
+  placeOf,
+  type Remark,
+  type Report,
+  VERDICT_NAMES,
+} from '@haulyard/core/imports/report';
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '../api';
 import { go } from '../navigation';
-import { Banner, Card, Columns, List, Stack, Stat, Table, Tabs, Text } from '../ui';
+import { Card, Columns, List, Stack, Stat, Table, Tabs, Text } from '../ui';
 
 const HEADINGS: Record<ImportKind, [title: string, figure: string]> = {
   customers: ['Customer', 'Opening balance'],
@@ -36,11 +42,7 @@ export function Results({ kind, report }: { kind: ImportKind; report: Report }):
 
   return (
     <>
-      {problems.count > 0 ? (
-        <Banner tone="red" title={`${count(problems.count, 'problem')} to fix first`}>
-          Correct the file and choose it again, or change the columns.
-        </Banner>
-      ) : (
+      {isClear(report) &&
         totals.length > 0 && (
           <Card>
             <Columns min={140}>
@@ -49,8 +51,7 @@ export function Results({ kind, report }: { kind: ImportKind; report: Report }):
               ))}
             </Columns>
           </Card>
-        )
-      )}
+        )}
       {notes.count > 0 && (
         <Stack gap={8}>
           <Text variant="heading" level={2}>

@@ -17,6 +17,12 @@ function dateOf(year: string, month: string | number, day: string): string | nul
   return CalendarDate.safeParse(date).success ? date : null;
 }
 
+/** "March 4, 2026", which nobody can take for another day. */
+export function inWords(date: string): string {
+  const [year, month, day] = date.split('-').map(Number);
+  return `${MONTHS[month! - 1]!.replace(/^./, (first) => first.toUpperCase())} ${day}, ${year}`;
+}
+
 /** The calendar date as written, whatever time follows it. Null where the text is no date in this order. */
 export function parseDate(text: string, order: DateOrder): string | null {
   if (text.length > 80) return null;

@@ -28,6 +28,8 @@ export interface ListedCustomer {
   openingBalance: number;
   contacts: ListedContact[];
   sites: ListedSite[];
+  /** The row of each site. */
+  siteRows: CustomerRow[];
 }
 
 /** One of a customer's rows: their own, or a job's. */
@@ -88,6 +90,7 @@ function customerOf(entries: Entry[]): ListedCustomer {
   const billingAddress = rows
     .map((row) => readAddress(row, ['address', 'city', 'state', 'zip'], [name]))
     .find(Boolean);
+  const sites = entries.map((entry) => readSite(entry.row, entry));
 
   return {
     row: first,
@@ -101,7 +104,8 @@ function customerOf(entries: Entry[]): ListedCustomer {
     notes: first.check('notes', CustomerFields.shape.notes, [...notes].filter(Boolean).join('\n')) ?? '',
     openingBalance: balanceOf(entries),
     contacts: [...new Map(contacts.map((contact) => [contactKey(contact), contact])).values()],
-    sites: entries.flatMap((entry) => readSite(entry.row, entry) ?? []),
+    sites: sites.filter((site) => site !== null),
+    siteRows: rows.filter((_, at) => sites[at]),
   };
 }
 

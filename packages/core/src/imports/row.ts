@@ -4,7 +4,7 @@ import { Amount } from '../contract/fields';
 import { toMinor } from '../money/money';
 import { Choices } from './choices';
 import { type Cell, squash } from './columns';
-import { parseDate } from './dates';
+import { inWords, parseDate } from './dates';
 import { parseNumber, splitUnit } from './numbers';
 import type { Remark } from './report';
 import type { Sheet } from './sheet';
@@ -18,6 +18,7 @@ interface Notation<Name extends 'dateOrder' | 'decimalMark'> {
   holds: 'date' | 'number';
   styles: NonNullable<Choices[Name]>[];
   parse(text: string, style: NonNullable<Choices[Name]>): string | null;
+  spell(value: string): string;
 }
 
 const DATES: Notation<'dateOrder'> = {
@@ -25,12 +26,14 @@ const DATES: Notation<'dateOrder'> = {
   holds: 'date',
   styles: Choices.shape.dateOrder.unwrap().options,
   parse: parseDate,
+  spell: inWords,
 };
 const NUMBERS: Notation<'decimalMark'> = {
   choice: 'decimalMark',
   holds: 'number',
   styles: Choices.shape.decimalMark.unwrap().options,
   parse: (text, mark) => parseNumber(splitUnit(text).figure, mark),
+  spell: String,
 };
 
 const quoted = (text: string): string => `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
@@ -140,7 +143,7 @@ export class Row<Name extends string = string> {
   /** A cell that reads two ways follows the rest of the file, or else `isLikely`. Failing those, the person is asked. */
   private read<Choice extends 'dateOrder' | 'decimalMark'>(
     field: Name,
-    { choice, holds, styles, parse }: Notation<Choice>,
+    { choice, holds, styles, parse, spell }: Notation<Choice>,
     isLikely?: (value: string) => boolean,
   ): string | null {
     const text = this.text(field);
@@ -152,7 +155,10 @@ export class Row<Name extends string = string> {
     const style =
       this.sheet.habit(choice, holds, (cell) => styles.filter((each) => parse(cell, each) !== null)) ??
       styles.find((each) => isLikely?.(parse(text, each)!)) ??
-      this.sheet.ask(choice, this.remark(field, `${quoted(text)} could be ${one} or ${other}.`));
+      this.sheet.ask(
+        choice,
+        this.remark(field, `${quoted(text)} could be ${spell(one)} or ${spell(other)}.`),
+      );
     this.sound &&= style !== undefined;
     return style ? parse(text, style) : null;
   }

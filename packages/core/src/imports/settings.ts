@@ -13,6 +13,8 @@ export const ImportSettings = Choices.extend({
     .array(z.object({ field: text(40), column: z.int().min(0).max(MAX_COLUMNS).nullable() }))
     .max(50)
     .optional(),
+  /** Where given, `columns` holds only for a file with just these headings. */
+  forHeadings: z.string().max(20_000).optional(),
   /** The day on which opening balances stood. Today, unless given. */
   balanceDate: CalendarDate.optional(),
   /** Whose ticket list it is. Unless given, the facility at which most of its numbers are found. */

@@ -50,7 +50,8 @@ export class Sheet<Kind extends ImportKind = ImportKind> {
     this.examples = this.headings.map((_, at) => String(body.find((cells) => cells[at])?.[at] ?? ''));
 
     this.columns = recogniseColumns(kind, given);
-    for (const { field, column } of settings.columns ?? []) {
+    const isSameLayout = (settings.forHeadings ?? this.headings.join()) === this.headings.join();
+    for (const { field, column } of (isSameLayout && settings.columns) || []) {
       if (column === null || column >= width) this.columns.delete(field);
       else this.columns.set(field, column);
     }

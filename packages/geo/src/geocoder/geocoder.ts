@@ -156,21 +156,20 @@ export class Geocoder {
       return [{ label: withLocality(entry.name, entry.locality), center: entry.center, precision, score }];
     }
     const houses = this.housesOf(entry);
-    const found = houses
-      .filter(([number]) => numberOf(number) === numberOf(house))
-      .map(([number, lon, lat, town, postcode]): Scored => {
-        const exact = compact(number) === compact(house);
-        // One street may run through several towns, each with its own number 12.
-        const own = termsOf(`${town} ${postcode}`);
-        const agreeing = rest.filter(({ text }) => own.some((term) => term.startsWith(termOf(text)))).length;
-        return {
-          label: this.label(number, entry, town),
-          center: [lon, lat],
-          precision: 'address',
-          score: score + agreeing * 0.1 - (exact ? 0 : 0.3),
-        };
-      });
-    if (houses.some(([number]) => compact(number) === compact(house))) return found;
+    const alike = houses.filter(([number]) => numberOf(number) === numberOf(house));
+    const found = alike.map(([number, lon, lat, town, postcode]): Scored => {
+      const exact = compact(number) === compact(house);
+      // One street may run through several towns, each with its own number 12.
+      const own = termsOf(`${town} ${postcode}`);
+      const agreeing = rest.filter(({ text }) => own.some((term) => term.startsWith(termOf(text)))).length;
+      return {
+        label: this.label(number, entry, town),
+        center: [lon, lat],
+        precision: 'address',
+        score: score + agreeing * 0.1 - (exact ? 0 : 0.3),
+      };
+    });
+    if (alike.some(([number]) => compact(number) === compact(house))) return found;
     // The map lacks this house: keep what was typed, and place it by its neighbours.
     const { center, town } = estimate(numberOf(house), houses) ?? {
       center: entry.center,

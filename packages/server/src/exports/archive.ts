@@ -22,6 +22,7 @@ const NOT_DATA = [
   'idempotency_keys',
   'search_words',
   'imports',
+  'import_files',
   'accounting_sign_ins',
 ];
 const CREDENTIAL_COLUMNS = '^sealed_|_hash$';

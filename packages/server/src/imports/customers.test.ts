@@ -88,19 +88,22 @@ test('one bad cell is named by row and column, and holds back the whole file', a
   );
 });
 
-test('columns with unknown headings are chosen by hand', async () => {
+test('columns with unknown headings are chosen by hand, and remembered for that layout alone', async () => {
   const { preview, bringIn, stored } = await newcomer();
   const file = lines('Saldo;Kunde', '1.250,50;Peña Builders');
   expect((await preview('customers', file)).problems.first[0]!.message).toContain(
     'No column is headed “Customer”',
   );
   await bringIn('customers', file, {
+    forHeadings: 'Saldo,Kunde',
     columns: [
       { field: 'customer', column: 1 },
       { field: 'balance', column: 0 },
     ],
   });
   expect(await stored('invoices')).toMatchObject([{ bill_to: 'Peña Builders', total: 125_050 }]);
+  expect((await preview('customers', file)).counts).toEqual({ unchanged: 1 });
+  expect((await preview('customers', ONLINE_CUSTOMERS)).counts).toEqual({ new: 2, updated: 1 });
 });
 
 test('a failure in the last write leaves none of the earlier ones', async () => {

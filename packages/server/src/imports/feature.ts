@@ -27,9 +27,9 @@ export const imports: Feature = {
     route(importsApi.discard, discardImport),
     route(importsApi.report, async ({ db }, { id }) => {
       const { fullReport } = await db
-        .selectFrom('imports')
+        .selectFrom('importFiles')
         .select('fullReport')
-        .where('id', '=', id)
+        .where('importId', '=', id)
         .executeTakeFirstOrThrow();
       if (!fullReport) throw conflict('This file has not been checked yet.');
       return { body: fullReport, contentType: CSV_CONTENT_TYPE, filename: 'import-report.csv' };

@@ -3,10 +3,11 @@ import { IMPORT_KIND_NAMES, type ImportKind } from '@haulyard/core/imports/kinds
 import type { Outcome } from '@haulyard/core/imports/report';
 import type { ImportSettings } from '@haulyard/core/imports/settings';
 import { Sheet } from '@haulyard/core/imports/sheet';
+import { sql } from 'kysely';
 import { audit } from '../audit/audit';
 import { lock } from '../database/locks';
 import type { Work } from '../runtime/work';
-import type { Planner, Progress } from './plan';
+import { BATCH, type Planner, type Progress } from './plan';
 import { planContainers } from './plan-containers';
 import { planCustomers } from './plan-customers';
 import { planOrders } from './plan-orders';
@@ -54,6 +55,7 @@ export async function importFile<Kind extends ImportKind>(
     for (const [at, step] of steps.entries()) {
       await progress(planning + ((1 - planning) * at) / steps.length);
       await step();
+      if (sheet.rows.length > BATCH) await sql`call analyze_filled_tables()`.execute(work.db);
     }
     await audit(
       work,

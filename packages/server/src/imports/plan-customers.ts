@@ -52,7 +52,14 @@ export const planCustomers: Planner<'customers'> = async (work, sheet, progress)
   const balances: { customerId: string; amount: number }[] = [];
   for (const [at, customer] of listed.entries()) {
     await progress(at / listed.length);
-    const { row, openingBalance, contacts: theirContacts, sites: theirSites, ...details } = customer;
+    const {
+      row,
+      openingBalance,
+      contacts: theirContacts,
+      sites: theirSites,
+      siteRows,
+      ...details
+    } = customer;
     const saved = customers.find(row, customer.name);
     if (!row.sound) continue;
     const customerId = (saved ?? customers.add(details)).id;
@@ -64,7 +71,8 @@ export const planCustomers: Planner<'customers'> = async (work, sheet, progress)
     const opens = openingBalance !== 0 && takesBalance(work, customer, balanceDate, books.get(customerId));
     if (opens) balances.push({ customerId, amount: openingBalance });
     const placed = [];
-    for (const site of theirSites) placed.push(await sites.findOrAdd(row, customerId, site));
+    for (const [nth, site] of theirSites.entries())
+      placed.push(await sites.findOrAdd(siteRows[nth]!, customerId, site));
 
     const waiting = placed.filter(({ waits }) => waits).length;
     const changes = edit || opens || newContacts.length > 0 || placed.some(({ isNew }) => isNew);

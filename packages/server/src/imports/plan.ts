@@ -21,7 +21,7 @@ export type Planner<Kind extends ImportKind> = (
   progress: Progress,
 ) => Promise<Plan>;
 
-const BATCH = 1000;
+export const BATCH = 1000;
 
 export function inBatches<Item>(items: Item[], write: (batch: Item[]) => Promise<unknown>): Step[] {
   return Array.from(

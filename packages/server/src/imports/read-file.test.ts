@@ -94,6 +94,15 @@ test('a date that reads two ways follows the rest of its file, or is asked about
   ]);
 });
 
+test.each([
+  ['Net (lb)', '6480'],
+  ['Net tons', '6.48'],
+])('6,480 under %s is a weight that a truck can carry', async (heading, net) => {
+  expect(
+    (await read('tickets', lines(`Ticket;Date;${heading}`, '1;2026-03-04;6,480'))).records,
+  ).toMatchObject([{ net }]);
+});
+
 test("a workbook's dates and numbers are read as they are", async () => {
   const date = { value: new Date('2026-03-04'), format: 'dd/mm/yyyy' };
   const workbook = await writeXlsx([

@@ -10,13 +10,12 @@ export interface ImportTables {
   imports: CompanyRecord &
     Pick<Import, 'kind' | 'fileName' | 'failure'> &
     Defaulted<Pick<Import, 'status' | 'progress'> & { turn: number }> & {
-      content: Buffer | null;
       heavy: boolean;
       settings: DefaultJson<ImportSettings>;
       report: Json<Report> | null;
-      fullReport: string | null;
       createdAt: Timestamp;
     };
+  importFiles: CompanyRow & { importId: string; content: Buffer | null; fullReport: string | null };
   waitingSites: CompanyRecord & {
     customerId: string;
     label: string;

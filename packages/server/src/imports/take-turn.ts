@@ -72,6 +72,7 @@ export async function takeTurn(services: Services, companyId: string, turn: Turn
 async function checkOrRun(work: Work, turn: Turn, progress: Progress): Promise<void> {
   const { status, content, ...file } = await work.db
     .selectFrom('imports')
+    .innerJoin('importFiles', 'importId', 'id')
     .select(['kind', 'fileName', 'content', 'settings', 'status'])
     .where((eb) => eb.and({ id: turn.id, turn: turn.turn }))
     .where('status', 'in', UNDER_WAY)
@@ -82,10 +83,14 @@ async function checkOrRun(work: Work, turn: Turn, progress: Progress): Promise<v
     progress,
   );
   const isSaved = await save(work, turn, {
-    ...(result.imported ? { status: 'done', content: null } : { status: 'checked' }),
+    status: result.imported ? 'done' : 'checked',
     progress: 1,
     report: JSON.stringify(reportOf(result)),
-    fullReport: fullReportOf(result),
   });
   if (!isSaved) throw new Overtaken();
+  await work.db
+    .updateTable('importFiles')
+    .set({ fullReport: fullReportOf(result), ...(result.imported && { content: null }) })
+    .where('importId', '=', turn.id)
+    .execute();
 }

@@ -4,6 +4,7 @@ import { conflict, invalid } from '@haulyard/core/contract/errors';
 import type { Import, ImportSummary } from '@haulyard/core/imports/api';
 import { isClear } from '@haulyard/core/imports/report';
 import type { ImportSettings } from '@haulyard/core/imports/settings';
+import { sql } from 'kysely';
 import { enqueue, type Job, type Schedule } from '../jobs/job';
 import { workerScript } from '../paths';
 import type { Config } from '../runtime/config';
@@ -54,11 +55,25 @@ export async function uploadImport(
   if (content.length === 0) throw invalid('file', 'The file is empty.');
   // A workbook's size says little about what it unpacks to.
   const heavy = content.length > LIGHT_BYTES || isWorkbook(content);
+  // A corrected file, or next month's, need not have its columns chosen again.
+  const last = await work.db
+    .selectFrom('imports')
+    .select('settings')
+    .where('kind', '=', file.kind)
+    .where(sql<boolean>`settings ? 'forHeadings'`)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const settings = JSON.stringify({
+    columns: last?.settings.columns,
+    forHeadings: last?.settings.forHeadings,
+  });
   const added = await work.db
     .insertInto('imports')
-    .values({ ...file, content, heavy, createdAt: work.now })
+    .values({ ...file, heavy, settings, createdAt: work.now })
     .returning([...SUMMARY, 'turn'])
     .executeTakeFirstOrThrow();
+  await work.db.insertInto('importFiles').values({ importId: added.id, content }).execute();
   await enqueue(work, importJob, { id: added.id, turn: added.turn, heavy, actor: work.actor });
   work.changed('imports', added.id);
   return added;
