@@ -42,16 +42,15 @@ export function Results({ kind, report }: { kind: ImportKind; report: Report }):
 
   return (
     <>
-      {isClear(report) &&
-        totals.length > 0 && (
-          <Card>
-            <Columns min={140}>
-              {totals.map((total) => (
-                <Stat key={total.label} {...total} />
-              ))}
-            </Columns>
-          </Card>
-        )}
+      {isClear(report) && totals.length > 0 && (
+        <Card>
+          <Columns min={140}>
+            {totals.map((total) => (
+              <Stat key={total.label} {...total} />
+            ))}
+          </Columns>
+        </Card>
+      )}
       {notes.count > 0 && (
         <Stack gap={8}>
           <Text variant="heading" level={2}>
