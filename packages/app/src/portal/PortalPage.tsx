@@ -21,7 +21,7 @@ export function PortalPage({ actions, ...page }: PageProps): ReactNode {
       {...(!wide && { leading: <CompanyLogo size={36} />, subtitle: company.name })}
       actions={
         <>
-          <Row gap={wide ? 4 : 0}>
+          <Row gap={wide ? 8 : 0} style={wide && { marginRight: 12 }}>
             <Inbox icon={MessageSquare} label="Messages" to="/messages" unread={messages} />
             <Inbox icon={Bell} label="Notices" to="/notices" unread={notices} />
           </Row>

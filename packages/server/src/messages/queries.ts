@@ -16,12 +16,15 @@ export async function messagesById({ db }: Work, ids: string[]): Promise<Map<str
     .selectFrom('messages')
     .innerJoin('threads', 'threads.id', 'messages.threadId')
     .innerJoin('users', 'users.id', 'messages.senderId')
-    .leftJoin('orders', (join) =>
-      join.on('orders.id', '=', (eb) => eb.fn.coalesce('threads.orderId', 'messages.aboutOrderId')),
-    )
+    // Two joins, since under row-level security one on their coalesce cannot use the index.
+    .leftJoin('orders as stop', 'stop.id', 'threads.orderId')
+    .leftJoin('orders as about', 'about.id', 'messages.aboutOrderId')
     .select(['messages.id', 'threadId', 'threads.kind', 'position', 'senderId', 'body', 'photoId', 'sentAt'])
     .select(['users.name as senderName', 'users.role as senderRole'])
-    .select(['orders.id as orderId', 'orders.number as orderNumber'])
+    .select(({ fn }) => [
+      fn.coalesce('stop.id', 'about.id').as('orderId'),
+      fn.coalesce('stop.number', 'about.number').as('orderNumber'),
+    ])
     .where((eb) => eb('messages.id', '=', eb.fn.any(eb.val(ids))))
     .execute();
   return new Map(
