@@ -37,7 +37,7 @@ test('a dispatcher plans the day, sees what does not fit, accepts and undoes @pl
 
   await page.goto(url);
   await press(page, 'Plan day');
-  await expect(barOf(page).getByRole('group', { name: 'Stops' })).toHaveText('Stops2was 0');
+  await expect(barOf(page).getByRole('group', { name: 'Stops' })).toHaveText('Stops2');
   await expect(cardsOf(page, 'Truck 1')).toHaveText([
     /PICKUP.*Tip at County Landfill.*ETA 7:/,
     /DELIVERY.*Off the map/,

@@ -14,27 +14,30 @@ export function Comparison({ routes }: { routes: ProposedRoute[] }): ReactNode {
     ['seconds', 'Truck time', format.duration, true],
     ['meters', 'Distance', format.distance, true],
     ['yardTrips', 'Yard trips', format.number, true],
-    ['tippingCost', 'Tipping, about', format.money, now.tippingCost + then.tippingCost > 0],
-    ['lateStops', 'Late', format.number, now.lateStops + then.lateStops > 0],
+    ['tippingCost', 'Likely tipping', format.money, wide && now.tippingCost + then.tippingCost > 0],
+    ['lateStops', 'Late', format.number, wide && now.lateStops + then.lateStops > 0],
   ];
   return (
     <Row wrap style={{ columnGap: wide ? 28 : 16, rowGap: 4 }}>
       {figures.map(([name, label, write, shown]) => {
         const same = write(then[name]) === write(now[name]);
-        // More stops take more time, so only like is judged against like.
-        const judged = !same && (now.stops === then.stops || name === 'lateStops');
+        const less = then[name] < now[name];
+        // A figure that only follows the number of stops is neither good news nor bad.
+        const explained = name !== 'lateStops' && (less ? then.stops < now.stops : then.stops > now.stops);
         return (
           shown && (
             <Stack key={name} role="group" aria-label={label} gap={0}>
               <Text variant="caption" muted>
                 {label}
               </Text>
-              <Text weight="semibold" tone={!judged ? undefined : then[name] < now[name] ? 'green' : 'amber'}>
+              <Text weight="semibold" tone={same || explained ? undefined : less ? 'green' : 'amber'}>
                 {write(then[name])}
               </Text>
-              <Text variant="caption" muted>
-                {same ? 'no change' : `was ${write(now[name])}`}
-              </Text>
+              {now.stops > 0 && (
+                <Text variant="caption" muted>
+                  {same ? 'no change' : `was ${write(now[name])}`}
+                </Text>
+              )}
             </Stack>
           )
         );

@@ -21,12 +21,10 @@ export function PlanWarnings(props: PlanWarningsProps): ReactNode {
   const leftOut = proposal.leftOut.length;
   const offMap = [...proposedStops(proposal).values()].filter((stop) => stop.offMap).length;
   const warnings = [
-    leftOut > 0 && `${count(leftOut, 'stop')} did not fit.`,
+    leftOut > 0 && `${count(leftOut, 'stop')} left out.`,
     ...proposal.unusedTrucks,
     offMap > 0 && `Drives are straight-line estimates for ${count(offMap, 'stop')} off the map.`,
-    !plan.truckId &&
-      board.leftovers.length > 0 &&
-      'Left-over stops are planned only once they are moved to this day.',
+    !plan.truckId && board.leftovers.length > 0 && 'Move left-over stops to this day to plan them.',
   ].filter(Boolean);
   if (warnings.length === 0) return null;
   return (
@@ -60,7 +58,7 @@ function LeftOutDialog({
   };
   return (
     <Dialog
-      title={`${count(leftOut.length, 'stop')} did not fit`}
+      title={`${count(leftOut.length, 'stop')} left out`}
       onClose={onClose}
       notice={mayExtend && <Text muted>This plan has the trucks back by {format.time(endsAt)}.</Text>}
       footer={mayExtend && <Button kind="main" title="Plan with an hour more" onPress={extend} />}

@@ -11,6 +11,8 @@ export function StopPreview({ id }: { id: string }): ReactNode {
   if (!preview) return null;
   const planned = preview.stops.get(id);
   const from = preview.movedFrom.get(id);
+  // A card says by itself that its customer is on credit hold.
+  if (preview.board.unassigned.some((stop) => stop.id === id && stop.creditHold && !from)) return null;
   const warning = planned
     ? (planned.missesFacility && 'Facility closed by then') || (planned.offMap && 'Off the map')
     : preview.proposal.leftOut.find(({ orderId }) => orderId === id)?.reason;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { ADMIN, OFFICE } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
-import { CalendarDate, Id, Instant, Nothing, Point, Price, ref } from '../contract/fields';
+import { CalendarDate, Id, Nothing, Point, Price, ref } from '../contract/fields';
 import { TimeOfDay } from '../facilities/api';
 import { NewOrder } from '../orders/api';
-import { Proposal } from './proposal';
+import { Proposal, TimedStop } from './proposal';
 
 export const MAX_OVERTIME_HOURS = 12;
 
@@ -55,16 +55,13 @@ export const JobToFit = NewOrder.pick({
 });
 export type JobToFit = z.infer<typeof JobToFit>;
 
-export const BestSpot = z.object({
+export const BestSpot = TimedStop.pick({ facilityId: true, arrivesAt: true, offMap: true }).extend({
   truckId: Id,
   truckName: z.string(),
   /** Its number in the route, and the stop that would follow it. */
   place: z.int(),
   beforeId: Id.nullable(),
-  facilityId: Id.nullable(),
-  arrivesAt: Instant,
   addedSeconds: z.number(),
-  offMap: z.boolean(),
   /** What is wrong with even this spot: "It makes 1 stop late." */
   drawback: z.string().nullable(),
 });

@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { Id, Instant } from '../contract/fields';
+import { Id } from '../contract/fields';
 import type { Board } from '../dispatch/board';
 import { type RouteChange, withRoutes } from '../dispatch/moves';
+
+/** Unlike an `Instant` it has no last year, since a route may run past the end of the last date. */
+const Forecast = z.iso.datetime();
 
 /** What is left of one route, or of several. */
 export const Totals = z.object({
@@ -28,7 +31,7 @@ export function sumTotals(all: readonly Totals[]): Totals {
 export const TimedStop = z.object({
   orderId: Id,
   facilityId: Id.nullable(),
-  arrivesAt: Instant,
+  arrivesAt: Forecast,
   /** Its site is off the map, so its drives are straight-line estimates. */
   offMap: z.boolean(),
   /** Its load reaches a facility that has shut. */
@@ -36,7 +39,7 @@ export const TimedStop = z.object({
 });
 export type TimedStop = z.infer<typeof TimedStop>;
 
-export const Timetable = z.object({ stops: z.array(TimedStop), totals: Totals, backAt: Instant });
+export const Timetable = z.object({ stops: z.array(TimedStop), totals: Totals, backAt: Forecast });
 export type Timetable = z.infer<typeof Timetable>;
 
 export const ProposedRoute = z.object({
@@ -53,7 +56,7 @@ export const Proposal = z.object({
   /** False where no better plan than the present one was found. */
   improves: z.boolean(),
   /** When the trucks must be back. */
-  endsAt: Instant,
+  endsAt: Forecast,
   leftOut: z.array(z.object({ orderId: Id, reason: z.string(), needsTime: z.boolean() })),
   /** "Truck 3 has no driver." */
   unusedTrucks: z.array(z.string()),

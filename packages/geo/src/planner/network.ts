@@ -75,6 +75,26 @@ export class Network {
     return this.jobs + this.trucks + truck;
   }
 
+  /** Whether the windows of two nodes let one follow the other. */
+  mayFollow(from: number, to: number): boolean {
+    const seconds = this.seconds[from * this.size + to]!;
+    return from !== to && seconds < NEVER && this.opens[from]! + seconds <= this.closes[to]!;
+  }
+
+  /** The jobs that the search has to place: not those that are pinned, or that nothing can lead to or follow. */
+  freeJobs(): number[] {
+    const jobs = [...this.problem.jobs.keys()];
+    const trucks = [...this.problem.trucks.keys()];
+    const sources = [...trucks.map((truck) => this.startOf(truck)), ...jobs];
+    const targets = [...trucks.map((truck) => this.endOf(truck)), ...jobs];
+    return jobs.filter(
+      (job) =>
+        !this.pinRank[job] &&
+        sources.some((from) => this.mayFollow(from, job)) &&
+        targets.some((to) => this.mayFollow(job, to)),
+    );
+  }
+
   private arcs(feeWeight: number): [least: Int32Array, haul: Uint16Array] {
     const { size, problem, arrivals } = this;
     const arcs = new Int32Array(this.hauls.length * size).fill(NEVER);

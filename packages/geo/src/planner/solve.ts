@@ -25,10 +25,7 @@ export function atTime(deadline: number): StopRule {
 /** Picks each job's truck, place in the route and facility: as many jobs as fit, and then at the least cost. */
 export function solve(problem: Problem, { seed, stop }: { seed: number; stop: StopRule }): Plan {
   const network = new Network(makeRoomForPins(problem));
-  const free = [...problem.jobs.keys()].filter(
-    (job) => !network.pinRank[job] && network.hauls[job]!.length > 0,
-  );
-  const next = search(network, free, seed, stop);
+  const next = search(network, network.freeJobs(), seed, stop);
 
   let cost = 0;
   const routes = problem.trucks.flatMap(({ id, start }, truck): PlannedRoute[] => {

@@ -26,7 +26,7 @@ export function typicalDetour({ size, cost }: Network, jobs: number[], random: (
  * arc. `blur` is the difference in seconds that makes an arc e times less likely.
  */
 export function likelySuccessors(network: Network, blur: number): Int16Array {
-  const { jobs, trucks, size, cost, seconds, opens, closes } = network;
+  const { jobs, trucks, size, cost } = network;
   const side = jobs + trucks;
   const nodeOf = (column: number): number => (column < jobs ? column : column + trucks);
   const rows = Array.from({ length: side }, (_, from) => {
@@ -34,8 +34,7 @@ export function likelySuccessors(network: Network, blur: number): Int16Array {
     let least = NEVER;
     for (let column = 0; column < side; column++) {
       const to = nodeOf(column);
-      const usable = to !== from && opens[from]! + seconds[from * size + to]! <= closes[to]!;
-      row[column] = usable ? cost[from * size + to]! : NEVER;
+      row[column] = network.mayFollow(from, to) ? cost[from * size + to]! : NEVER;
       least = Math.min(least, row[column]!);
     }
     for (let column = 0; column < side; column++)

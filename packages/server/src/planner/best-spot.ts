@@ -5,6 +5,7 @@ import type { BestSpot, JobToFit } from '@haulyard/core/planner/api';
 import { readBoard } from '../dispatch/read-board';
 import type { Exchange } from '../http/route';
 import { choicesFor, type Day, type DayStop, type DayTruck, openStops } from './day';
+import { drivesForInserting } from './drives';
 import { compareFaults } from './make-proposal';
 import { readDay } from './read-day';
 import { costOf, missedFacilities, overtimeSeconds, timetableOf } from './timetable';
@@ -33,7 +34,7 @@ export async function bestSpot(
   if (trucks.length === 0) return { spot: null };
 
   const day = { ...whole, trucks, waiting: [stop] };
-  const travel = await measureTravel(services, company.id, day);
+  const travel = await measureTravel(services, company.id, day.vehicle, drivesForInserting(day));
   const spots = trucks.flatMap((truck) => spotsOn(day, travel, truck, stop, formatFor(company)));
   return spots.reduce((best, other) => (compareFaults(other.faults, best.faults) < 0 ? other : best));
 }
@@ -54,15 +55,26 @@ function spotsOn(
       const shut = missedFacilities(after) - missedFacilities(before);
       const late = after.totals.lateStops - before.totals.lateStops;
       const overtime = overtimeSeconds(day, after);
+      const timed = after.stops[underWay.length + at]!;
+      const arrives = Date.parse(timed.arrivesAt);
+      const outOfTurn = stop.turn ? Math.max(0, stop.turn[0] - arrives, arrives - stop.turn[1]) : 0;
       const drawbacks = [
+        outOfTurn > 0 && 'Its container has another stop that day, so check which comes first.',
         shut > 0 && 'A load would reach its facility when it is closed.',
         late > 0 && `${count(late, 'stop')} would be late.`,
         overtime > 0 && `The truck would not be back until ${format.time(after.backAt)}.`,
       ];
       return {
-        faults: [shut, late, overtime, costOf(day, after) - costOf(day, before), Date.parse(after.backAt)],
+        faults: [
+          shut,
+          late,
+          overtime,
+          outOfTurn,
+          costOf(day, after) - costOf(day, before),
+          Date.parse(after.backAt),
+        ],
         spot: {
-          ...after.stops[underWay.length + at]!,
+          ...timed,
           truckId: truck.id,
           truckName: truck.name,
           place: truck.finishedStops + underWay.length + at + 1,

@@ -2,6 +2,7 @@ import type { Point } from '@haulyard/core/contract/fields';
 import type { Window } from '@haulyard/core/orders/window';
 import type { Depot, Leg, Load, RouteStop } from '@haulyard/core/planner/legs';
 import type { Vehicle } from '../maps/maps';
+import type { Turn } from './turns';
 
 /** All that a plan is made from. Times are epoch milliseconds. */
 export interface Day {
@@ -28,6 +29,9 @@ export interface DayStop extends RouteStop {
   creditHold?: boolean;
   /** A dispatcher chose its facility. */
   keepsFacility?: boolean;
+  /** Where its rental has other stops that day. A proposal has the truck wait for it, until `notBefore`. */
+  turn?: Turn;
+  notBefore?: number;
 }
 
 export interface DayTruck {

@@ -30,7 +30,11 @@ export function makeProposal(day: Day, travel: Travel, plan: Plan): Proposal {
   const stops = new Map(openStops(day).map((stop) => [stop.id, stop]));
   const routes = day.trucks.map((truck): ProposedRoute => {
     const planned = plan.routes.find((route) => route.truck === truck.id)?.stops ?? [];
-    const toDo = planned.map(({ job, tip = null }) => ({ ...stops.get(job)!, facilityId: tip }));
+    const toDo = planned.map(({ job, tip = null }) => ({
+      ...stops.get(job)!,
+      facilityId: tip,
+      notBefore: stops.get(job)!.turn?.[0],
+    }));
     return {
       truckId: truck.id,
       was: truck.listed,

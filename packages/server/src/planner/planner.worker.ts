@@ -1,6 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Job, Plan, Problem } from '@haulyard/geo/planner/problem';
 import { afterIterations, atTime, solve } from '@haulyard/geo/planner/solve';
+import type { Task } from './pose-problem';
 
 const ITERATIONS_A_JOB = 200;
 /** A very large day, or a slow server, stops by the clock. */
@@ -26,17 +27,22 @@ function search(problem: Problem, from: number, to: number): Plan {
 }
 
 /** A morning stop that cannot be reached by noon is better done late than not at all. */
-function withLateStops(problem: Problem, plan: Plan): Plan {
-  const missed = new Set(
-    plan.unplanned.filter(({ reason }) => reason === 'window' || reason === 'full').map(({ job }) => job),
+function planFor({ problem, mayBeLate }: Task): Plan {
+  const first = search(problem, 0, FIRST_TRY);
+  const missed = first.unplanned.filter(
+    ({ job, reason }) => mayBeLate.has(job) && (reason === 'window' || reason === 'full'),
   );
-  const mayBeLate = ({ id, window }: Job): boolean => missed.has(id) && window[1] < Infinity;
-  if (!problem.jobs.some(mayBeLate)) return plan;
+  if (missed.length === 0) return first;
+  const late = new Set(missed.map(({ job }) => job));
   const jobs = problem.jobs.map((job): Job =>
-    mayBeLate(job) ? { ...job, window: [job.window[0], Infinity] } : job,
+    late.has(job.id) ? { ...job, window: [job.window[0], Infinity] } : job,
   );
   const second = search({ ...problem, jobs }, FIRST_TRY, 1);
-  return second.unplanned.length < plan.unplanned.length ? second : plan;
+
+  const weights = new Map(jobs.map(({ id, truck }) => [id, truck ? jobs.length : 1]));
+  const loss = ({ unplanned }: Plan): number =>
+    unplanned.reduce((sum, { job }) => sum + weights.get(job)!, 0);
+  return loss(second) < loss(first) ? second : first;
 }
 
-parentPort!.postMessage(withLateStops(workerData as Problem, search(workerData as Problem, 0, FIRST_TRY)));
+parentPort!.postMessage(planFor(workerData as Task));

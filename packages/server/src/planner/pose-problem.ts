@@ -1,16 +1,24 @@
+import type { Window } from '@haulyard/core/orders/window';
 import { loadAfter } from '@haulyard/core/planner/legs';
 import { type Job, NOTHING, type Problem, type Span, type Truck } from '@haulyard/geo/planner/problem';
-import { choicesFor, type Day, type DayStop, type DayTruck, worthInSeconds } from './day';
+import { choicesFor, type Day, type DayStop, type DayTruck, openStops, worthInSeconds } from './day';
 import { freeAt } from './timetable';
 import type { Travel } from './travel-times';
+import type { Turn } from './turns';
 
 /** ETAs are rounded up to the minute, and noon itself is late. */
 const LAST_MINUTE_MS = 60_000;
 
 const span = (from: number, until: number): Span => [from / 1000, until / 1000];
 
+export interface Task {
+  problem: Problem;
+  /** The morning stops that no other stop has to wait for. */
+  mayBeLate: Set<string>;
+}
+
 /** The day in the solver's terms. What is under way is left out: each truck starts where and when that leaves it. */
-export function poseProblem(day: Day, travel: Travel): Problem {
+export function poseProblem(day: Day, travel: Travel): Task {
   const { depot, noon } = day;
   const yard = travel.indexOf(depot.yard);
 
@@ -30,10 +38,10 @@ export function poseProblem(day: Day, travel: Travel): Problem {
   }
 
   const morningIsOver = day.trucks.every(({ readyAt }) => readyAt >= noon);
-  const windows = {
-    am: span(0, morningIsOver ? Infinity : noon - LAST_MINUTE_MS),
-    pm: span(noon, Infinity),
-    any: span(0, Infinity),
+  const windows: Record<Window, Turn> = {
+    am: [0, morningIsOver ? Infinity : noon - LAST_MINUTE_MS],
+    pm: [noon, Infinity],
+    any: [0, Infinity],
   };
 
   function jobOf(stop: DayStop, truck?: string): Job {
@@ -42,11 +50,13 @@ export function poseProblem(day: Day, travel: Travel): Problem {
       const at = travel.indexOf(depot.facilities.find((facility) => facility.id === id)!);
       return { id, at, fee: worthInSeconds(day, price), hours: hours && span(...hours) };
     });
-    const { id, serviceType: type, size, window } = stop;
-    return { id, at: travel.indexOf(stop), type, size, tips, window: windows[window], truck };
+    const { id, serviceType: type, size, turn = [0, Infinity] } = stop;
+    const [opens, closes] = windows[stop.window];
+    const window = span(Math.max(opens, turn[0]), Math.min(closes, turn[1]));
+    return { id, at: travel.indexOf(stop), type, size, tips, window, truck };
   }
 
-  return {
+  const problem: Problem = {
     yard,
     handling: depot.handlingMinutes * 60,
     tipping: depot.tippingMinutes * 60,
@@ -55,6 +65,10 @@ export function poseProblem(day: Day, travel: Travel): Problem {
       ...day.trucks.flatMap(({ id, toDo }) => toDo.map((stop) => jobOf(stop, id))),
       ...day.waiting.filter(({ creditHold }) => !creditHold).map((stop) => jobOf(stop)),
     ],
-    travel: travel.trips.map((row) => row.map(({ seconds }) => seconds)),
+    travel: travel.seconds(),
   };
+  const mornings = openStops(day).filter(
+    ({ window, turn }) => window === 'am' && (!turn || turn[1] === Infinity),
+  );
+  return { problem, mayBeLate: new Set(mornings.map(({ id }) => id)) };
 }

@@ -2,6 +2,7 @@ import { momentAt, weekdayOf } from '@haulyard/core/calendar/dates';
 import { conflict } from '@haulyard/core/contract/errors';
 import { type Board, type BoardStop, isFinished, type Lane, remaining } from '@haulyard/core/dispatch/board';
 import { isStale } from '@haulyard/core/fleet/staleness';
+import { OPEN } from '@haulyard/core/orders/lifecycle';
 import type { PlanRequest } from '@haulyard/core/planner/api';
 import { isUnderWay, routeLegs } from '@haulyard/core/planner/legs';
 import { getDistance } from 'geolib';
@@ -10,6 +11,7 @@ import type { Day, DayStop, DayTruck } from './day';
 import { getSettings } from './settings';
 import { tippingPrices } from './tipping-prices';
 import { truckLoads } from './truck-legs';
+import { turnsOf } from './turns';
 
 const IN_THE_YARD_METERS = 200;
 
@@ -41,14 +43,23 @@ export async function readDay(
     hours.set(facility.id, open ? [at(open.opens), at(open.closes)] : [0, 0]);
   }
 
-  const chosenByHand = await db
+  const startsAt = Math.max(+now, at(settings.dayStarts));
+  const endsAt = Math.max(+now, at(settings.dayEnds)) + overtimeHours * 3_600_000;
+  const orders = await db
     .selectFrom('orders')
-    .select('id')
+    .select(['id', 'rentalId', 'serviceType', 'window', 'plannedFacilityId'])
     .where('requestedDate', '=', date)
-    .whereRef('facilityId', 'is distinct from', 'plannedFacilityId')
+    .where('status', 'in', OPEN)
+    .orderBy('startedAt')
+    .orderBy('number')
     .execute();
-  const keeping = new Set(chosenByHand.map(({ id }) => id));
-  const dayStop = (stop: BoardStop): DayStop => ({ ...stop, keepsFacility: keeping.has(stop.id) });
+  const planned = new Map(orders.map(({ id, plannedFacilityId }) => [id, plannedFacilityId]));
+  const turns = turnsOf(orders, [startsAt, endsAt], at('12:00'));
+  const dayStop = (stop: BoardStop): DayStop => ({
+    ...stop,
+    keepsFacility: !!stop.facilityId && stop.facilityId !== planned.get(stop.id),
+    turn: stop.pinned ? undefined : turns.get(stop.id),
+  });
 
   const loads = await truckLoads(work, date);
   const markers = date === work.today ? await db.selectFrom('truckPositions').selectAll().execute() : [];
@@ -68,7 +79,7 @@ export async function readDay(
       unused: whyUnused(lane),
       from: getDistance(from, yard) < IN_THE_YARD_METERS ? yard : from,
       load,
-      readyAt: finished.length + underWay.length > 0 ? +now : Math.max(+now, at(settings.dayStarts)),
+      readyAt: finished.length + underWay.length > 0 ? +now : startsAt,
       finishedStops: finished.length,
       listed: remaining(lane.stops),
       underWay,
@@ -80,7 +91,7 @@ export async function readDay(
   return {
     depot,
     noon: at('12:00'),
-    endsAt: Math.max(+now, at(settings.dayEnds)) + overtimeHours * 3_600_000,
+    endsAt,
     hourlyCost: settings.hourlyCost,
     hours,
     trucks,

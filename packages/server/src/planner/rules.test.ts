@@ -174,3 +174,15 @@ test("a new order's best spot reuses an emptied container, and says what is wron
   await call(plannerApi.place, { ...spot, orderId });
   expect(await lanes()).toEqual([[small], [large, orderId, last], []]);
 });
+
+test("a rental's stops on one day keep their order, though collecting first would save a yard trip", async () => {
+  const { plan, order, addTruck } = await planningHauler(server);
+  await addTruck('Truck 2');
+  const delivery = await order({ serviceType: 'delivery' });
+  const swap = await order({ rentalId: delivery.rentalId });
+  const pickup = await order({ serviceType: 'pickup', rentalId: delivery.rentalId });
+  const stops = [...proposedStops(await plan()).values()].sort((a, b) =>
+    a.arrivesAt.localeCompare(b.arrivesAt),
+  );
+  expect(stops.map(({ orderId }) => orderId)).toEqual([delivery.id, swap.id, pickup.id]);
+});

@@ -1,14 +1,15 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import type { Plan, Problem } from '@haulyard/geo/planner/problem';
+import type { Plan } from '@haulyard/geo/planner/problem';
 import type { Updateable } from 'kysely';
 import { readBoard } from '../dispatch/read-board';
 import type { Job, JobRun } from '../jobs/job';
 import { workerScript } from '../paths';
 import { inCompany } from '../runtime/work';
 import { basisOf } from './basis';
+import { drivesForAnyPlan } from './drives';
 import { makeProposal } from './make-proposal';
-import { poseProblem } from './pose-problem';
+import { poseProblem, type Task } from './pose-problem';
 import { readDay } from './read-day';
 import type { PlannerTables, PlanRow } from './tables';
 import { measureTravel } from './travel-times';
@@ -36,7 +37,7 @@ async function propose(context: JobRun, id: string): Promise<void> {
     const board = await readBoard(work, request.date);
     return { day: await readDay(work, board, request), basis: basisOf(board, request.truckId) };
   });
-  const travel = await measureTravel(services, companyId, day, (share) =>
+  const travel = await measureTravel(services, companyId, day.vehicle, drivesForAnyPlan(day), (share) =>
     report(context, id, { progress: share / 2 }),
   );
   const plan = await solveOffThread(poseProblem(day, travel), (share) =>
@@ -63,12 +64,9 @@ function report(
   });
 }
 
-async function solveOffThread(
-  problem: Problem,
-  onProgress: (share: number) => Promise<unknown>,
-): Promise<Plan> {
+async function solveOffThread(task: Task, onProgress: (share: number) => Promise<unknown>): Promise<Plan> {
   await onProgress(0);
-  const worker = new Worker(workerScript('planner'), { workerData: problem, execArgv: [] });
+  const worker = new Worker(workerScript('planner'), { workerData: task, execArgv: [] });
   const messages = on(worker, 'message');
   try {
     for (;;) {

@@ -74,7 +74,10 @@ function drive(
       driveSeconds: trips[at]!.seconds,
       source: trips[at]!.source,
       staySeconds: workSeconds,
-      notBefore: site?.window === 'pm' && !isUnderWay(site) ? noon : hours.get(facilityId!)?.[0],
+      notBefore:
+        site && !isUnderWay(site)
+          ? Math.max(site.window === 'pm' ? noon : 0, site.notBefore ?? 0)
+          : hours.get(facilityId!)?.[0],
       arrivedAt: site?.arrivedAt ? Date.parse(site.arrivedAt) : undefined,
     };
   });

@@ -1,19 +1,20 @@
 import type { Point } from '@haulyard/core/contract/fields';
 import { straightLine } from '@haulyard/geo/routing/straight-line';
 import type { Schedule } from '../jobs/job';
-import type { Trip } from '../maps/maps';
+import type { Trip, Vehicle } from '../maps/maps';
 import type { Services } from '../runtime/services';
 import { inCompany } from '../runtime/work';
-import { type Day, openStops } from './day';
+import type { Drives } from './drives';
 
 const SEARCHES_A_CALL = 12;
 const MAX_KEPT_TRIPS = 1500;
 const KEPT_DAYS = 60;
+const NEVER_DRIVEN = 1_000_000;
 
 /** The drives between a day's places. */
 export interface Travel {
   /** `[from][to]`, by index. */
-  trips: Trip[][];
+  seconds(): number[][];
   indexOf(place: Point): number;
   between(from: Point, to: Point): Trip;
 }
@@ -22,16 +23,17 @@ type Pair = [from: number, to: number];
 
 const keyOf = ({ lat, lon }: Point): string => `${Math.round(lat * 1e5)},${Math.round(lon * 1e5)}`;
 
-/** Routes the drives that a plan could use and that are not yet kept. No connection is held while it routes. */
+/** Routes the drives that are not yet kept. No connection is held while it routes. */
 export async function measureTravel(
   services: Services,
   companyId: string,
-  day: Day,
+  vehicle: Vehicle,
+  drives: Drives[],
   onProgress?: (share: number) => Promise<unknown>,
 ): Promise<Travel> {
-  const { places, indexOf, pairs } = possibleDrives(day);
+  const { places, indexOf, pairs } = numbered(drives);
   const keys = places.map(keyOf);
-  const roads = [services.maps.region().info.id, day.vehicle.heightMeters, day.vehicle.weightKg].join(' ');
+  const roads = [services.maps.region().info.id, vehicle.heightMeters, vehicle.weightKg].join(' ');
   const rows = await inCompany(services, companyId, ({ db }) =>
     db
       .selectFrom('travelTimes')
@@ -50,7 +52,7 @@ export async function measureTravel(
   for (const [done, { sources, targets }] of batches.entries()) {
     await onProgress?.(done / batches.length);
     const [starts, ends] = [sources, targets].map((some) => some.map((at) => places[at]!));
-    const found = await services.maps.matrix(starts!, ends!, day.vehicle);
+    const found = await services.maps.matrix(starts!, ends!, vehicle);
     const changed = sources.map((from, row) => {
       for (const [column, { seconds, meters, source }] of found[row]!.entries()) {
         const destination = keys[targets[column]!]!;
@@ -78,42 +80,31 @@ export async function measureTravel(
     );
   }
 
-  const trips = places.map((from, row) =>
-    places.map((to, column): Trip => {
-      if (row === column) return { seconds: 0, meters: 0, source: 'road' };
-      const trip = kept[row]!.get(keys[column]!);
-      return trip?.[3]
-        ? { seconds: trip[1], meters: trip[2], source: 'road' }
-        : straightLine([from.lon, from.lat], [to.lon, to.lat]);
-    }),
-  );
-  return { trips, indexOf, between: (from, to) => trips[indexOf(from)]![indexOf(to)]! };
+  function tripOf(from: number, to: number): Trip {
+    if (from === to) return { seconds: 0, meters: 0, source: 'road' };
+    const trip = kept[from]!.get(keys[to]!);
+    if (trip?.[3]) return { seconds: trip[1], meters: trip[2], source: 'road' };
+    return straightLine([places[from]!.lon, places[from]!.lat], [places[to]!.lon, places[to]!.lat]);
+  }
+  return {
+    indexOf,
+    between: (from, to) => tripOf(indexOf(from), indexOf(to)),
+    seconds() {
+      const matrix = places.map((_, from) => places.map((_, to): number => (from === to ? 0 : NEVER_DRIVEN)));
+      for (const [from, to] of pairs) matrix[from]![to] = tripOf(from, to).seconds;
+      return matrix;
+    },
+  };
 }
 
-/**
- * Most pairs of sites are never driven: a truck goes from one straight to another only with nothing on its back.
- * Any other drive starts or ends at the yard or a facility, or starts where a truck is now.
- */
-function possibleDrives(day: Day): { places: Point[]; indexOf: Travel['indexOf']; pairs: Pair[] } {
-  const { depot, trucks } = day;
-  const hubs = [depot.yard, ...depot.facilities];
-  const stops = [...trucks.flatMap(({ underWay }) => underWay), ...openStops(day)];
-  const starts = trucks.flatMap(({ from, underWay }) => [from, ...underWay]);
-  const byKey = new Map([...hubs, ...stops, ...starts].map((place) => [keyOf(place), place]));
+function numbered(drives: Drives[]): { places: Point[]; indexOf: Travel['indexOf']; pairs: Pair[] } {
+  const byKey = new Map(drives.flat(2).map((place) => [keyOf(place), place]));
   const indexes = new Map([...byKey.keys()].map((key, at) => [key, at]));
   const indexOf: Travel['indexOf'] = (place) => indexes.get(keyOf(place))!;
-
-  function cross(sources: Point[], targets: Point[]): Pair[] {
-    const [rows, columns] = [sources, targets].map((some) => [...new Set(some.map(indexOf))]);
-    return rows!.flatMap((from) => columns!.filter((to) => to !== from).map((to): Pair => [from, to]));
-  }
-  const ofType = (type: string): Point[] =>
-    stops.filter(({ serviceType }) => serviceType === type || serviceType === 'dumpAndReturn');
-  const pairs = [
-    cross([...hubs, ...starts], [...hubs, ...stops]),
-    cross(stops, hubs),
-    cross(ofType('delivery'), ofType('pickup')),
-  ].flat();
+  const pairs = drives.flatMap((ends) => {
+    const [sources, targets] = ends.map((some) => [...new Set(some.map(indexOf))]);
+    return sources!.flatMap((from) => targets!.filter((to) => to !== from).map((to): Pair => [from, to]));
+  });
   return { places: [...byKey.values()], indexOf, pairs };
 }
 
