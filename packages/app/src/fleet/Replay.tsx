@@ -8,7 +8,6 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../api';
 import { type MapMarker, MapView } from '../maps';
-import { dotted } from '../records/lists';
 import { Chip, Divider, IconButton, Row, Segmented, Stack, Text, useTheme } from '../ui';
 import { Scrubber } from './Scrubber';
 import { speedText } from './speed';
@@ -81,9 +80,9 @@ export function Replay({ pings, meters }: { pings: TrailPoint[]; meters: number 
             onPress={toggle}
           />
           <Stack grow gap={0}>
-            <Text weight="semibold">{dotted(clock, speedText(here.speedKph, format))}</Text>
+            <Text weight="semibold">{clock}</Text>
             <Text variant="caption" muted>
-              {format.distance(meters)}, {count(halts.length, 'halt')}
+              {speedText(here.speedKph, format)}
             </Text>
           </Stack>
           <Segmented label="Speed" options={RATES} value={rate} onChange={setRate} />
@@ -94,7 +93,10 @@ export function Replay({ pings, meters }: { pings: TrailPoint[]; meters: number 
           valueText={clock}
           onChange={(share) => seek(first + share * (last - first))}
         />
-        <ScrollView horizontal contentContainerStyle={{ gap: 8 }}>
+        <ScrollView horizontal contentContainerStyle={{ gap: 8, alignItems: 'center' }}>
+          <Text muted>
+            {format.distance(meters)}, {count(halts.length, 'halt')}
+          </Text>
           {halts.map(({ recordedAt, seconds }, at) => {
             const from = Date.parse(recordedAt);
             return (

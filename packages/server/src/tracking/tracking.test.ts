@@ -69,8 +69,10 @@ test('a customer hears where a truck is only while it is under way to them', asy
   await pingAt(server, hauler, '09:00', northOfSite(2000));
   expect(await customer.call(trackingApi.active, {})).toEqual([]);
 
+  server.setTime(at('09:30'));
   await setStatus(server, order, 'enRoute');
-  await pingAt(server, hauler, '09:01', northOfSite(1500));
+  await pingAt(server, hauler, '09:15', northOfSite(1800));
+  await pingAt(server, hauler, '09:31', northOfSite(1500));
   const heard = () => hints.filter(({ topic }) => topic === 'fleet').flatMap(({ data }) => data);
-  await eventually(() => expect(heard()).toMatchObject([{ recordedAt: at('09:01') }]));
+  await eventually(() => expect(heard()).toMatchObject([{ recordedAt: at('09:31') }]));
 });

@@ -17,7 +17,7 @@ export const SET_UP: Record<SourceKind, string> = {
   traccar:
     "In Traccar's configuration, set forward.url to this address, forward.header to this header, forward.type to json and forward.retry.enable to true.",
   osmand:
-    'In Traccar Client, set the server URL to this address. For the OsmAnd app, add the query that the manual gives. The address holds the key, so keep it private.',
+    'In Traccar Client, set the server URL to this address. For the OsmAnd app, add ?id=NAME&lat={0}&lon={1}&timestamp={2}&speed={5} to it. The address holds the key, so keep it private.',
   json: 'Post {deviceId, lat, lon, speedKph, heading, recordedAt} as JSON to this address, one or a list, with the key as a Bearer token.',
   thingsStack:
     'In your application, add a custom webhook in JSON format with this base URL, and turn on uplink messages. Add a header named Authorization with this value.',

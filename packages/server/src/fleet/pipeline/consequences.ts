@@ -2,6 +2,7 @@ import type { TruckPosition } from '@haulyard/core/fleet/api';
 import { dwell } from '@haulyard/core/fleet/arrival';
 import { ETA_EVERY_MS } from '@haulyard/core/fleet/eta';
 import { shownFix } from '@haulyard/core/fleet/fix';
+import { STALE_AFTER_MS } from '@haulyard/core/fleet/staleness';
 import { UNDER_WAY } from '@haulyard/core/orders/lifecycle';
 import { moveOrder } from '../../orders/move-order';
 import { lockOrder } from '../../orders/queries';
@@ -39,7 +40,9 @@ export async function askForEtas(work: Work, moves: Move[]): Promise<void> {
 export function publish(work: Work, moves: Move[]): void {
   const byCustomer = new Map<string | null, TruckPosition[]>();
   for (const { truckId, fix, stop } of moves) {
-    const customerId = stop && UNDER_WAY.includes(stop.status) ? stop.customerId : null;
+    // A backlog from well before the start shows another customer's site.
+    const theirs = stop && UNDER_WAY.includes(stop.status) && fix.at > stop.startedAt - STALE_AFTER_MS;
+    const customerId = theirs ? stop.customerId : null;
     if (!byCustomer.has(customerId)) byCustomer.set(customerId, []);
     byCustomer.get(customerId)!.push({ truckId, ...shownFix(fix) });
   }
