@@ -1,4 +1,4 @@
-import { invoiceTitle } from '@haulyard/core/billing/invoice';
+import { invoiceTitle, poLabel } from '@haulyard/core/billing/invoice';
 import { formatFor } from '@haulyard/core/company/format';
 import type { OutputOf } from '@haulyard/core/contract/endpoint';
 import { payLinkApi } from '@haulyard/core/payments/online-api';
@@ -50,7 +50,7 @@ function Bill({ token, company, invoice }: OutputOf<typeof payLinkApi.get> & { t
             <InvoiceBadge forPayer invoice={invoice} />
           </Row>
           <Text muted>
-            {dotted(invoice.customerName, issuedOn && format.date(issuedOn), poNumber && `PO ${poNumber}`)}
+            {dotted(invoice.customerName, issuedOn && format.date(issuedOn), poLabel(poNumber))}
           </Text>
         </Stack>
         {balance > 0 && (

@@ -149,15 +149,18 @@ export function sumsOf({
   ];
 }
 
+/** "PO 778", with no second "PO" for a number that is written "PO-778". */
+export function poLabel(poNumber: string): string {
+  return !poNumber || /^PO(?![a-z])/i.test(poNumber) ? poNumber : `PO ${poNumber}`;
+}
+
 /** Heads the lines of one job: "Order 1042 · 120 Quarry Rd · PO 778". */
 export function jobHeading({
   orderNumber,
   site,
   poNumber,
 }: Pick<InvoiceLine, 'orderNumber' | 'site' | 'poNumber'>): string {
-  return [orderNumber && `Order ${orderNumber}`, site, poNumber && `PO ${poNumber}`]
-    .filter(Boolean)
-    .join(' · ');
+  return [orderNumber && `Order ${orderNumber}`, site, poLabel(poNumber)].filter(Boolean).join(' · ');
 }
 
 /** Lines in runs that belong to the same job. */

@@ -69,6 +69,23 @@ test('a lower weight makes a credit with its tax and a higher one a further char
   });
 });
 
+test('a corrected weight credits no more than a discount and earlier credits have left', async () => {
+  const books = await haulerWithBooks(server);
+  await books.call(billingSettingsApi.setPreferences, {
+    customerId: books.customerId,
+    discountPercent: '10',
+  });
+  const order = await books.completed({ tons: '3.2' });
+  const { id, lines } = (await books.invoices())[0]!;
+  await books.call(invoicesApi.credit, {
+    id,
+    reason: 'Goodwill',
+    lines: [{ id: lines[0]!.id, amount: 35_000 }],
+  });
+  await books.weigh(order.id, '2');
+  expect(await books.balance()).toBe(0);
+});
+
 test('with auto-send off, a corrected weight changes the draft in place', async () => {
   const books = await haulerWithBooks(server);
   await books.call(companyApi.update, { autoSend: false });

@@ -2,11 +2,12 @@ import { chargeOf } from '@haulyard/core/billing/charge';
 import { type Share, spread } from '@haulyard/core/billing/receivables';
 import { invoiceDay } from '@haulyard/core/billing/schedule';
 import { type Change, changesBetween, type Due } from '@haulyard/core/billing/work-charges';
+import { sum } from '@haulyard/core/money/money';
 import type { Work } from '../runtime/work';
 import { creditLines } from './credit';
 import { addLines, startDraft } from './drafts';
 import type { Origin } from './edit-draft';
-import { selectLines } from './queries';
+import { linesOf, selectLines } from './queries';
 import { preferencesOf, siteBilling } from './settings';
 
 /** An order, or a rental's rent. */
@@ -149,7 +150,7 @@ async function lower(work: Work, source: string, change: Change): Promise<string
     const line = lines.find(({ id }) => id === share.id)!;
     const left = line.amount - share.amount;
     if (line.status !== 'draft') {
-      await creditLines(work, { id: line.invoiceId, reason: change.reason, lines: [share] });
+      await creditWhatStands(work, line.invoiceId, share, change.reason);
       continue;
     }
     if (left === 0) await work.db.deleteFrom('invoiceLines').where('id', '=', line.id).execute();
@@ -162,4 +163,10 @@ async function lower(work: Work, source: string, change: Change): Promise<string
     drafts.push(line.invoiceId);
   }
   return drafts;
+}
+
+/** After a discount and the office's own credits, an invoice may have less left on it than one of its lines. */
+async function creditWhatStands(work: Work, id: string, share: Share, reason: string): Promise<void> {
+  const left = sum((await linesOf(work, id)).map(({ amount, credited }) => amount - credited));
+  if (left > 0) await creditLines(work, { id, reason, lines: spread(left, [share]) });
 }

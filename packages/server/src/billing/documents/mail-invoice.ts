@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invoiceTitle } from '@haulyard/core/billing/invoice';
+import { invoiceTitle, poLabel } from '@haulyard/core/billing/invoice';
 import { formatFor } from '@haulyard/core/company/format';
 import { conflict, invalid } from '@haulyard/core/contract/errors';
 import { audit } from '../../audit/audit';
@@ -78,7 +78,7 @@ async function writeInvoiceMail(
     subject: `${title} from ${work.company.name}${status === 'void' ? ' is void' : ''}`,
     paragraphs: [
       `${title} comes to ${formatFor(work.company).money(Math.abs(total))}. ${standingOf(work, invoice)}`,
-      [summary, poNumber && `PO ${poNumber}`].filter(Boolean).join('\n'),
+      [summary, poLabel(poNumber)].filter(Boolean).join('\n'),
     ],
     button: {
       label: balance > 0 && !processing ? 'View and pay' : 'View online',
