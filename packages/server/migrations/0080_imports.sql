@@ -25,6 +25,8 @@ create table import_files (
   content bytea,
   -- Every problem, note and result, as CSV.
   full_report text,
+  -- What the map said of each address, which is most of a check's work and need not be asked again.
+  lookups json not null default '[]',
   primary key (company_id, import_id),
   foreign key (company_id, import_id) references imports on delete cascade
 );

@@ -56,7 +56,7 @@ export function RentalsScreen(): ReactNode {
       actions={
         <>
           <ExportButton list="rentals" filter={shown} />
-          <AddButton title="Add one already out" />
+          <AddButton title={wide ? 'Add one already out' : 'Already out'} />
         </>
       }
       toolbar={

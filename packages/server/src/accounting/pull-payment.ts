@@ -2,8 +2,9 @@ import { type Share, spread } from '@haulyard/core/billing/receivables';
 import { dateIn } from '@haulyard/core/calendar/dates';
 import { sum } from '@haulyard/core/money/money';
 import { sql } from 'kysely';
-import { lockAccounts } from '../billing/ledger';
-import { recordPayment } from '../payments/record-payment';
+import { allocate, applyCredit, release } from '../billing/allocations';
+import { accountChanged, lockAccounts } from '../billing/ledger';
+import { recordPayment, stillOwed } from '../payments/record-payment';
 import { bouncePayment } from '../payments/returns';
 import type { Work } from '../runtime/work';
 import { isMarked } from './mirror';
@@ -13,7 +14,7 @@ import { saveSync, type Session } from './session';
 
 type Payment = Entities['Payment'];
 
-/** Records a payment that was entered in QuickBooks. One that is changed there is taken back, and recorded anew. */
+/** Records a payment that was entered in QuickBooks. If its amount or payer changes there, it is taken back and recorded anew. */
 export async function pullPayment(session: Session, payment: Payment): Promise<void> {
   const { connection, transact, toMinor } = session;
   const { Id, SyncToken, TotalAmt, CustomerRef, Line = [] } = payment;
@@ -36,24 +37,39 @@ export async function pullPayment(session: Session, payment: Payment): Promise<v
     const known = await db
       .selectFrom('accountingSyncs')
       .innerJoin('payments', 'payments.id', 'recordId')
-      .select(['id', 'sent', 'status', 'returned'])
+      .select(['id', 'customerId', 'amount', 'sent', 'status', 'returned'])
       .where('remoteId', '=', Id)
       .executeTakeFirst();
     // Recording it anew would undo a refund that was made here.
     if (known?.sent === sent || (stands && known?.returned)) return;
     if (known) {
+      await lockAccounts(work, known.customerId);
+      await release(work, { paymentId: known.id });
+    }
+    const sorted = stands
+      ? await sortOut(work, customerId, paid, dateIn(work.company.timezone, payment.MetaData.CreateTime))
+      : null;
+    const amount = sorted
+      ? Math.min(toMinor(TotalAmt), totalOf(paid) + toMinor(payment.UnappliedAmt) - sorted.elsewhere)
+      : 0;
+
+    if (known && known.customerId === sorted?.payerId && known.amount === amount) {
+      await allocate(
+        work,
+        { paymentId: known.id },
+        spread(amount, await stillOwed(work, known.customerId, sorted.invoices)),
+      );
+      await applyCredit(work, known.customerId);
+      accountChanged(work, known.customerId);
+      return saveSync(work, { kind: 'payment', recordId: known.id }, { sent });
+    }
+    if (known) {
       const reason = stands ? 'Changed in QuickBooks' : 'Deleted or voided in QuickBooks';
       if (known.status === 'confirmed') await bouncePayment(work, { id: known.id, reason });
       await db.deleteFrom('accountingSyncs').where('recordId', '=', known.id).execute();
     }
-    if (!stands) return;
-
-    const enteredOn = dateIn(work.company.timezone, payment.MetaData.CreateTime);
-    const sorted = await sortOut(work, customerId, paid, enteredOn);
-    if (!sorted) return;
-    const { payerId, invoices, elsewhere } = sorted;
-    const amount = Math.min(toMinor(TotalAmt), totalOf(paid) + toMinor(payment.UnappliedAmt) - elsewhere);
-    if (amount <= 0) return;
+    if (!sorted || amount <= 0) return;
+    const { payerId, invoices } = sorted;
     const recordId = await recordPayment(
       work,
       {

@@ -48,6 +48,16 @@ test('one that is corrected or deleted there follows here', async () => {
   expect([callsOf('POST payment'), (await status()).errors]).toEqual([0, 0]);
 });
 
+test('one that is set against another invoice there moves here, and is not taken back', async () => {
+  const { books, syncNow, theirs, invoices, payments } = await paidThere();
+  await syncNow();
+  const Line = [{ Amount: 100, LinkedTxn: [{ TxnId: books.all('Invoice')[0]!.Id, TxnType: 'Invoice' }] }];
+  books.save('Payment', { Id: theirs.Id, SyncToken: '0', sparse: true, Line });
+  await syncNow();
+  expect(await invoices()).toMatchObject([{ balance: 0 }, { balance: 10_000 }]);
+  expect(await payments()).toMatchObject([{ status: 'confirmed', returned: 0 }]);
+});
+
 test('one that bounces here is not taken in again, and the bookkeeper is told to record that there', async () => {
   const { call, payments, syncNow, problems } = await paidThere();
   await syncNow();

@@ -1,7 +1,8 @@
 import { minorDigits, times, toDecimal } from '@haulyard/core/money/money';
 import type { Updateable } from 'kysely';
+import { type Transact, transactIn } from '../payments/transact';
 import type { Services } from '../runtime/services';
-import { inCompany, type Work } from '../runtime/work';
+import type { Work } from '../runtime/work';
 import { QuickBooks } from './quickbooks/client';
 import { Disconnected } from './quickbooks/faults';
 import type { AccountingTables, ConnectionRow, SyncRow } from './tables';
@@ -11,7 +12,7 @@ export interface Session {
   books: QuickBooks;
   connection: ConnectionRow;
   company: Work['company'];
-  transact<Result>(operation: (work: Work) => Promise<Result>): Promise<Result>;
+  transact: Transact;
   toMajor(amount: number): number;
   toMinor(amount: number): number;
 }
@@ -29,7 +30,7 @@ export async function liveConnection(work: Work): Promise<ConnectionRow> {
 }
 
 export function openSession(services: Services, companyId: string): Promise<Session> {
-  const transact: Session['transact'] = (operation) => inCompany(services, companyId, operation);
+  const transact = transactIn(services, companyId);
   return transact(async (work) => {
     const { company } = work;
     const connection = await liveConnection(work);

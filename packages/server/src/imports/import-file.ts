@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { audit } from '../audit/audit';
 import { lock } from '../database/locks';
 import type { Work } from '../runtime/work';
+import type { Lookups } from './find-address';
 import { BATCH, type Planner, type Progress } from './plan';
 import { planContainers } from './plan-containers';
 import { planCustomers } from './plan-customers';
@@ -43,12 +44,18 @@ export async function importFile<Kind extends ImportKind>(
   work: Work,
   { kind, fileName, content, settings, dryRun }: ImportRequest<Kind>,
   progress: Progress,
+  lookups: Lookups = new Map(),
 ): Promise<ImportResult> {
   const table = await readTable(kind, content, settings.sheet);
   const sheet = new Sheet(kind, table.grid, settings, work.company.currency);
   if (!dryRun) await lockImports(work);
   const planning = dryRun ? 1 : 0.3;
-  const { steps, ...outcome } = await PLANNERS[kind](work, sheet, (share) => progress(share * planning));
+  const { steps, ...outcome } = await PLANNERS[kind](
+    work,
+    sheet,
+    (share) => progress(share * planning),
+    lookups,
+  );
 
   const imported = !dryRun && sheet.clear;
   if (imported && steps.length > 0) {

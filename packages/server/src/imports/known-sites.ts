@@ -8,7 +8,7 @@ import type { Row } from '@haulyard/core/imports/row';
 import { nameKey } from '@haulyard/core/imports/words';
 import { type Selectable, sql } from 'kysely';
 import type { Work } from '../runtime/work';
-import { addressKey, findAddress } from './find-address';
+import { addressKey, findAddress, type Found, type Lookups } from './find-address';
 import type { ContainerOut } from './place-containers';
 import { inBatches, insertAll, type Step } from './plan';
 import type { ImportTables } from './tables';
@@ -45,12 +45,13 @@ export class KnownSites {
 
   private constructor(
     private readonly work: Work,
+    private readonly lookups: Lookups,
     readonly waiting: Selectable<ImportTables['waitingSites']>[],
   ) {}
 
-  static async of(work: Work): Promise<KnownSites> {
+  static async of(work: Work, lookups: Lookups): Promise<KnownSites> {
     const { db } = work;
-    const known = new KnownSites(work, await db.selectFrom('waitingSites').selectAll().execute());
+    const known = new KnownSites(work, lookups, await db.selectFrom('waitingSites').selectAll().execute());
     const sites = await db
       .selectFrom('sites')
       .select(['id', 'customerId', 'label', 'address', 'archived'])
@@ -80,9 +81,7 @@ export class KnownSites {
     };
     const found = (!listed.address && this.shelf(customerId, ANY, site.label)[0]) || this.atAddress(site);
     if (found) return { ...found, isNew: false };
-    const { pin, isRough } = listed.pin
-      ? { pin: listed.pin }
-      : { ...(await findAddress(this.work, site.address)) };
+    const { pin, isRough } = listed.pin ? { pin: listed.pin } : { ...(await this.lookUp(site.address)) };
     if (isRough)
       row.note(
         'siteAddress',
@@ -120,6 +119,12 @@ export class KnownSites {
           where site.id = more.id`.execute(work.db),
       ),
     ];
+  }
+
+  private async lookUp(address: string): Promise<Found | null> {
+    const key = `${this.work.services.maps.region().info.id} ${address}`;
+    if (!this.lookups.has(key)) this.lookups.set(key, await findAddress(this.work, address));
+    return this.lookups.get(key) ?? null;
   }
 
   /** One list may end an address at the street and another at the ZIP. Two labels at one address are two sites. */

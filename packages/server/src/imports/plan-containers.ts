@@ -13,11 +13,11 @@ import { Offer } from './offer';
 import { type NewContainer, placeContainers, type Placement } from './place-containers';
 import { inBatches, insertAll, type Planner, type Step } from './plan';
 
-export const planContainers: Planner<'containers'> = async (work, sheet, progress) => {
+export const planContainers: Planner<'containers'> = async (work, sheet, progress, lookups) => {
   const { db, today } = work;
   const format = formatFor(work.company);
   const customers = await KnownCustomers.of(work);
-  const sites = await KnownSites.of(work);
+  const sites = await KnownSites.of(work, lookups);
   const offer = new Offer(work);
   const offeredTo = await offeredPricesOfEach(work);
   const all = await db

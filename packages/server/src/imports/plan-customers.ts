@@ -32,13 +32,13 @@ interface Books {
   firstInvoiceOn: string | null;
 }
 
-export const planCustomers: Planner<'customers'> = async (work, sheet, progress) => {
+export const planCustomers: Planner<'customers'> = async (work, sheet, progress, lookups) => {
   const { money } = formatFor(work.company);
   const { balanceDate = work.today } = sheet.settings;
   if (balanceDate > work.today) sheet.refuse("The balances' date is in the future.");
   const listed = readCustomers(sheet);
   const customers = await KnownCustomers.of(work);
-  const sites = await KnownSites.of(work);
+  const sites = await KnownSites.of(work, lookups);
   const books = await booksByCustomer(work);
   const savedContacts = await work.db
     .selectFrom('contacts')

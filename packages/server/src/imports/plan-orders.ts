@@ -13,7 +13,7 @@ import type { Planner, Step } from './plan';
 const keyOf = (siteId: string, order: Pick<OrderDetails, 'serviceType' | 'size' | 'requestedDate'>): string =>
   [siteId, order.serviceType, order.size, order.requestedDate].join();
 
-export const planOrders: Planner<'orders'> = async (work, sheet, progress) => {
+export const planOrders: Planner<'orders'> = async (work, sheet, progress, lookups) => {
   const format = formatFor(work.company);
   // A pickup joins the rental that an earlier delivery books.
   const listed = readOrders(sheet).sort(
@@ -22,7 +22,7 @@ export const planOrders: Planner<'orders'> = async (work, sheet, progress) => {
       Number(b.serviceType === 'delivery') - Number(a.serviceType === 'delivery'),
   );
   const customers = await KnownCustomers.of(work);
-  const sites = await KnownSites.of(work);
+  const sites = await KnownSites.of(work, lookups);
   const offer = new Offer(work);
   const booked = await countBooked(work, sites, listed[0]?.requestedDate ?? work.today);
 

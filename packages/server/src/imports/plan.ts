@@ -4,6 +4,7 @@ import type { Sheet } from '@haulyard/core/imports/sheet';
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/tables';
 import type { Work } from '../runtime/work';
+import type { Lookups } from './find-address';
 
 /** Takes a share from 0 to 1. It is cheap enough to call for every row. */
 export type Progress = (share: number) => Promise<void> | void;
@@ -19,6 +20,7 @@ export type Planner<Kind extends ImportKind> = (
   work: Work,
   sheet: Sheet<Kind>,
   progress: Progress,
+  lookups: Lookups,
 ) => Promise<Plan>;
 
 export const BATCH = 1000;

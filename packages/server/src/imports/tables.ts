@@ -4,6 +4,7 @@ import type { Report } from '@haulyard/core/imports/report';
 import type { ImportSettings } from '@haulyard/core/imports/settings';
 import type { GeneratedAlways } from 'kysely';
 import type { CompanyRecord, CompanyRow, Defaulted, DefaultJson, Json, Timestamp } from '../database/columns';
+import type { Found } from './find-address';
 import type { ContainerOut } from './place-containers';
 
 export interface ImportTables {
@@ -15,7 +16,12 @@ export interface ImportTables {
       report: Json<Report> | null;
       createdAt: Timestamp;
     };
-  importFiles: CompanyRow & { importId: string; content: Buffer | null; fullReport: string | null };
+  importFiles: CompanyRow & {
+    importId: string;
+    content: Buffer | null;
+    fullReport: string | null;
+    lookups: DefaultJson<[string, Found | null][]>;
+  };
   waitingSites: CompanyRecord & {
     customerId: string;
     label: string;

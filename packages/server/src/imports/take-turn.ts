@@ -73,14 +73,16 @@ async function checkOrRun(work: Work, turn: Turn, progress: Progress): Promise<v
   const { status, content, ...file } = await work.db
     .selectFrom('imports')
     .innerJoin('importFiles', 'importId', 'id')
-    .select(['kind', 'fileName', 'content', 'settings', 'status'])
+    .select(['kind', 'fileName', 'content', 'settings', 'status', 'lookups'])
     .where((eb) => eb.and({ id: turn.id, turn: turn.turn }))
     .where('status', 'in', UNDER_WAY)
     .executeTakeFirstOrThrow(() => new Overtaken());
+  const lookups = new Map(file.lookups);
   const result = await importFile(
     work,
     { ...file, content: content!, dryRun: status === 'checking' },
     progress,
+    lookups,
   );
   const isSaved = await save(work, turn, {
     status: result.imported ? 'done' : 'checked',
@@ -90,7 +92,10 @@ async function checkOrRun(work: Work, turn: Turn, progress: Progress): Promise<v
   if (!isSaved) throw new Overtaken();
   await work.db
     .updateTable('importFiles')
-    .set({ fullReport: fullReportOf(result), ...(result.imported && { content: null }) })
+    .set({
+      fullReport: fullReportOf(result),
+      ...(result.imported ? { content: null, lookups: '[]' } : { lookups: JSON.stringify([...lookups]) }),
+    })
     .where('importId', '=', turn.id)
     .execute();
 }
