@@ -18,8 +18,7 @@ export class Exchange {
     const { truckOf, next } = this.routes;
     if (next[a] === b || truckOf[a] === NO_TRUCK || truckOf[b] === NO_TRUCK) return false;
     this.allowance = allowance;
-    if (truckOf[a] === truckOf[b]) return this.reorder(a, b);
-    return forwards ? this.pull(a, b) : this.push(a, b);
+    return truckOf[a] === truckOf[b] ? this.reorder(a, b) : this.cross(a, b, forwards);
   }
 
   /** Two trucks swap their whole routes. */
@@ -34,60 +33,42 @@ export class Exchange {
     );
   }
 
-  /** A run that starts with `b` comes to the truck of `a`, perhaps in return for a run that followed `a`. */
-  private pull(a: number, b: number): boolean {
+  /**
+   * A run that starts with `b` comes to the truck of `a`, perhaps in return for a run that followed `a`. Backwards, it is
+   * the mirror image: routes and arcs are read from their ends, and a run that ends with `a` goes to the truck of `b`.
+   */
+  private cross(a: number, b: number, forwards: boolean): boolean {
     const { next, previous, network } = this.routes;
     const { jobs, size, cost } = network;
-    const afterA = next[a]!;
-    const beforeB = previous[b]!;
+    const onward = forwards ? next : previous;
+    const from = forwards ? size : 1;
+    const to = forwards ? 1 : size;
+    const host = forwards ? a : b;
+    const afterHost = onward[host]!;
+    const beforeRun = forwards ? previous[b]! : next[a]!;
     const room = this.roomFor(a, b);
-    const swapRoom = room - cost[beforeB * size + afterA]!;
-    for (let last = b; last < jobs; last = next[last]!) {
-      const after = next[last]!;
-      const cut = cost[last * size + after]!;
-      if (
-        cost[last * size + afterA]! + cost[beforeB * size + after]! - cut < room &&
-        this.swap(a, a, beforeB, last)
-      )
-        return true;
-      if (swapRoom > 0)
-        for (let own = afterA; own < jobs; own = next[own]!) {
-          const rise =
-            cost[last * size + next[own]!]! +
-            cost[own * size + after]! -
-            cut -
-            cost[own * size + next[own]!]!;
-          if (rise < swapRoom && this.swap(a, own, beforeB, last)) return true;
-        }
+    const swapRoom = room - cost[beforeRun * from + afterHost * to]!;
+    for (let last = forwards ? b : a; last < jobs; last = onward[last]!) {
+      const after = onward[last]!;
+      const cut = cost[last * from + after * to]!;
+      const moved = cost[last * from + afterHost * to]! + cost[beforeRun * from + after * to]! - cut;
+      if (moved < room && this.swapAround(a, b, host, last, forwards)) return true;
+      if (swapRoom <= 0) continue;
+      for (let own = afterHost; own < jobs; own = onward[own]!) {
+        const beyond = onward[own]! * to;
+        const swapped =
+          cost[last * from + beyond]! + cost[own * from + after * to]! - cut - cost[own * from + beyond]!;
+        if (swapped < swapRoom && this.swapAround(a, b, own, last, forwards)) return true;
+      }
     }
     return false;
   }
 
-  /** A run that ends with `a` goes to the truck of `b`, perhaps in return for a run that led to `b`. */
-  private push(a: number, b: number): boolean {
-    const { next, previous, network } = this.routes;
-    const { jobs, size, cost } = network;
-    const afterA = next[a]!;
-    const beforeB = previous[b]!;
-    const room = this.roomFor(a, b);
-    const swapRoom = room - cost[beforeB * size + afterA]!;
-    for (let first = a; first < jobs; first = previous[first]!) {
-      const before = previous[first]!;
-      const cut = cost[before * size + first]!;
-      if (
-        cost[beforeB * size + first]! + cost[before * size + afterA]! - cut < room &&
-        this.swap(before, a, beforeB, beforeB)
-      )
-        return true;
-      if (swapRoom > 0)
-        for (let own = beforeB; own < jobs; own = previous[own]!) {
-          const lead = previous[own]!;
-          const rise =
-            cost[lead * size + first]! + cost[before * size + own]! - cut - cost[lead * size + own]!;
-          if (rise < swapRoom && this.swap(before, a, lead, beforeB)) return true;
-        }
-    }
-    return false;
+  private swapAround(a: number, b: number, own: number, last: number, forwards: boolean): boolean {
+    const { previous } = this.routes;
+    return forwards
+      ? this.swap(a, own, previous[b]!, last)
+      : this.swap(previous[last]!, a, previous[own]!, previous[b]!);
   }
 
   /** Within one route, two runs that lie side by side change places. */

@@ -47,6 +47,14 @@ export class Network {
       ...trucks.map(({ start = home }) => [stayAt(start, 0)]),
     ];
 
+    // A job that starts any later finds every facility shut.
+    this.hauls.forEach((hauls, node) => {
+      this.closes[node] = Math.min(
+        this.closes[node]!,
+        Math.max(...hauls.map((haul) => haul.closes - haul.toGate)),
+      );
+    });
+
     this.rough = jobs.some((job) => job.tips.some((tip) => tip.fee || tip.hours));
     [this.cost, this.cheapestHaul] = this.arcs(1);
     this.seconds = this.rough ? this.arcs(0)[0] : this.cost;

@@ -22,6 +22,7 @@ export class Routes {
   /** Pairs of a node and what followed it. */
   private readonly journal: number[] = [];
   private readonly touched: number[] = [];
+  private readonly committedCosts: Float64Array;
 
   /** At first each truck has its pinned jobs alone. */
   constructor(readonly network: Network) {
@@ -32,6 +33,7 @@ export class Routes {
     this.earliest = network.opens.slice();
     this.latest = network.closes.slice();
     this.costs = new Float64Array(trucks);
+    this.committedCosts = new Float64Array(trucks);
     this.surcharges = new Float64Array(trucks);
     problem.trucks.forEach(({ pinned = [] }, truck) => {
       const nodes = [network.startOf(truck), ...pinned.map((id) => network.nodeOf(id)), network.endOf(truck)];
@@ -50,8 +52,11 @@ export class Routes {
   /** Brings a truck's times and cost up to date with its links, and gives the rise in its cost. */
   settle(truck: number): number {
     const { network, costs } = this;
-    if (!this.touched.includes(truck)) this.touched.push(truck);
     const before = costs[truck]!;
+    if (!this.touched.includes(truck)) {
+      this.touched.push(truck);
+      this.committedCosts[truck] = before;
+    }
     const least = this.time(truck);
     const exact = !network.rough || least === Infinity || cheapestHaulsFit(network, this.next, truck);
     costs[truck] = exact ? least : (chooseHauls(network, this.next, truck)?.cost ?? Infinity);
@@ -76,7 +81,10 @@ export class Routes {
       next[journal[at]!] = journal[at + 1]!;
       truckOf[journal[at]!] = NO_TRUCK;
     }
-    for (const truck of this.touched) this.settle(truck);
+    for (const truck of this.touched) {
+      this.costs[truck] = this.committedCosts[truck]!;
+      this.surcharges[truck] = this.costs[truck] - this.time(truck);
+    }
     this.commit();
   }
 

@@ -3,7 +3,8 @@ import type { Job, Plan, Problem } from '@haulyard/geo/planner/problem';
 import { afterIterations, atTime, solve } from '@haulyard/geo/planner/solve';
 import type { Task } from './pose-problem';
 
-const ITERATIONS_A_JOB = 200;
+/** Beyond this, a plan gains only a minute or two. */
+const ITERATIONS_A_JOB = 60;
 /** A very large day, or a slow server, stops by the clock. */
 const LONGEST_MS = 20_000;
 const REPORT_EVERY_MS = 200;
