@@ -25,7 +25,9 @@ const phone = (platform) => ({
       { configFile: './packages/app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!.*(react-native|@react-navigation|uuid|country-to-currency))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(react-native|@react-navigation|uuid|d3-|internmap|country-to-currency))',
+  ],
   setupFiles: ['<rootDir>/e2e/native/device.tsx'],
   globalSetup: '<rootDir>/e2e/native/global-setup.ts',
   globalTeardown: '<rootDir>/e2e/native/global-teardown.ts',

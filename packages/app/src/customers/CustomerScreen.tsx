@@ -13,6 +13,7 @@ import { threadPath } from '../messages/threads';
 import { urlOf, useParams, useSetParams } from '../navigation';
 import { CustomerPrices } from '../prices/CustomerPrices';
 import { RecordActions, RecordPage } from '../records/RecordPage';
+import { CustomerDiversion } from '../reports/CustomerDiversion';
 import { Button, optionsOf, Page, Tabs, useTheme } from '../ui';
 import { CustomerDialog } from './CustomerDialog';
 import { CustomerOrders } from './CustomerOrders';
@@ -27,6 +28,7 @@ const TABS = optionsOf({
   sites: 'Sites',
   billing: 'Billing',
   prices: 'Prices',
+  diversion: 'Diversion',
   changes: 'Changes',
 });
 
@@ -82,6 +84,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactNode {
       {tab === 'sites' && <SitesWithBilling customerId={id} />}
       {tab === 'billing' && <CustomerBilling customerId={id} />}
       {tab === 'prices' && <CustomerPrices customerId={id} />}
+      {tab === 'diversion' && <CustomerDiversion customerId={id} />}
       {tab === 'changes' && <History recordId={id} />}
       {dialog === 'edit' && <CustomerDialog customer={customer} onClose={close} />}
       {dialog === 'merge' && <MergeDialog customer={customer} onClose={close} />}

@@ -1,4 +1,7 @@
+import { Readable } from 'node:stream';
+import type { Page } from '@haulyard/core/contract/fields';
 import { stringify } from 'csv-stringify/sync';
+import type { Sendable } from '../http/route';
 
 export type CsvCell = string | number | boolean | null | undefined;
 
@@ -31,4 +34,21 @@ export function csvDownload(
   rows: readonly (readonly CsvCell[])[],
 ): { body: string; contentType: string; filename: string } {
   return { body: toCsv(rows), contentType: CSV_CONTENT_TYPE, filename: `${name}.csv` };
+}
+
+/** The same for a file of any length. The first page is read before the answer starts, so that a refusal is still one. */
+export async function pagedCsv(
+  name: string,
+  header: string[],
+  pageAt: (cursor?: string) => Promise<Page<CsvCell[]>>,
+): Promise<Sendable> {
+  const start = csvDownload(name, [header]);
+  async function* lines(first: Page<CsvCell[]>): AsyncGenerator<string> {
+    yield start.body;
+    for (let page = first; ; page = await pageAt(page.nextCursor)) {
+      yield csvLines(page.items);
+      if (!page.nextCursor) return;
+    }
+  }
+  return { ...start, body: Readable.from(lines(await pageAt()), { objectMode: false }) };
 }

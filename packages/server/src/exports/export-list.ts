@@ -1,10 +1,9 @@
-import { Readable } from 'node:stream';
 import type { Page } from '@haulyard/core/contract/fields';
 import { type ListName, LISTS } from '@haulyard/core/exports/api';
 import type { Exchange, Route, Sendable } from '../http/route';
 import { inCompany, type UserWork } from '../runtime/work';
 import { type Columns, columnsFor } from './columns';
-import { CSV_CONTENT_TYPE, type CsvCell, csvLines, toCsv } from './csv';
+import { type CsvCell, pagedCsv } from './csv';
 
 type Item = Record<string, CsvCell>;
 type Listing = Item[] | Page<Item> | { users: Item[] };
@@ -38,19 +37,10 @@ export async function exportList(
       ? listing
       : { items: 'users' in listing ? listing.users : listing, nextCursor: null };
   };
-  async function* lines(first: Page<Item>): AsyncGenerator<string> {
-    yield toCsv([Object.keys(columns)]);
-    for (let page = first; ; page = await pageAt(page.nextCursor)) {
-      yield csvLines(
-        page.items.map((item) => cells.map((cell) => (typeof cell === 'string' ? item[cell] : cell(item)))),
-      );
-      if (!page.nextCursor) return;
-    }
-  }
-  // The first page is read before the answer starts, so that a refusal is still one.
-  return {
-    body: Readable.from(lines(await pageAt()), { objectMode: false }),
-    contentType: CSV_CONTENT_TYPE,
-    filename: `${name}-${today}.csv`,
-  };
+  return pagedCsv(`${name}-${today}`, Object.keys(columns), async (cursor) => {
+    const { items, nextCursor } = await pageAt(cursor);
+    const rowOf = (item: Item): CsvCell[] =>
+      cells.map((cell) => (typeof cell === 'string' ? item[cell] : cell(item)));
+    return { items: items.map(rowOf), nextCursor };
+  });
 }

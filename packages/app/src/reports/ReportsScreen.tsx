@@ -1,0 +1,57 @@
+import { Step } from '@haulyard/core/reports/range';
+import type { ReactNode } from 'react';
+import { useMe } from '../api';
+import { useParams, useSetParams } from '../navigation';
+import { Columns, Page, Stack, Tabs } from '../ui';
+import { Assumptions } from './Caveats';
+import { Headlines } from './Headlines';
+import { RangePicker, RefusedRange, useRange } from './RangePicker';
+import { SheetSection } from './SheetTable';
+import { VIEWS } from './views';
+
+export function ReportsScreen(): ReactNode {
+  const params = useParams();
+  const setParams = useSetParams();
+  const { numbersContainers } = useMe().company;
+  const chosen = useRange();
+  const { range, problem } = chosen;
+  const view = VIEWS.find(({ value }) => value === params.tab) ?? VIEWS[0]!;
+  const step = Step.safeParse(params.step).data;
+  return (
+    <Page
+      title="Reports"
+      actions={<RangePicker {...chosen} />}
+      toolbar={
+        <Tabs
+          label="Reports"
+          options={VIEWS}
+          value={view.value}
+          onChange={(tab) => setParams({ tab, figure: undefined })}
+        />
+      }
+    >
+      {problem ? (
+        <RefusedRange problem={problem} />
+      ) : (
+        <Stack key={view.label} gap={24} style={{ width: '100%', maxWidth: 1400, alignSelf: 'center' }}>
+          <Stack>
+            <Headlines view={view} range={range} />
+            <Assumptions view={view} />
+          </Stack>
+          {view.sheets.map((sheets) => (
+            <Columns key={sheets[0]} min={540} gap={24}>
+              {sheets
+                .filter((sheet) => sheet !== 'idle' || numbersContainers)
+                .map((sheet) => (
+                  <SheetSection
+                    key={sheet}
+                    query={{ sheet, ...range, ...(sheet === 'periods' && { step }) }}
+                  />
+                ))}
+            </Columns>
+          ))}
+        </Stack>
+      )}
+    </Page>
+  );
+}
