@@ -15,7 +15,8 @@ interface BestTruckProps {
 export function BestTruck({ job }: BestTruckProps): ReactNode {
   const format = useFormat();
   const input = JobToFit.safeParse(job).data ?? null;
-  const spot = useApi(plannerApi.bestSpot, input, { persist: false }).data?.spot;
+  // In a form it stays while the next answer loads, so that the fields below it do not jump.
+  const spot = useApi(plannerApi.bestSpot, input, { persist: false, keepPrevious: !job.orderId }).data?.spot;
   const place = useAction(plannerApi.place);
   if (!input || !spot) return null;
 

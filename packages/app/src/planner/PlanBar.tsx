@@ -53,7 +53,7 @@ export function PlanBar({ plan, board }: { plan: Plan; board: Board }): ReactNod
         title={
           status === 'failed'
             ? 'Planning stopped before it was done'
-            : 'The board changed after this plan was begun'
+            : 'The board changed, so this plan is out of date'
         }
         note="The plan moved nothing."
         actions={
