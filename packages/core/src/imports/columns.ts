@@ -46,7 +46,8 @@ export function withContinuations(headings: readonly Cell[], first: number): num
   const stem = readingsOf(headings[first] ?? '')[2]!;
   const continues = (heading: Cell): boolean =>
     /^(.+?)(?:line)?[2-9]$/.exec(headingKey(heading))?.[1] === stem;
-  return [first, ...headings.flatMap((heading, column) => (continues(heading) ? [column] : []))];
+  const rest = headings.flatMap((heading, column) => (continues(heading) ? [column] : []));
+  return [first, ...rest.sort((a, b) => headingKey(headings[a]!).localeCompare(headingKey(headings[b]!)))];
 }
 
 export function filledCells(row: readonly Cell[]): Cell[] {

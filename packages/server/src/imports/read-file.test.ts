@@ -64,6 +64,14 @@ test('separators, encodings, letter case, titles and decimal commas make no diff
   );
 });
 
+test("an address's lines follow their numbers, wherever their columns stand", async () => {
+  const { records } = await read(
+    'customers',
+    lines('Bill to 3,Bill to 2,Bill to 1,Customer', 'Springfield,8 Mill St,Acme,Acme'),
+  );
+  expect(records).toMatchObject([{ billingAddress: '8 Mill St, Springfield' }]);
+});
+
 test('any bytes give a result or a refusal in words', async () => {
   const text = fc
     .string({ unit: fc.constantFrom(...'",;\n\r\t a1.-/:é\0', 'Name', 'Size', 'Date') })
