@@ -1,8 +1,9 @@
 import { billingSettingsApi, extraItemsApi } from '@haulyard/core/billing/settings-api';
 import { companyApi } from '@haulyard/core/company/api';
 import { stopsApi } from '@haulyard/core/stops/api';
-import { choose, dialog, menu, press, test } from './support/billing';
+import { dialog, test } from './support/billing';
 import { arrive, completeStop, DRIVERS_PHONE, startShift, startStop } from './support/driving';
+import { choose, fromMenu, press } from './support/forms';
 import { expect, expectAccessible, PHONE } from './support/test';
 
 test('with 2 t included and $60 a ton, a 3.2 t completion makes an invoice with a $72 overage line @check-07 @billing', async ({
@@ -66,7 +67,7 @@ for (const [size, options] of [
     await books.issued(50_000);
     const page = await openAs(books.admin, '/billing?tab=payments', options);
     if (size === 'wide') await press(page, 'Record payment');
-    else await menu(page, 'Record payment', 'New');
+    else await fromMenu(page, 'Record payment', 'New');
     await choose(page, 'Customer', 'Acme Roofing');
     await dialog(page).getByRole('checkbox', { name: 'INV-1002' }).click();
     await expect(dialog(page).getByLabel('Amount')).toHaveValue('500.00');
@@ -78,7 +79,7 @@ for (const [size, options] of [
 
     await page.getByText('Check 4471').click();
     await expect(page.getByText('Kept as credit')).toBeVisible();
-    await menu(page, 'Bounced or mistaken…');
+    await fromMenu(page, 'Bounced or mistaken…');
     await dialog(page).getByLabel('Reason').fill('No funds');
     await press(dialog(page), 'Take back');
     await expect(page.getByText('Taken back', { exact: true })).toBeVisible();
@@ -118,13 +119,13 @@ test('an invoice of free lines is issued, downloaded, credited, and voided into 
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download PDF')]);
   expect(download.suggestedFilename()).toBe('INV-1001.pdf');
 
-  await menu(page, 'Credit…');
+  await fromMenu(page, 'Credit…');
   await dialog(page).getByLabel('Site clean-up').fill('30');
   await dialog(page).getByLabel('Reason').fill('Finished early');
   await press(page, 'Issue credit note');
   await expect(page.getByRole('group', { name: 'Balance due' })).toContainText('$150.00');
 
-  await menu(page, 'Void…');
+  await fromMenu(page, 'Void…');
   await dialog(page).getByLabel('Reason').fill('Wrong PO');
   await dialog(page).getByRole('checkbox', { name: 'Copy its lines' }).click();
   await press(dialog(page), 'Void');

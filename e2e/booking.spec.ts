@@ -4,7 +4,8 @@ import { providersApi } from '@haulyard/core/payments/online-api';
 import type { Page } from '@playwright/test';
 import { openBooking } from '../packages/server/src/booking/testing/storefront';
 import { STRIPE_KEY } from '../packages/server/src/payments/testing/stripe-stand-in';
-import { photoFile, press } from './support/driving';
+import { photoFile } from './support/driving';
+import { press } from './support/forms';
 import { payOnStripe } from './support/paying';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 

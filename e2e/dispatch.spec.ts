@@ -1,18 +1,8 @@
 import { stopsApi } from '@haulyard/core/stops/api';
 import { trucksApi } from '@haulyard/core/trucks/api';
 import type { Hauler } from '../packages/server/src/testing/hauler';
-import {
-  before,
-  card,
-  carry,
-  choose,
-  drag,
-  dragByFinger,
-  endOf,
-  expectRoute,
-  lane,
-  within,
-} from './support/board';
+import { before, card, carry, drag, dragByFinger, endOf, expectRoute, lane, within } from './support/board';
+import { fromMenu } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 /** An order for each name, on Truck 1 or waiting, and an empty Truck 8. */
@@ -50,7 +40,7 @@ test('a dispatcher sequences, moves several at once, undoes and filters @office'
   const page = await openAs(hauler.admin);
   await drag(card(page, 'Cedar'), await before(card(page, 'Birch')));
   await expectRoute(page, 'Truck 1', ['Alder', 'Cedar', 'Birch']);
-  await choose(page, 'Actions for order 1003', 'Move later');
+  await fromMenu(page, 'Move later', 'Actions for order 1003');
   await expectRoute(page, 'Truck 1', ['Alder', 'Birch', 'Cedar']);
 
   await page.getByRole('checkbox', { name: 'order 1002' }).click();
@@ -70,14 +60,14 @@ test('a dispatcher sequences, moves several at once, undoes and filters @office'
   await hauler.admin.call(stopsApi.fail, { id: alder!.id, failReason: 'Locked gate' });
   await page.getByRole('button', { name: 'Needs review 1' }).click();
   await expectRoute(page, 'Truck 1', ['Alder.*Failed']);
-  await choose(page, 'Actions for order 1001', 'Try again');
+  await fromMenu(page, 'Try again', 'Actions for order 1001');
   await page.getByRole('button', { name: 'Needs review 0' }).click();
   await expectRoute(page, 'Truck 1', ['Birch', 'Cedar', 'Alder']);
   await page.getByRole('searchbox', { name: 'Find on this board' }).fill('ced');
   await expectRoute(page, 'Truck 1', ['Cedar']);
 
   const sheet = page.waitForResponse(/route-sheet/);
-  await choose(page, 'Actions for Truck 1', 'Print route sheet');
+  await fromMenu(page, 'Print route sheet', 'Actions for Truck 1');
   expect((await sheet).headers()['content-type']).toBe('application/pdf');
 });
 
@@ -115,15 +105,15 @@ test('on a phone a finger drags a stop, and one action hands a route over @offic
   await expect(lane(page, 'Truck 1')).toContainText('1 of 3');
   await expectAccessible(page);
 
-  await choose(page, 'Actions for Truck 1', 'Move remaining stops to');
+  await fromMenu(page, 'Move remaining stops to', 'Actions for Truck 1');
   await page.getByRole('dialog').getByRole('button', { name: 'Truck 8' }).click();
   await expectRoute(page, 'Truck 8', ['Cedar', 'Birch']);
-  await choose(page, 'Actions for Truck 8', 'Change driver');
+  await fromMenu(page, 'Change driver', 'Actions for Truck 8');
   await page.getByRole('dialog').getByRole('button', { name: 'Test driver' }).click();
   await expect(lane(page, 'Truck 8')).toContainText('Test driver');
   await expect(lane(page, 'Truck 1')).toContainText('No driver');
 
-  await choose(page, 'Actions for order 1003', 'Reschedule');
+  await fromMenu(page, 'Reschedule', 'Actions for order 1003');
   await page.getByRole('button', { name: 'Reschedule', exact: true }).click();
   await expectRoute(page, 'Truck 8', ['Birch']);
   await page.getByRole('button', { name: 'Next day' }).click();

@@ -13,10 +13,10 @@ import {
   expectQueued,
   openStop,
   photoFile,
-  press,
   startShift,
   startStop,
 } from './support/driving';
+import { press } from './support/forms';
 import { expect, expectAccessible, signIn, test } from './support/test';
 
 const SWAP = { dropped: '2041', collected: '2017' };

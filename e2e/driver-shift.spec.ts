@@ -12,10 +12,10 @@ import {
   DRIVERS_PHONE,
   expectQueued,
   openStop,
-  press,
   startShift,
   startStop,
 } from './support/driving';
+import { press } from './support/forms';
 import { expect, expectAccessible, test } from './support/test';
 
 const PHONE = { ...DRIVERS_PHONE, serviceWorkers: 'block' } as const;

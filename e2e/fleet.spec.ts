@@ -5,7 +5,8 @@ import { ordersApi } from '@haulyard/core/orders/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import type { Page } from '@playwright/test';
 import type { Hauler } from '../packages/server/src/testing/hauler';
-import { DRIVERS_PHONE, press, startShift, startStop } from './support/driving';
+import { DRIVERS_PHONE, startShift, startStop } from './support/driving';
+import { press } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();

@@ -1,6 +1,7 @@
 import { messagesApi } from '@haulyard/core/messages/api';
 import type { Page } from '@playwright/test';
-import { DRIVERS_PHONE, openStop, photoFile, press } from './support/driving';
+import { DRIVERS_PHONE, openStop, photoFile } from './support/driving';
+import { press } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 async function say(page: Page, body: string) {

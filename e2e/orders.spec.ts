@@ -1,6 +1,6 @@
 import { customersApi } from '@haulyard/core/customers/api';
 import { ordersApi } from '@haulyard/core/orders/api';
-import { choose } from './support/board';
+import { fromMenu } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 test('an order at a suggested address gets a located site, and is requested @check-02', async ({
@@ -69,7 +69,7 @@ test('a swap is taken by keyboard, edited, completed for the driver and correcte
   await expect(panel.getByText('JB-78', { exact: true })).toBeVisible();
   await expect(panel.getByText('Theirs → Mine')).toBeVisible();
 
-  await choose(page, 'More actions', 'Complete for the driver');
+  await fromMenu(page, 'Complete for the driver');
   await page.getByRole('textbox', { name: 'Net weight' }).fill('2.3');
   await page.getByRole('button', { name: 'Complete order' }).click();
   await panel.getByRole('button', { name: 'Correct the ticket' }).click();
@@ -122,18 +122,18 @@ test('on a phone an order at a pin is taken, found, cancelled, rebooked, repeate
   await expectAccessible(page);
   await page.getByRole('option', { name: 'Order 1001' }).click();
 
-  await choose(page, 'More actions', 'Cancel order');
+  await fromMenu(page, 'Cancel order');
   await page.getByLabel('Reason').fill('Rain');
   await page.getByRole('button', { name: 'Cancel order' }).click();
   await page.getByRole('button', { name: 'Rebook' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Rebook' }).click();
   await expect(timeline).toHaveText(/Cancelled.*Rain.*Scheduled/);
 
-  await choose(page, 'More actions', 'Repeat');
+  await fromMenu(page, 'Repeat');
   await expect(page.getByLabel('Gate notes')).toHaveValue('Code 4417');
   await page.getByRole('button', { name: 'Create order' }).click();
   await expect(page.getByRole('heading', { name: 'Order 1002' })).toBeVisible();
-  await choose(page, 'More actions', 'Delete');
+  await fromMenu(page, 'Delete');
   await page.getByRole('button', { name: 'Delete order' }).click();
   await expect(page.getByText('Order deleted')).toBeVisible();
   expect((await hauler.admin.call(ordersApi.list, {})).items).toMatchObject([

@@ -1,6 +1,7 @@
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { STRIPE_KEY } from '../packages/server/src/payments/testing/stripe-stand-in';
-import { dialog, menu, press, test } from './support/billing';
+import { dialog, test } from './support/billing';
+import { fromMenu, press } from './support/forms';
 import { expect, expectAccessible, PHONE } from './support/test';
 
 test('a customer pays an invoice, which becomes paid when the confirmed webhook arrives @check-09 @billing', async ({
@@ -57,7 +58,7 @@ test('the mailed link pays part of an invoice with no sign-in, until the office 
   const office = await openAs(books.admin, `/invoices/${id}`);
   await press(office, 'Mark received');
   await expect(page.getByRole('group', { name: 'Amount due' })).toContainText('$300.00');
-  await menu(office, 'Revoke pay link');
+  await fromMenu(office, 'Revoke pay link');
   await press(dialog(office), 'Revoke');
   await expect(page.getByText('This pay link is no longer active')).toBeVisible();
 });
@@ -106,7 +107,7 @@ test('with Stripe a customer pays after a retry and agrees to autopay, and the o
 
   await office.goto('/billing?tab=payments');
   await office.getByText('$300.00').click();
-  await menu(office, 'Refund…');
+  await fromMenu(office, 'Refund…');
   await dialog(office).getByLabel('Amount').fill('100');
   await dialog(office).getByLabel('Reason').fill('Charged too much');
   await press(office, 'Send refund');

@@ -3,6 +3,7 @@ import { plannerApi } from '@haulyard/core/planner/api';
 import type { Page } from '@playwright/test';
 import { withTown } from '../packages/server/src/planner/testing/planning';
 import type { Hauler } from '../packages/server/src/testing/hauler';
+import { fromMenu, press } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 /** Tomorrow has a whole working day, whenever the test runs. Sites are "1 Test St", "2 Test St" and so on. */
@@ -14,13 +15,8 @@ function tomorrowFor(hauler: Hauler) {
   return { ...town, date, orderAt, url: `/dispatch?date=${date}` };
 }
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const barOf = (page: Page) => page.getByRole('region', { name: 'Plan' });
 const cardsOf = (page: Page, lane: string) => page.getByRole('group', { name: lane }).getByRole('link');
-async function choose(page: Page, menu: string, item: string) {
-  await press(page, menu);
-  await page.getByRole('menuitem', { name: item }).click();
-}
 
 test('a dispatcher plans the day, sees what does not fit, accepts and undoes @planner', async ({
   hauler,
@@ -52,7 +48,7 @@ test('a dispatcher plans the day, sees what does not fit, accepts and undoes @pl
   await expect(barOf(page)).toBeHidden();
   await expect(cardsOf(page, 'Truck 1')).toHaveText([/PICKUP.*Assigned/, /DELIVERY 20/, /DELIVERY 30/]);
 
-  await choose(page, 'Board actions', 'Undo the last plan');
+  await fromMenu(page, 'Undo the last plan', 'Board actions');
   await expect(cardsOf(page, 'Unassigned')).toHaveCount(3);
 });
 
@@ -63,7 +59,7 @@ test("on a phone, one truck's plan is compared, outdated by a change, and keeps 
   const { orderAt, assign, board, date, url } = tomorrowFor(hauler);
   await assign([await orderAt({ serviceType: 'delivery' }), await orderAt()]);
   const page = await openAs(hauler.admin, url, PHONE);
-  await choose(page, 'Actions for Truck 1', 'Plan this truck');
+  await fromMenu(page, 'Plan this truck', 'Actions for Truck 1');
   await expect(barOf(page).getByRole('group', { name: 'Yard trips' })).toHaveText('Yard trips0was 1');
   await expect(cardsOf(page, 'Truck 1')).toHaveText([/SWAP/, /DELIVERY/]);
   await expectAccessible(page);
@@ -75,7 +71,7 @@ test("on a phone, one truck's plan is compared, outdated by a change, and keeps 
   await expect(barOf(page)).toBeHidden();
 
   for (const { number } of (await board(date)).lanes[0]!.stops)
-    await choose(page, `Actions for order ${number}`, 'Pin to this truck');
+    await fromMenu(page, 'Pin to this truck', `Actions for order ${number}`);
   await expect(page.getByRole('img', { name: 'Pinned' })).toHaveCount(3);
   await press(page, 'Plan day');
   await expect(barOf(page)).toContainText('No better plan was found');

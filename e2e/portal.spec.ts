@@ -12,8 +12,8 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_TWILIO_KEYS } from '../packages/server/src/notices/testing/twilio-stand-in';
 import { STRIPE_KEY } from '../packages/server/src/payments/testing/stripe-stand-in';
 import { type Hauler, priceRow } from '../packages/server/src/testing/hauler';
-import { photoFile, press } from './support/driving';
-import { choose, submit } from './support/forms';
+import { photoFile } from './support/driving';
+import { choose, press, submit } from './support/forms';
 import { payOnStripe } from './support/paying';
 import { test as base, expect, expectAccessible, PHONE } from './support/test';
 

@@ -1,6 +1,14 @@
+import { sampleUrls } from '../support/sample-urls';
 import { startDemo } from '../support/servers';
 
 export default async function setUp() {
-  globalThis.demo = await startDemo();
-  process.env.DEMO_URL = globalThis.demo.url;
+  const demo = (globalThis.demo = await startDemo());
+  process.env.DEMO_URL = demo.url;
+  try {
+    process.env.SAMPLE_URLS = JSON.stringify(await sampleUrls(demo.url));
+  } catch (error) {
+    // Jest runs no teardown after a set-up that failed.
+    await demo.stop();
+    throw error;
+  }
 }

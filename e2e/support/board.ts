@@ -44,8 +44,3 @@ export async function dragByFinger(what: Locator, to: Point) {
   await touch('touchMove', to);
   await touch('touchEnd');
 }
-
-export async function choose(page: Page, menu: string, item: string) {
-  await page.getByRole('button', { name: menu, exact: true }).click();
-  await page.getByRole('menuitem', { name: item }).click();
-}

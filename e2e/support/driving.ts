@@ -1,6 +1,7 @@
 // A driver's steps, through the screens. None of them loads a page, so all of them work offline.
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { press } from './forms';
 import { expect, PHONE } from './test';
 
 /** For `openAs`: a phone in the test hauler's yard that may use its location. Move it with `setGeolocation`. */
@@ -9,12 +10,6 @@ export const DRIVERS_PHONE = {
   permissions: ['geolocation', 'notifications', 'camera'],
   geolocation: { latitude: 39.79, longitude: -89.66 },
 };
-
-export const press = (page: Page, name: string) =>
-  page
-    .getByRole('button', { name, exact: true })
-    .or(page.getByRole('link', { name, exact: true }))
-    .click();
 
 /** From the Route screen, and back to it. */
 export async function startShift(page: Page, truck?: string) {

@@ -11,8 +11,10 @@ export async function fill(scope: Scope, values: Record<string, string>) {
     await scope.getByLabel(label, { exact: true }).fill(value);
 }
 
+/** A button that opens a screen is a link. */
 export function press(scope: Scope, name: string) {
-  return scope.getByRole('button', { name, exact: true }).click();
+  const named = { name, exact: true };
+  return scope.getByRole('button', named).or(scope.getByRole('link', named)).click();
 }
 
 export async function choose(scope: Scope, name: string, option: string, typed?: string) {

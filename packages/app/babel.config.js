@@ -3,7 +3,7 @@ module.exports = {
   // zod has `export * as`, which the preset leaves alone. The worklets plugin must come last.
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
-    ['transform-inline-environment-variables', { include: ['ROLLBAR_CLIENT_TOKEN'] }],
+    ['transform-define', { 'process.env.ROLLBAR_CLIENT_TOKEN': process.env.ROLLBAR_CLIENT_TOKEN ?? '' }],
     'react-native-worklets/plugin',
   ],
 };

@@ -1,3 +1,4 @@
+import { telUrl } from '@haulyard/core/company/reach';
 import type { PublicTracking } from '@haulyard/core/tracking/api';
 import { LINK_INACTIVE } from '@haulyard/core/tracking/link';
 import { type Step, wordingOf } from '@haulyard/core/tracking/wording';
@@ -44,7 +45,7 @@ export function drawOrder(view: PublicTracking, now: Date): void {
   });
   part('steps').replaceChildren(...steps.map(stepItem));
   part('steps').hidden = view.status === 'cancelled';
-  part('call').setAttribute('href', `tel:${company.phone.replace(/[a-z].*|[^\d+]/gi, '')}`);
+  part('call').setAttribute('href', telUrl(company.phone));
   part('call').hidden = !company.phone;
   part('place').hidden = !site;
   if (site) void (map ??= loadMap()).then((draw) => draw?.(site, truck, stale));

@@ -4,6 +4,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -22,6 +23,7 @@ const LOOKS: Partial<Record<AlertKind, [IconType, Tone]>> = {
   gpsRefused: [SatelliteDish, 'red'],
   vehicleDefect: [Wrench, 'red'],
   stopFailed: [CircleX, 'red'],
+  newSite: [MapPin, 'blue'],
 };
 
 export function AlertRow({ alert, now }: { alert: ListedAlert; now: Date }): ReactNode {

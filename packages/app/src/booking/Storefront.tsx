@@ -1,4 +1,5 @@
 import type { PublicHauler } from '@haulyard/core/booking/api';
+import { telUrl } from '@haulyard/core/company/reach';
 import type { ReactNode } from 'react';
 import { Doorway, type DoorwayProps } from '../accounts/Doorway';
 import { useSession } from '../api';
@@ -11,7 +12,7 @@ export function Storefront({ hauler, ...page }: DoorwayProps & { hauler: PublicH
   return (
     <Doorway
       brand={{ name, logoUri: logoPath ? server + logoPath : undefined }}
-      links={phone ? <Link href={`tel:${phone}`}>Questions? Call {phone}</Link> : null}
+      links={phone ? <Link href={telUrl(phone)}>Questions? Call {phone}</Link> : null}
       {...page}
     />
   );

@@ -1,4 +1,5 @@
 import { companyApi } from '@haulyard/core/company/api';
+import { telUrl } from '@haulyard/core/company/reach';
 import type { Customer } from '@haulyard/core/customers/api';
 import type { ReactNode } from 'react';
 import { PortalUsers } from '../accounts/People';
@@ -25,7 +26,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactNod
               ) : (
                 "None, so invoices can't be mailed"
               ),
-              Phone: phone && <Link href={`tel:${phone}`}>{phone}</Link>,
+              Phone: phone && <Link href={telUrl(phone)}>{phone}</Link>,
               'Billing address': customer.billingAddress,
               Terms: termsDays !== undefined && termsText(termsDays),
               Tax: customer.taxExempt && 'Exempt',

@@ -1,3 +1,4 @@
+import { telUrl } from '@haulyard/core/company/reach';
 import type { Point } from '@haulyard/core/contract/fields';
 import { Linking, Platform } from 'react-native';
 import { toast } from '../ui';
@@ -18,6 +19,5 @@ export function navigateTo({ lat, lon }: Point): void {
 }
 
 export function dial(phone: string): void {
-  // A comma is the dialler's pause, before an extension.
-  open(`tel:${phone.replace(/ext|x/i, ',').replace(/[^\d+,]/g, '')}`, `This device can't call ${phone}.`);
+  open(telUrl(phone), `This device can't call ${phone}.`);
 }

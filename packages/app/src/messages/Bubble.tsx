@@ -51,7 +51,11 @@ export function Bubble({ line, continues, showsOrder }: BubbleProps): ReactNode 
       )}
       {unsent?.refusal && (
         <Row>
-          <Button size="small" title="Try again" onPress={() => void ownOutbox().retry(unsent.commandId)} />
+          <Button
+            size="small"
+            title={unsent.refusedPhotoId ? 'Send without the photo' : 'Try again'}
+            onPress={() => void ownOutbox().retry(unsent.commandId)}
+          />
           <Button size="small" title="Discard" onPress={() => void ownOutbox().discard(unsent.commandId)} />
         </Row>
       )}

@@ -11,7 +11,7 @@ export interface Line extends Pick<Message, 'id' | 'senderId' | 'senderName' | '
   photoId?: string | null;
   orderId?: string | null;
   orderNumber?: number | null;
-  unsent?: { commandId: string; refusal?: string };
+  unsent?: { commandId: string; refusal?: string; refusedPhotoId?: string };
 }
 
 export function useMessages(kind: ThreadKind, threadId: string): Pages<typeof messagesApi.list> {
@@ -30,13 +30,13 @@ export function useLines(threadId: string, stored: Message[] = []): Line[] {
     .filter(({ lane, input }) => lane === laneOf(threadId) && !known.has(input.id))
     .filter(({ reply }) => !reply || reply.position > (stored[0]?.position ?? 0))
     .map(
-      ({ id: commandId, input, reply, queuedAt, refusal }): Line =>
+      ({ id: commandId, input, reply, queuedAt, refusal, refusedPhotoId }): Line =>
         reply ?? {
           ...input,
           senderId: user.id,
           senderName: user.name,
           sentAt: queuedAt,
-          unsent: { commandId, refusal },
+          unsent: { commandId, refusal, refusedPhotoId },
         },
     );
   return [...[...stored].reverse(), ...own];

@@ -1,3 +1,4 @@
+import { telUrl } from '@haulyard/core/company/reach';
 import { type OrderDetail, ordersApi } from '@haulyard/core/orders/api';
 import { jobName } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
@@ -90,7 +91,7 @@ function Facts({ order }: { order: OrderDetail }): ReactNode {
         ),
         'Site contact': site.contactName,
         'Contact phone': site.contactPhone && (
-          <Link href={`tel:${site.contactPhone}`}>{site.contactPhone}</Link>
+          <Link href={telUrl(site.contactPhone)}>{site.contactPhone}</Link>
         ),
         Gate: site.gateNotes,
         Placement: site.placementNotes,

@@ -91,7 +91,11 @@ export function OutboxScreen(): ReactNode {
   );
 }
 
-function Refused({ command: { id, label, refusal, queuedAt } }: { command: Command }): ReactNode {
+function Refused({
+  command: { id, label, refusal, refusedPhotoId, queuedAt },
+}: {
+  command: Command;
+}): ReactNode {
   const format = useFormat();
   async function discard(): Promise<void> {
     const message = `The office will never get “${label}” or its photos. Tell dispatch what happened first.`;
@@ -103,9 +107,18 @@ function Refused({ command: { id, label, refusal, queuedAt } }: { command: Comma
       <Text variant="heading">{label}</Text>
       <Text muted>{format.dateTime(queuedAt)}</Text>
       <Text tone="red">{refusal}</Text>
-      <Columns min={120}>
-        <Button kind="danger" title="Discard" onPress={() => void discard().catch(toastError)} />
-        <Button title="Try again" onPress={() => void ownOutbox().retry(id).catch(toastError)} />
+      <Columns min={220} gap={8}>
+        <Button
+          size="gloved"
+          kind="danger"
+          title="Discard"
+          onPress={() => void discard().catch(toastError)}
+        />
+        <Button
+          size="gloved"
+          title={refusedPhotoId ? 'Send without that photo' : 'Try again'}
+          onPress={() => void ownOutbox().retry(id).catch(toastError)}
+        />
       </Columns>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { invoiceTitle, poLabel } from '@haulyard/core/billing/invoice';
 import { formatFor } from '@haulyard/core/company/format';
+import { telUrl } from '@haulyard/core/company/reach';
 import type { OutputOf } from '@haulyard/core/contract/endpoint';
 import { payLinkApi } from '@haulyard/core/payments/online-api';
 import Download from 'lucide-react-native/icons/download';
@@ -73,7 +74,7 @@ function Bill({ token, company, invoice }: OutputOf<typeof payLinkApi.get> & { t
         {company.phone || company.email ? (
           <Row wrap gap={16}>
             <Text muted>Questions?</Text>
-            {company.phone ? <Link href={`tel:${company.phone}`}>{company.phone}</Link> : null}
+            {company.phone ? <Link href={telUrl(company.phone)}>{company.phone}</Link> : null}
             {company.email ? <Link href={`mailto:${company.email}`}>{company.email}</Link> : null}
           </Row>
         ) : null}

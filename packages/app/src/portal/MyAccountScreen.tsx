@@ -1,3 +1,4 @@
+import { telUrl } from '@haulyard/core/company/reach';
 import type { ReactNode } from 'react';
 import { PasswordSection, ProfileSection, SignOutButton } from '../accounts/OwnAccount';
 import { PortalUsers } from '../accounts/People';
@@ -55,7 +56,7 @@ function Standing(): ReactNode {
           items={{
             'Invoices go to': customer.billingEmail,
             'Billing address': customer.billingAddress,
-            'The office': company.phone && <Link href={`tel:${company.phone}`}>{company.phone}</Link>,
+            'The office': company.phone && <Link href={telUrl(company.phone)}>{company.phone}</Link>,
           }}
         />
       </Section>

@@ -2,8 +2,8 @@ import { howToReach } from '@haulyard/core/company/reach';
 import { type Customer, customersApi } from '@haulyard/core/customers/api';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useApi, useMe } from '../api';
+import { dial } from '../device/hand-off';
 import { Banner, Button } from '../ui';
 
 export function useCustomerId(): string {
@@ -16,9 +16,7 @@ export function useOwnCustomer(): Customer | undefined {
 
 export function CallOffice(): ReactNode {
   const { phone } = useMe().company;
-  return phone ? (
-    <Button icon={Phone} title="Call" onPress={() => void Linking.openURL(`tel:${phone}`)} />
-  ) : null;
+  return phone ? <Button icon={Phone} title="Call" onPress={() => dial(phone)} /> : null;
 }
 
 export function CreditHold(): ReactNode {

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '../store';
 import { leaveSafely, openQuestion } from './ask';
@@ -8,6 +8,7 @@ import { Button, IconButton } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './ThemeProvider';
+import { Toast } from './toast';
 import { UnsavedScope } from './unsaved';
 import { webProps } from './web-props';
 
@@ -100,6 +101,8 @@ function Sheet({
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      {/* A phone's modal is a window of its own, which covers the app's toast. */}
+      {Platform.OS !== 'web' && <Toast />}
       {above}
     </Modal>
   );

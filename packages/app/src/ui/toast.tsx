@@ -27,9 +27,6 @@ export function toastError(error: unknown): void {
 }
 
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
-  const { colors, wide } = useTheme();
-  const insets = useSafeAreaInsets();
   const shown = useStore(current);
   useEffect(() => {
     if (!shown) return;
@@ -37,7 +34,14 @@ export function ToastHost(): ReactNode {
     const timer = setTimeout(() => current.set(null), shown.action || shown.error ? 9000 : 4000);
     return () => clearTimeout(timer);
   }, [shown]);
+  return <Toast />;
+}
 
+export function Toast(): ReactNode {
+  const styles = useStyles();
+  const { colors, wide } = useTheme();
+  const insets = useSafeAreaInsets();
+  const shown = useStore(current);
   const act = (): void => {
     current.set(null);
     shown?.action?.onPress();

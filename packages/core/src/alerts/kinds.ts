@@ -10,5 +10,6 @@ export const AlertKind = z.enum([
   'stopFailed',
   'recurringStopped',
   'paymentProblem',
+  'newSite',
 ]);
 export type AlertKind = z.infer<typeof AlertKind>;

@@ -3,3 +3,8 @@ export function howToReach({ name, phone, email }: { name: string; phone: string
   if (phone) return `call ${name} on ${phone}`;
   return email ? `contact ${name} at ${email}` : `contact ${name}`;
 }
+
+/** A dialler reads letters as digits, so an extension follows a comma, which is its pause. */
+export function telUrl(phone: string): string {
+  return `tel:${phone.replace(/ext|x/i, ',').replace(/[^\d+,]/g, '')}`;
+}

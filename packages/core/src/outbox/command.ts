@@ -24,6 +24,8 @@ export interface Command<E extends Endpoint = Endpoint> extends Envelope {
   queuedAt: string;
   /** Why the server will not take it. */
   refusal?: string;
+  /** The photo that it refused, where the write itself was not to blame. */
+  refusedPhotoId?: string;
   /** When the server took it, and what it answered. */
   sentAt?: string;
   reply?: OutputOf<E>;
@@ -45,4 +47,11 @@ export function isUnsent(command: Command): boolean {
 /** The commands that data fetched at `readAt` (epoch milliseconds) cannot show yet, and that a screen lays over it. */
 export function newerThan(readAt: number, commands: readonly Command[]): Command[] {
   return commands.filter(({ sentAt }) => !sentAt || Date.parse(sentAt) >= readAt);
+}
+
+/** The command as it would be had this photo never been attached. */
+export function withoutPhoto(command: Command, photoId: string): Command {
+  const leaveOut = (_: string, value: unknown): unknown =>
+    Array.isArray(value) ? value.filter((item) => item !== photoId) : value === photoId ? undefined : value;
+  return JSON.parse(JSON.stringify(command, leaveOut));
 }

@@ -4,7 +4,7 @@ import type { Call, CallOptions } from '../contract/client';
 import type { Endpoint, InputOf } from '../contract/endpoint';
 import { ApiError } from '../contract/errors';
 import { filesApi } from '../files/api';
-import { type Command, type Envelope, isUnsent } from './command';
+import { type Command, type Envelope, isUnsent, withoutPhoto } from './command';
 
 /** One user's commands and photos on one device. A write has reached the disk when it resolves. */
 export interface Shelf {
@@ -31,7 +31,7 @@ export interface Outbox {
   flush(): Promise<boolean>;
   /** Reads the shelf again, which another tab may have changed. */
   load(): Promise<Command[]>;
-  /** Puts a refused command back in its place in the queue. */
+  /** Puts a refused command back in its place in the queue, less the photo for which it was refused. */
   retry(id: string): Promise<void>;
   discard(id: string): Promise<void>;
 }
@@ -84,6 +84,12 @@ export function createOutbox({ shelf, call, now, newId, onChange }: OutboxPorts)
     });
   }
 
+  function refused(command: Command, { message, status }: ApiError): Command {
+    const unsentPhoto = command.photoIds?.find((id) => !uploaded.has(id));
+    const unreadable = status === 400 || status === 413;
+    return { ...command, refusal: message, refusedPhotoId: unreadable ? unsentPhoto : undefined };
+  }
+
   async function forgetOldReceipts(): Promise<void> {
     for (const { id, sentAt } of await shelf.list())
       if (sentAt && now().getTime() - Date.parse(sentAt) > RECEIPT_MS) await shelf.remove(id);
@@ -100,7 +106,7 @@ export function createOutbox({ shelf, call, now, newId, onChange }: OutboxPorts)
         // The server's fault with one stop must not keep the rest of the day from the office.
         if (error.status === 500) faulty.add(next.lane);
         else if (error.transient || error.status === 401) return false;
-        else commands = await changeOne(next.id, (one) => shelf.put({ ...one, refusal: error.message }));
+        else commands = await changeOne(next.id, (one) => shelf.put(refused(one, error)));
       }
     }
     return faulty.size === 0;
@@ -119,7 +125,10 @@ export function createOutbox({ shelf, call, now, newId, onChange }: OutboxPorts)
     flush: () => sending(flush),
     load: () => change(),
     async retry(id) {
-      await changeOne(id, (command) => shelf.put({ ...command, refusal: undefined }));
+      await changeOne(id, ({ refusedPhotoId, ...command }) => {
+        const freed = { ...command, refusal: undefined };
+        return shelf.put(refusedPhotoId ? withoutPhoto(freed, refusedPhotoId) : freed);
+      });
     },
     async discard(id) {
       await changeOne(id, (command) => shelf.remove(id).then(() => removePhotos(command)));

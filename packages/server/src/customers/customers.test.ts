@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { alertsApi } from '@haulyard/core/alerts/api';
 import { customersApi } from '@haulyard/core/customers/api';
 import { messagesApi } from '@haulyard/core/messages/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { haulerWithBooks } from '../billing/testing/books';
-import { priceRow } from '../testing/hauler';
+import { priceRow, QUARRY_ROAD } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
 
 const server = serverForFile();
@@ -93,4 +94,18 @@ test("a customer's own price beats the company's price for a material, and a ren
   await expect(call(pricesApi.saveOne, { ...rise, version: null })).rejects.toThrow('already has a price');
   await call(pricesApi.saveOne, { ...rise, version: 1 });
   expect((await order()).quote?.price).toBe(30_000);
+});
+
+test('the office is alerted to a site that a customer adds or moves, and not to its own', async () => {
+  const { call, customerId, addUser } = await haulerWithBooks(server);
+  const contractor = await addUser('customer', { customerId });
+  const alerts = async () => (await call(alertsApi.list, {})).items;
+  const { id, version } = await contractor.call(customersApi.addSite, { customerId, ...QUARRY_ROAD });
+  expect(await alerts()).toMatchObject([
+    { title: 'Acme Roofing asks for a new site', detail: '120 Quarry Rd, Springfield, 1.3 mi from the yard' },
+  ]);
+  await contractor.call(customersApi.updateSite, { id, version, address: 'Lot 14', lat: 40.79, lon: -89.66 });
+  expect(await alerts()).toMatchObject([{ detail: expect.stringContaining('Lot 14, 69') }]);
+  await call(customersApi.removeSite, { id });
+  expect(await alerts()).toEqual([]);
 });

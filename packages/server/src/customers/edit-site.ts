@@ -2,9 +2,11 @@ import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { invalid } from '@haulyard/core/contract/errors';
 import type { customersApi, Site } from '@haulyard/core/customers/api';
 import { siteName } from '@haulyard/core/customers/site';
+import { resolveAlert } from '../alerts/alerts';
 import { audit, auditEdit } from '../audit/audit';
 import { deleteUnused, editRecord, verbOf } from '../database/records';
 import type { Work } from '../runtime/work';
+import { announceSite } from './announce-site';
 import { checkIdle } from './check-idle';
 
 export async function updateSite(
@@ -16,6 +18,7 @@ export async function updateSite(
   if (edit.archived) await checkIdle(work, siteName(after), 'siteId', id);
   const moved = after.address !== before.address || after.lat !== before.lat || after.lon !== before.lon;
   if (moved && work.actor?.role === 'customer') await checkNeverServed(work, id);
+  if (moved) await announceSite(work, after);
   await auditEdit(
     work,
     'customers',
@@ -43,6 +46,7 @@ async function checkNeverServed(work: Work, siteId: string): Promise<void> {
 
 export async function deleteSite(work: Work, { id }: { id: string }): Promise<void> {
   const { customerId, ...site } = await deleteUnused(work, 'sites', id);
+  await resolveAlert(work, 'newSite', id);
   await audit(work, 'customers', customerId, `Deleted the site ${siteName(site)}`);
   work.changed('customers', customerId, { customerId });
 }

@@ -107,6 +107,26 @@ test('a refusal holds back its own order, and no other', async () => {
   expect((await officeView(hauler, id)).ticket?.netTons).toBe('3.2');
 });
 
+test('work whose photo cannot be read is sent without that photo, and with the others', async () => {
+  const { id } = await hauler.assigned();
+  const device = phone();
+  const outbox = device.startApp(hauler.driver.call);
+  const spoilt = () => device.takePhoto(Buffer.from('GIF89a'));
+  const [bad, good, photoId] = [await spoilt(), await device.takePhoto(), await spoilt()];
+  const report = { id, at, photoIds: [bad, good], ticket: { ...TICKET, photoId } };
+  const command = await outbox.add(stopCommands.complete, report, about(id, [bad, good, photoId]));
+  for (const refusedPhotoId of [bad, photoId]) {
+    await outbox.flush();
+    expect(await device.unsent()).toMatchObject([{ refusedPhotoId }]);
+    await outbox.retry(command.id);
+  }
+  await outbox.flush();
+  expect(await officeView(hauler, id)).toMatchObject({
+    results: [{ photoIds: [good] }],
+    ticket: { netTons: '3.2', photoId: null },
+  });
+});
+
 test('a full phone refuses new work, and still sends what it holds', async () => {
   const { id } = await hauler.assigned();
   const device = phone();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { filesApi } from '@haulyard/core/files/api';
+import { filesApi, MAX_IMAGE_BYTES } from '@haulyard/core/files/api';
 import sharp from 'sharp';
 import { type Hauler, type Person, stockedHauler } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
@@ -36,6 +36,15 @@ test.each<[string, () => Promise<Buffer>]>([
   ['a picture of 65 megapixels', () => picture(8100, 8100).jpeg({ optimiseCoding: false }).toBuffer()],
 ])('%s is refused, with what is taken', async (_, make) => {
   await expect(upload(await make())).rejects.toThrow('JPEG, PNG or WebP image of up to 64 megapixels');
+});
+
+test('a photo of 20 MB is taken, and one a byte larger is refused with the limit', async () => {
+  const photo = await picture(40, 20).jpeg().toBuffer();
+  await expect(upload(Buffer.concat([photo], MAX_IMAGE_BYTES))).resolves.toHaveProperty('id');
+  await expect(upload(Buffer.concat([photo], MAX_IMAGE_BYTES + 1))).rejects.toMatchObject({
+    status: 413,
+    message: 'That is larger than the limit of 20 MB.',
+  });
 });
 
 test('only those who may see the order may see its photo', async () => {
