@@ -7,13 +7,15 @@ import { forEachCompany, type Schedule } from '../jobs/job';
 import { type Transact, transactIn } from '../payments/transact';
 import type { Work } from '../runtime/work';
 import { chargeRent } from './bill-rent';
-import { type DraftRef, lockDraft } from './drafts';
+import { type DraftRef, lockDrafts } from './drafts';
 import { advanceDraft } from './issue';
 import { lockAccounts } from './ledger';
 import { customersToRemind, remindIfDue } from './reminders';
 
 /** Invoices and reminders wait for the company's morning. */
 const OPENS_AT = '06:00';
+/** Few enough that a completion, which needs the next invoice number, hardly waits. */
+const DRAFTS_AT_ONCE = 20;
 
 export const billingRun: Schedule = {
   name: 'billingRun',
@@ -29,26 +31,32 @@ export const billingRun: Schedule = {
 };
 
 /**
- * Does whatever has fallen due, so a run that was missed or cut short is made up by the next. Each account has a
- * transaction of its own: completions go on meanwhile, and one failure holds up no other account.
+ * Does whatever has fallen due, so a run that was missed or cut short is made up by the next. Its transactions are
+ * short, so completions go on meanwhile, and one account's failure holds up no other.
  */
 export async function runBilling(transact: Transact): Promise<void> {
   const failures: unknown[] = [];
   async function forEach<Item>(
-    list: (work: Work) => Promise<Item[]>,
+    items: Item[],
     step: (work: Work, item: Item) => Promise<void>,
   ): Promise<void> {
-    for (const item of await transact(list))
+    for (const item of items)
       await transact((work) => step(work, item)).catch((error) => failures.push(error));
   }
   // Rent comes first, so that it is on the month's invoice.
-  await forEach(customersOwingRent, chargeMonthsRent);
-  await forEach(draftsFallenDue, async (work, draft) => {
-    if (await lockDraft(work, draft)) await advanceDraft(work, draft);
-  });
-  await forEach(customersToRemind, remindIfDue);
+  await forEach(await transact(customersOwingRent), chargeMonthsRent);
+  const due = await transact(draftsFallenDue);
+  for (let first = 0; first < due.length; first += DRAFTS_AT_ONCE) {
+    const drafts = due.slice(first, first + DRAFTS_AT_ONCE);
+    await transact((work) => advanceDrafts(work, ...drafts)).catch(() => forEach(drafts, advanceDrafts));
+  }
+  await forEach(await transact(customersToRemind), remindIfDue);
   if (failures.length > 0)
     throw new AggregateError(failures.slice(0, 5), `${failures.length} accounts could not be billed`);
+}
+
+async function advanceDrafts(work: Work, ...listed: DraftRef[]): Promise<void> {
+  for (const draft of await lockDrafts(work, listed)) await advanceDraft(work, draft);
 }
 
 function longRentals(work: Work): SelectQueryBuilder<Database, 'rentals', object> {

@@ -6,7 +6,7 @@ import { type Insertable, sql } from 'kysely';
 import { nextVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
 import { accountChanged, lockAccounts } from './ledger';
-import { billedCustomer } from './queries';
+import { type BilledCustomer, billedCustomer } from './queries';
 import { billingSettings } from './settings';
 import type { BillingTables, InvoiceRow } from './tables';
 
@@ -25,14 +25,20 @@ export async function addLines(work: Work, invoiceId: string, lines: NewInvoiceL
     .execute();
 }
 
-/** For a draft that was listed in an earlier transaction. Undefined if it has been issued, moved or deleted since. */
-export async function lockDraft(work: Work, { id, customerId }: DraftRef): Promise<InvoiceRow | undefined> {
-  await lockAccounts(work, customerId);
-  return work.db
+/**
+ * Gives those of `listed` that have not been issued, moved or deleted since. Every account is locked before the first
+ * number is taken, since a completion takes its account first and a number second.
+ */
+export async function lockDrafts(work: Work, listed: DraftRef[]): Promise<DraftRef[]> {
+  await lockAccounts(work, ...listed.map(({ customerId }) => customerId));
+  const invoices = await work.db
     .selectFrom('invoices')
-    .selectAll()
-    .where((eb) => eb.and({ id, customerId, status: 'draft' }))
-    .executeTakeFirst();
+    .select(['id', 'customerId', 'status'])
+    .where(sql<boolean>`id = any(${listed.map(({ id }) => id)}::uuid[])`)
+    .execute();
+  const drafts = invoices.filter(({ status }) => status === 'draft');
+  const owners = new Map(drafts.map(({ id, customerId }) => [id, customerId]));
+  return listed.filter(({ id, customerId }) => owners.get(id) === customerId);
 }
 
 export async function deleteDraft(work: Work, draft: DraftRef): Promise<void> {
@@ -48,6 +54,7 @@ const siteRates = sql<Tax[] | null>`(
 )`;
 
 export interface Draft extends InvoiceRow {
+  customer: BilledCustomer;
   reviews: { id: string; kind: string; orderId: string | null; message: string }[];
 }
 
@@ -91,5 +98,5 @@ export async function refreshDraft(work: Work, { id, customerId }: DraftRef): Pr
     .returningAll()
     .executeTakeFirstOrThrow();
   accountChanged(work, customerId);
-  return { ...draft, reviews };
+  return { ...draft, customer, reviews };
 }

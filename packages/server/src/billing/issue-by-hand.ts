@@ -4,10 +4,9 @@ import type { OutputOf, ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
-import { type Draft, lockDraft, refreshDraft } from './drafts';
+import { type Draft, lockDrafts, refreshDraft } from './drafts';
 import { draftToChange } from './edit-draft';
 import { issueDraft } from './issue';
-import { lockAccounts } from './ledger';
 
 const NOTHING_TO_BILL = 'An invoice must come to more than zero.';
 
@@ -35,11 +34,10 @@ export async function issueMany(
     .where('id', 'in', ids)
     .orderBy('position')
     .execute();
-  // All before the first number is taken, since a completion takes its account first and a number second.
-  await lockAccounts(work, ...chosen.map(({ customerId }) => customerId));
+  const standing = await lockDrafts(work, chosen);
   const skipped = [];
   for (const one of chosen) {
-    const draft = (await lockDraft(work, one)) && (await refreshDraft(work, one));
+    const draft = standing.includes(one) && (await refreshDraft(work, one));
     const reason = draft ? obstacleTo(draft) : 'It is already issued.';
     if (reason) skipped.push({ id: one.id, reason });
     else await issueAndLog(work, draft!, true);

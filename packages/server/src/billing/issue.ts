@@ -18,11 +18,11 @@ export function addressee({ name, billingAddress }: { name: string; billingAddre
 /** Numbers and freezes a draft of any kind, and enters it in the ledger. */
 export async function enterInBooks(
   work: Work,
-  draft: InvoiceRow,
+  draft: InvoiceRow & Partial<Draft>,
   issuedOn = work.today,
 ): Promise<InvoiceRow> {
   const { id, customerId, kind, total } = draft;
-  const customer = await billedCustomer(work, customerId);
+  const customer = draft.customer ?? (await billedCustomer(work, customerId));
   const issued = await work.db
     .updateTable('invoices')
     .set({
@@ -57,7 +57,7 @@ export async function issueDraft(work: Work, draft: Draft, { send = true } = {})
   const invoice = await enterInBooks(work, draft);
   await applyCredit(work, invoice.customerId);
   await autopay(work, invoice);
-  if (send) await mailInvoice(work, invoice);
+  if (send) await mailInvoice(work, invoice, draft.customer.billingEmail);
   return invoice;
 }
 

@@ -34,7 +34,9 @@ export function creditsOn({ db }: Work, invoiceId: string): Promise<InvoiceRow[]
     .execute();
 }
 
-export function billedCustomer({ db }: Work, id: string): Promise<Selectable<Database['customers']>> {
+export type BilledCustomer = Selectable<Database['customers']>;
+
+export function billedCustomer({ db }: Work, id: string): Promise<BilledCustomer> {
   return db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 

@@ -4,9 +4,10 @@ import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { customersApi } from '@haulyard/core/customers/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { stopsApi } from '@haulyard/core/stops/api';
+import { transactIn } from '../payments/transact';
 import { priceRow, QUARRY_ROAD } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
-import { billingRun } from './billing-run';
+import { billingRun, runBilling } from './billing-run';
 import { haulerWithBooks } from './testing/books';
 
 const server = serverForFile();
@@ -109,4 +110,23 @@ test('weekly invoices are made for each site, and one that lacks a ticket waits 
   expect(await books.invoices({ status: 'sent' })).toMatchObject([{ total: 70_000 }]);
   await books.weigh(unweighed.id, '1');
   expect(await books.invoices({ status: 'draft' })).toEqual([]);
+});
+
+test('an account that cannot be invoiced holds up no other at month end, and leaves no gap in the numbers', async () => {
+  const books = await haulerWithBooks(server);
+  for (const name of ['First', 'Broken', 'Last']) {
+    const { customer, site } = await books.addCustomer(name);
+    await books.call(billingSettingsApi.setPreferences, { customerId: customer.id, schedule: 'monthly' });
+    await books.completed({ tons: '1', siteId: site.id });
+  }
+  await server.services.pool.query("alter table invoices add check (bill_to not like 'Broken%')");
+  on('04-01');
+  await expect(runBilling(transactIn(server.services, books.companyId))).rejects.toThrow(
+    'could not be billed',
+  );
+  expect(await books.invoices()).toMatchObject([
+    { customerName: 'Broken', status: 'draft' },
+    { customerName: 'First', number: 'INV-1001' },
+    { customerName: 'Last', number: 'INV-1002' },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { enqueue, type Job } from '../jobs/job';
 import { inCompany, type Work } from '../runtime/work';
-import { lockDraft, refreshDraft } from './drafts';
+import { lockDrafts, refreshDraft } from './drafts';
 
 /** Drafts show the tax that they would be issued with, so they follow a new rate or exemption. */
 export function taxChanged(work: Work): Promise<void> {
@@ -16,7 +16,7 @@ export const retaxDrafts: Job<object> = {
     );
     for (const draft of drafts) {
       await inCompany(services, companyId, async (work) => {
-        if (await lockDraft(work, draft)) await refreshDraft(work, draft);
+        for (const standing of await lockDrafts(work, [draft])) await refreshDraft(work, standing);
       });
     }
   },

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -13,6 +15,7 @@ export const INK = {
   red: '#B4231C',
 };
 
+// pdfkit's own fonts cover Western Europe only.
 const FONTS = { regular: 'DejaVuSansCondensed', bold: 'DejaVuSansCondensed-Bold', mono: 'DejaVuSansMono' };
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
 const MARGIN = 48;
@@ -36,9 +39,14 @@ export interface PdfOptions {
   footer?: string;
 }
 
-// pdfkit's own fonts cover Western Europe only.
-const fontFile = (name: string): string =>
-  createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+const parsedFonts: Record<string, unknown> = {};
+
+/** Parsing a font takes longer than drawing a document. pdfkit takes a parsed one for a path, though its types don't say so. */
+function parsedFont(name: string): string {
+  const { resolve } = createRequire(import.meta.url);
+  parsedFonts[name] ??= parseFont(readFileSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`)));
+  return parsedFonts[name] as string;
+}
 
 export async function renderPdf(
   options: PdfOptions,
@@ -48,13 +56,13 @@ export async function renderPdf(
     size: LETTER_COUNTRIES.includes(options.country) ? 'LETTER' : 'A4',
     layout: options.landscape ? 'landscape' : 'portrait',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 12 },
-    font: fontFile(FONTS.regular),
+    font: parsedFont(FONTS.regular),
     info: { Title: options.title, Creator: 'Haulyard' },
     lang: 'en',
     displayTitle: true,
     bufferPages: true,
   });
-  for (const [name, file] of Object.entries(FONTS)) pdf.registerFont(name, fontFile(file));
+  for (const [name, file] of Object.entries(FONTS)) pdf.registerFont(name, parsedFont(file));
   await draw(styled(pdf, BODY));
   if (options.footer !== undefined) numberPages(pdf, options.footer);
   pdf.end();

@@ -1,8 +1,10 @@
-import { renderPdf } from './document';
+import { paragraph, renderPdf } from './document';
 import { table } from './table';
 import { readPdf } from './testing/read-pdf';
 
 test('a long table repeats its titles, numbers its pages and keeps every row as typed', async () => {
+  // Documents share their fonts, and an accented letter is drawn from a plain one.
+  await renderPdf({ title: 'Earlier', country: 'US' }, (page) => paragraph(page, 'Çúšťóḿéř'));
   const names = Array.from({ length: 80 }, (_, index) => `Łódź <b>Đặng</b> №${index}.`);
   const pdf = await renderPdf({ title: 'Sample', country: 'US', footer: 'Sample' }, (page) =>
     table(

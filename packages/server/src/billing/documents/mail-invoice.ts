@@ -20,7 +20,7 @@ import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './paper';
 export async function mailInvoice(
   work: Work,
   { id, customerId }: InvoiceRow,
-  given?: string,
+  given?: string | null,
 ): Promise<string | null> {
   const to = given ?? (await billedCustomer(work, customerId)).billingEmail;
   if (!to) return null;
