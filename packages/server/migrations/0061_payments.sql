@@ -13,7 +13,7 @@ create table payments (
   method text not null check (method in ('cheque', 'transfer', 'cash', 'card', 'bankDebit', 'other')),
   source text not null check (source in ('office', 'accounting', 'bundled', 'stripe')),
   provider_payment_id text,
-  -- The provider's hosted page, and a fingerprint of what it was asked for.
+  -- The provider's hosted page, and a fingerprint of what it was asked for. For a saved method, the provider's customer.
   request_hash text,
   authorisation_id text,
   sealed_url text,

@@ -21,6 +21,8 @@ create table bookings (
   -- A keyed hash of the network address that it came from, for the daily limit.
   visitor text not null,
   total bigint not null,
+  -- The surcharge in that total.
+  fuel_percent numeric not null,
   accepted_terms text not null,
   -- Null where no prepayment was asked for.
   pay_by timestamptz,

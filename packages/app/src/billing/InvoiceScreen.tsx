@@ -22,7 +22,7 @@ import {
   VoidDialog,
   WriteOffDialog,
 } from './InvoiceDialogs';
-import { Reviews } from './Reviews';
+import { ifIssuedAnyway, Reviews } from './Reviews';
 
 export function InvoiceScreen(): ReactNode {
   const { id } = useParams<{ id: string }>();
@@ -75,7 +75,7 @@ function DraftPage({ invoice }: { invoice: InvoiceDetail }): ReactNode {
     done: 'Invoice issued',
     confirm: reviews[0] && {
       title: 'Issue it as it stands?',
-      message: 'A price or a ticket that comes later is billed on an invoice of its own.',
+      message: ifIssuedAnyway(reviews),
       action: 'Issue',
     },
   });

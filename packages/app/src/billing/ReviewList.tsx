@@ -1,5 +1,6 @@
 import { invoicesApi, MAX_BULK_ISSUE } from '@haulyard/core/billing/api';
 import type { Invoice } from '@haulyard/core/billing/invoice';
+import { lacksFact } from '@haulyard/core/billing/work-charges';
 import { count } from '@haulyard/core/company/format';
 import { sum } from '@haulyard/core/money/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useAction, useFormat, usePages } from '../api';
 import { Button, confirm, Empty, QueryView, Stack, Table, Text, toast } from '../ui';
 import { Figure } from './Figure';
+import { ifIssuedAnyway } from './Reviews';
 import { Strip } from './Strip';
 
 const waitsFor = ({ reviews }: Invoice): string => reviews.map(({ message }) => message).join(' · ');
@@ -20,9 +22,11 @@ export function ReviewList(): ReactNode {
   const chosen = ticked.length > 0 ? ticked : (drafts.data?.filter((draft) => !waitsFor(draft)) ?? []);
 
   async function issueChosen(): Promise<void> {
+    const undecided = chosen.flatMap(({ reviews }) => (reviews.some(lacksFact) ? [] : reviews));
     const question = {
       title: `Issue ${count(chosen.length, 'invoice')} for ${money(sum(chosen.map(({ total }) => total)))}?`,
-      message: 'Each is numbered and mailed to its customer, and can then only be credited or voided.',
+      message:
+        `${ifIssuedAnyway(undecided)} Each invoice is numbered and mailed to its customer, and can then only be credited or voided.`.trim(),
       action: 'Issue',
     };
     if (!(await confirm(question))) return;

@@ -5,6 +5,18 @@ import { useAction } from '../api';
 import { DecimalField, FormDialog, MoneyField, useApiForm } from '../forms';
 import { Banner, Button, Columns, Row, Text } from '../ui';
 
+const IF_ISSUED: Record<Invoice['reviews'][number]['kind'], string> = {
+  price: 'Work without a price goes on waiting, in a draft of its own.',
+  ticket: 'Any overage on a later ticket gets an invoice of its own.',
+  dryRun: 'Dry-run fees that you have not waived are charged.',
+  earlierRent: 'Rent from before a rental was entered is charged.',
+};
+
+/** What follows from issuing drafts that still wait for something. */
+export function ifIssuedAnyway(reviews: Invoice['reviews']): string {
+  return [...new Set(reviews.map(({ kind }) => IF_ISSUED[kind]))].join(' ');
+}
+
 /** What a draft waits for, each with the way to settle it. */
 export function Reviews({ reviews }: Pick<Invoice, 'reviews'>): ReactNode {
   const decide = useAction(invoicesApi.decide);

@@ -152,7 +152,11 @@ function TermsDialog({ rental, onClose }: { rental: Rental; onClose: () => void 
       {form.changedMeanwhile}
       <Columns>
         <IntegerField label="Days included" autoFocus suffix="days" {...form.field('includedDays')} />
-        <MoneyField label="Each day after" {...form.field('dailyRent')} />
+        <MoneyField
+          label="Each day after"
+          hint="Days already billed keep their price"
+          {...form.field('dailyRent')}
+        />
       </Columns>
       <TextField
         label="PO number"

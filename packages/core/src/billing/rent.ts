@@ -26,6 +26,22 @@ export function rentDays({ startedOn, includedDays, restartedOn }: Stay, through
   );
 }
 
+export interface PricedDays {
+  days: number;
+  price: number;
+}
+
+/** Prices a rental's days of rent, earliest first. Those `charged` before keep their price when the rent changes. */
+export function priceDays(days: number, price: number, charged: readonly PricedDays[]): PricedDays[] {
+  const closed = charged.at(-1)?.price === price ? charged.slice(0, -1) : charged;
+  let left = days;
+  return [...closed, { days, price }].flatMap((run) => {
+    const taken = Math.min(run.days, left);
+    left -= taken;
+    return taken > 0 ? { ...run, days: taken } : [];
+  });
+}
+
 /** By default a customer pays nothing for the days that the hauler took to come. */
 export function lastDayOfRent(day: string, pickupAskedFor: string | undefined, rentEnds: RentEnds): string {
   return rentEnds === 'askedFor' && pickupAskedFor && pickupAskedFor < day ? pickupAskedFor : day;

@@ -13,6 +13,9 @@ export const Review = z.object({
 });
 export type Review = z.infer<typeof Review>;
 
+/** The others ask whether to charge for something. */
+export const lacksFact = ({ kind }: { kind: string }): boolean => kind === 'price' || kind === 'ticket';
+
 /** What the company and the customer's account add to a quote. Frozen when the order is first billed. */
 export interface Terms {
   fuelPercent: string;
@@ -109,6 +112,8 @@ export interface Change {
   reason: string;
   qty: string;
   amount: number;
+  /** What the charge now comes to in all. */
+  worth: number;
 }
 
 /** By how much each charge has moved since the work was last billed. */
@@ -123,6 +128,18 @@ export function changesBetween(before: Due['charges'], after: Due['charges']): C
         .minus(before[key]?.qty ?? 0)
         .toFixed(),
       amount: (after[key]?.amount ?? 0) - (before[key]?.amount ?? 0),
+      worth: after[key]?.amount ?? 0,
     }))
     .filter(({ amount }) => amount !== 0);
+}
+
+/**
+ * The office may have made a correction by hand before the facts were corrected, so a change takes what is `billed` no
+ * further than what the work is worth. Rent is the exception, since each change to it is for other days.
+ */
+export function lessDoneByHand(change: Change, billed: number): Change {
+  if (change.charge.kind === 'rent') return change;
+  const [least, most] = [Math.min(change.amount, 0), Math.max(change.amount, 0)];
+  const amount = Math.min(most, Math.max(least, change.worth - billed));
+  return { ...change, amount, isNew: change.isNew && amount === change.amount };
 }

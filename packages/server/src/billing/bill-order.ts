@@ -35,7 +35,7 @@ export async function billOrder(work: Work, order: OrderRow): Promise<void> {
 async function chargeOrder(work: Work, order: OrderRow): Promise<string[]> {
   const { id, customerId, siteId, rentalId, poNumber } = order;
   const before = await billedBefore<Terms>(work, id);
-  const terms = before?.terms ?? (await termsToday(work, customerId));
+  const terms = before?.terms ?? (await termsToday(work, order));
   const recorded = await recordedWork(work, order);
   if (recorded.extras.length > 0) {
     const itemIds = recorded.extras.map(({ itemId }) => itemId);
@@ -54,10 +54,26 @@ async function chargeOrder(work: Work, order: OrderRow): Promise<string[]> {
   return reconcile(work, { id, customerId, origin }, { terms, due: dueFor(recorded, terms) }, before?.due);
 }
 
-async function termsToday(work: Work, customerId: string): Promise<Terms> {
+async function termsToday(work: Work, order: OrderRow): Promise<Terms> {
   const { fuelPercent, dryRunFee } = await billingSettings(work);
-  const { discountPercent } = await preferencesOf(work, customerId);
-  return { fuelPercent, dryRunFee, discountPercent, extraItems: {} };
+  const { discountPercent } = await preferencesOf(work, order.customerId);
+  return {
+    fuelPercent: (await fuelQuoted(work, order)) ?? fuelPercent,
+    dryRunFee,
+    discountPercent,
+    extraItems: {},
+  };
+}
+
+/** An online booking's total is a promise, for its delivery and its pickup. */
+async function fuelQuoted({ db }: Work, { serviceType, rentalId }: OrderRow): Promise<string | undefined> {
+  if (serviceType !== 'delivery' && serviceType !== 'pickup') return undefined;
+  const booking = await db
+    .selectFrom('bookings')
+    .select('fuelPercent')
+    .where('orderId', 'in', db.selectFrom('orders').select('id').where('rentalId', '=', rentalId))
+    .executeTakeFirst();
+  return booking?.fuelPercent;
 }
 
 async function recordedWork({ db }: Work, order: OrderRow): Promise<RecordedWork> {

@@ -1,9 +1,10 @@
-import { charge } from '@haulyard/core/billing/charge';
-import { lastDayOfRent, rentDays, type Stay } from '@haulyard/core/billing/rent';
+import { type Charge, charge } from '@haulyard/core/billing/charge';
+import { lastDayOfRent, type PricedDays, priceDays, rentDays, type Stay } from '@haulyard/core/billing/rent';
 import type { BillingSettings } from '@haulyard/core/billing/settings';
 import type { Due } from '@haulyard/core/billing/work-charges';
 import { dateIn } from '@haulyard/core/calendar/dates';
 import { formatFor } from '@haulyard/core/company/format';
+import { sql } from 'kysely';
 import type { OrderRow } from '../orders/tables';
 import type { RentalRow } from '../rentals/tables';
 import type { Work } from '../runtime/work';
@@ -13,13 +14,17 @@ import { billingSettings } from './settings';
 
 export type RentTerms = Pick<BillingSettings, 'rentEnds' | 'swapRestartsDays'>;
 
-/** The rent that a started rental has run up by `day`, given its orders. */
+/** Of a rental that has a daily rent, or had one. */
+export const bearsRent = sql<boolean>`(daily_rent > 0 or exists (select from billed_work where subject_id = rentals.id offset 0))`;
+
+/** The rent that a started rental has run up by `day`, given its orders and what was `charged` before. */
 export function rentDue(
   { company }: Work,
   rental: RentalRow,
   orders: OrderRow[],
   terms: RentTerms,
   day: string,
+  charged: Due['charges'] = {},
 ): Due {
   const { timezone } = company;
   const done = orders.filter(({ status }) => status === 'completed');
@@ -31,18 +36,37 @@ export function rentDue(
   };
   const pickup = pickupAmong(orders);
   const through = lastDayOfRent(day, pickup?.askedFor, terms.rentEnds);
-  const days = rentDays(stay, through);
-  if (days === 0 || rental.dailyRent === 0) return { charges: {}, reviews: {} };
+  const due: Due = { charges: {}, reviews: {} };
+  // Rent that is agreed late is owed from the start, so days are free only where a rent was lowered to nothing.
+  if (rental.dailyRent === 0 && Object.keys(charged).length === 0) return due;
 
   const { date } = formatFor(company);
-  const desc = `Daily rent through ${date(through)}: ${rental.size} yd out since ${date(stay.startedOn)}`;
-  const due: Due = { charges: { rent: charge('rent', desc, rental.dailyRent, String(days)) }, reviews: {} };
+  const rent = ({ days, price }: PricedDays, until: string): Charge =>
+    charge(
+      'rent',
+      `Daily rent through ${date(until)}: ${rental.size} yd out since ${date(stay.startedOn)}`,
+      price,
+      String(days),
+    );
   // A container that was already out when it was entered may have had its rent billed by other means.
-  const enteredOn = dateIn(timezone, rental.createdAt);
-  if (!orders.some(({ serviceType }) => serviceType === 'delivery') && rentDays(stay, enteredOn) > 0) {
-    const message = `This includes rent from before ${date(enteredOn)}, when the rental was entered. If that was billed before, edit the days.`;
-    due.reviews.rent = { kind: 'earlierRent', orderId: null, message };
+  const enteredOn = [dateIn(timezone, rental.createdAt), through].sort()[0]!;
+  const earlier = orders.some(({ serviceType }) => serviceType === 'delivery')
+    ? 0
+    : rentDays(stay, enteredOn);
+  const { earlierRent, ...since } = charged;
+  if (earlier > 0) {
+    due.charges.earlierRent = rent(
+      { days: earlier, price: earlierRent?.unitPrice ?? rental.dailyRent },
+      enteredOn,
+    );
+    const message = `Charge the rent through ${date(enteredOn)}? It is from before the rental was entered, so it may have been billed already.`;
+    due.reviews.earlierRent = { kind: 'earlierRent', orderId: null, message };
   }
+  const runs = Object.keys(since)
+    .map((_, at) => since[`rent ${at}`]!)
+    .map(({ qty, unitPrice }) => ({ days: Number(qty), price: unitPrice }));
+  for (const [at, run] of priceDays(rentDays(stay, through) - earlier, rental.dailyRent, runs).entries())
+    due.charges[`rent ${at}`] = rent(run, through);
   return due;
 }
 
@@ -74,7 +98,7 @@ export async function chargeRent(work: Work, rental: RentalRow, day: string): Pr
   return reconcile(
     work,
     { id, customerId, origin },
-    { terms, due: rentDue(work, rental, orders, terms, day) },
+    { terms, due: rentDue(work, rental, orders, terms, day, before?.due.charges) },
     before?.due,
   );
 }
@@ -84,7 +108,7 @@ export async function chargeFinalRent(work: Work, id: string): Promise<string[]>
     .selectFrom('rentals')
     .selectAll()
     .where((eb) => eb.and({ id, status: 'ended' }))
-    .where('dailyRent', '>', 0)
+    .where(bearsRent)
     .executeTakeFirst();
   return rental ? chargeRent(work, rental, rental.endedOn!) : [];
 }

@@ -6,7 +6,7 @@ import type { Database } from '../database/tables';
 import { forEachCompany, type Schedule } from '../jobs/job';
 import { type Transact, transactIn } from '../payments/transact';
 import type { Work } from '../runtime/work';
-import { chargeRent } from './bill-rent';
+import { bearsRent, chargeRent } from './bill-rent';
 import { type DraftRef, lockDrafts } from './drafts';
 import { advanceDraft } from './issue';
 import { lockAccounts } from './ledger';
@@ -64,7 +64,7 @@ function longRentals(work: Work): SelectQueryBuilder<Database, 'rentals', object
   return work.db
     .selectFrom('rentals')
     .where('status', '=', 'active')
-    .where('dailyRent', '>', 0)
+    .where(bearsRent)
     .where('startedOn', '<=', addDays(monthEnd, -LONG_RENTAL_DAYS))
     .where('createdAt', '<', momentAt(work.company.timezone, firstOfMonth(work.today)).toISOString())
     .where(

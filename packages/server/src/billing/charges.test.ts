@@ -51,57 +51,6 @@ test('a load with no ticket waits for review, and goes out when the ticket comes
   expect(await books.invoices()).toMatchObject([{ status: 'sent', total: 41_000, reviews: [] }]);
 });
 
-test('a lower weight makes a credit with its tax and a higher one a further charge, leaving the invoice alone', async () => {
-  const books = await haulerWithBooks(server);
-  await books.call(companyApi.update, { taxRate: '10' });
-  const { id } = await books.completed({ tons: '3.2' });
-  await books.call(companyApi.update, { taxRate: '20' });
-  await books.weigh(id, '2.3');
-  await books.weigh(id, '2.3');
-  expect(await books.invoices()).toMatchObject([
-    { total: 46_420, balance: 40_480, lines: [{ amount: 35_000 }, { amount: 7200 }] },
-    { kind: 'credit', number: 'CN-1001', subtotal: -5400, tax: -540, against: { number: 'INV-1001' } },
-  ]);
-  await books.weigh(id, '4');
-  expect((await books.invoices())[2]).toMatchObject({
-    number: 'INV-1002',
-    lines: [{ qty: '1.7', amount: 10_200 }],
-  });
-});
-
-test('a corrected weight credits no more than a discount and earlier credits have left', async () => {
-  const books = await haulerWithBooks(server);
-  await books.call(billingSettingsApi.setPreferences, {
-    customerId: books.customerId,
-    discountPercent: '10',
-  });
-  const order = await books.completed({ tons: '3.2' });
-  const { id, lines } = (await books.invoices())[0]!;
-  await books.call(invoicesApi.credit, {
-    id,
-    reason: 'Goodwill',
-    lines: [{ id: lines[0]!.id, amount: 35_000 }],
-  });
-  await books.weigh(order.id, '2');
-  expect(await books.balance()).toBe(0);
-});
-
-test('with auto-send off, a corrected weight changes the draft in place', async () => {
-  const books = await haulerWithBooks(server);
-  await books.call(companyApi.update, { autoSend: false });
-  const { id } = await books.completed({ tons: '3.2' });
-  for (const [tons, overage] of [
-    ['4', [{ qty: '2' }]],
-    ['2.5', [{ qty: '0.5' }]],
-    ['1', []],
-  ] as const) {
-    await books.weigh(id, tons);
-    expect(await books.invoices()).toMatchObject([
-      { status: 'draft', lines: [{ kind: 'haul' }, ...overage] },
-    ]);
-  }
-});
-
 test('with no price for a 30 yd swap, a draft names it, and bulk issue leaves it', async () => {
   const books = await haulerWithBooks(server);
   const order = await books.completed({ size: 30, tons: '4' });

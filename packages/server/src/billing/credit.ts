@@ -60,8 +60,8 @@ export async function creditLines(
   for (const one of writeOffs) await strikeOut(work, one, 'Replaced after a credit note');
   const stored = lines.map((line) => ({ ...line, taxes: JSON.stringify(line.taxes) }));
   const credit = await issueAgainst(work, id, 'credit', reason, stored, totals);
-  if (writeOffs[0] && (await lockInvoice(work, id)).balance > 0)
-    await writeOff(work, { id, reason: writeOffs[0].note });
+  const stillLost = credit.total - sum(writeOffs.map(({ total }) => total));
+  if (stillLost > 0) await writeOff(work, { id, reason: writeOffs[0]!.note }, stillLost);
   await applyCredit(work, invoice.customerId);
   if (work.company.autoSend) await mailInvoice(work, credit);
   return credit;
@@ -70,10 +70,11 @@ export async function creditLines(
 export async function writeOff(
   work: Work,
   { id, reason }: { id: string; reason: string },
+  amount?: number,
 ): Promise<InvoiceRow> {
   const invoice = await lockInvoice(work, id);
   if (invoice.balance <= 0) throw conflict('Nothing is owed on this invoice.');
-  const line = charge('other', `Balance of ${invoice.number} written off`, -invoice.balance);
+  const line = charge('other', `Balance of ${invoice.number} written off`, -(amount ?? invoice.balance));
   const totals = totalsOf([{ ...line, taxes: [] }]);
   return issueAgainst(work, id, 'writeOff', reason, [{ ...line, serviceDate: work.today }], totals);
 }

@@ -1,5 +1,7 @@
 import type { invoicesApi } from '@haulyard/core/billing/api';
+import type { Due } from '@haulyard/core/billing/work-charges';
 import type { OutputOf } from '@haulyard/core/contract/endpoint';
+import { sum } from '@haulyard/core/money/money';
 import { sql } from 'kysely';
 import type { OrderRow } from '../orders/tables';
 import type { Work } from '../runtime/work';
@@ -10,6 +12,8 @@ const linesOn = (...statuses: string[]): ReturnType<typeof sql<number>> => sql<n
   select coalesce(sum(amount), 0)::bigint from invoice_lines
   where rental_id = rentals.id and (select status from invoices where id = invoice_id) in (${sql.join(statuses)})
 )`;
+
+const worth = (due: Due | null): number => sum(Object.values(due?.charges ?? {}).map(({ amount }) => amount));
 
 /** Unbilled is what waits in drafts, with the rent that has run up since it was last charged. */
 export async function earningsOf(
@@ -33,8 +37,9 @@ export async function earningsOf(
   return rentals.map(({ terms, due, billed, drafted, ...rental }) => {
     const rules = (terms as RentTerms | null) ?? settings;
     const now =
-      rental.status === 'active' ? rentDue(work, rental, orders.get(rental.id)!, rules, today) : due;
-    const runUp = (now?.charges.rent?.amount ?? 0) - (due?.charges.rent?.amount ?? 0);
-    return { rentalId: rental.id, billed, unbilled: drafted + runUp };
+      rental.status === 'active'
+        ? rentDue(work, rental, orders.get(rental.id)!, rules, today, due?.charges)
+        : due;
+    return { rentalId: rental.id, billed, unbilled: drafted + worth(now) - worth(due) };
   });
 }

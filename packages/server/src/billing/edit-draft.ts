@@ -1,5 +1,6 @@
 import type { DraftLine, invoicesApi } from '@haulyard/core/billing/api';
-import { charge } from '@haulyard/core/billing/charge';
+import { charge, type ChargeKind } from '@haulyard/core/billing/charge';
+import { lacksFact, type Review } from '@haulyard/core/billing/work-charges';
 import { formatFor } from '@haulyard/core/company/format';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { changedMeanwhile, conflict } from '@haulyard/core/contract/errors';
@@ -34,6 +35,12 @@ export async function editDraft(
 ): Promise<void> {
   const before = await draftToChange(work, id, version);
   await work.db.updateTable('invoices').set(fields).where('id', '=', id).execute();
+  if (before.poNumber)
+    await work.db
+      .updateTable('invoiceLines')
+      .set({ poNumber: fields.poNumber })
+      .where((eb) => eb.and({ invoiceId: id, poNumber: before.poNumber }))
+      .execute();
   const after = await replaceLines(work, before, lines);
   const { money } = formatFor(work.company);
   await audit(
@@ -53,21 +60,36 @@ async function replaceLines(work: Work, draft: InvoiceRow, lines: DraftLine[]): 
   const kept = new Map(old.map((line) => [line.id, line]));
   const ofItsOrder = old.find(({ orderId }) => orderId && orderId === draft.orderId);
   const added = ofItsOrder
-    ? { ...originOf(ofItsOrder), source: null }
+    ? originOf(ofItsOrder)
     : {
         serviceDate: work.today,
         siteId: draft.siteId,
         site: draft.siteId ? await siteAsPrinted(work, draft.customerId, draft.siteId) : '',
       };
+  const awaited = await awaitedCharges(work, draft.id);
   await addLines(
     work,
     draft.id,
     lines.map(({ id = '', kind, desc, unitPrice, qty }) => ({
-      ...(kept.has(id) ? originOf(kept.get(id)!) : added),
+      ...(kept.has(id) ? originOf(kept.get(id)!) : { ...added, source: awaited[kind] ?? null }),
       ...charge(kind, desc, unitPrice, qty),
     })),
   );
   return refreshDraft(work, draft);
+}
+
+/** A haul or overage typed on a draft that waits for that very charge stands for it, so that it is not billed twice. */
+async function awaitedCharges({ db }: Work, invoiceId: string): Promise<Partial<Record<ChargeKind, string>>> {
+  const reviews = await db
+    .selectFrom('invoiceReviews')
+    .selectAll()
+    .where('invoiceId', '=', invoiceId)
+    .execute();
+  const sourceOf = (lacking: Review['kind'], key: ChargeKind): string | undefined => {
+    const [only, another] = reviews.filter(({ kind }) => kind === lacking);
+    return only && !another ? `${only.orderId} ${key}` : undefined;
+  };
+  return { haul: sourceOf('price', 'haul'), overage: sourceOf('ticket', 'overage') };
 }
 
 export type Origin = Pick<
@@ -106,8 +128,7 @@ export async function decideReview(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(gone);
-  if (review.kind === 'price' || review.kind === 'ticket')
-    throw conflict(`This draft waits for a ${review.kind}, not a decision.`);
+  if (lacksFact(review)) throw conflict(`This draft waits for a ${review.kind}, not a decision.`);
   if (!charged)
     await db
       .deleteFrom('invoiceLines')

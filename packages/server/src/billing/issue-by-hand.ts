@@ -1,5 +1,6 @@
 import type { invoicesApi } from '@haulyard/core/billing/api';
 import { invoiceTitle } from '@haulyard/core/billing/invoice';
+import { lacksFact } from '@haulyard/core/billing/work-charges';
 import type { OutputOf, ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
@@ -37,7 +38,7 @@ export async function issueMany(
   const standing = await lockDrafts(work, chosen);
   const skipped = [];
   for (const one of chosen) {
-    const draft = standing.includes(one) && (await refreshDraft(work, one));
+    const draft = standing.includes(one) ? await refreshDraft(work, one) : null;
     const reason = draft ? obstacleTo(draft) : 'It is already issued.';
     if (reason) skipped.push({ id: one.id, reason });
     else await issueAndLog(work, draft!, true);
@@ -46,6 +47,6 @@ export async function issueMany(
 }
 
 function obstacleTo({ reviews, total }: Draft): string | undefined {
-  const missing = reviews.find(({ kind }) => kind === 'price' || kind === 'ticket');
+  const missing = reviews.find(lacksFact);
   return missing?.message ?? (total > 0 ? undefined : NOTHING_TO_BILL);
 }

@@ -1,13 +1,13 @@
 import { chargeOf } from '@haulyard/core/billing/charge';
 import { type Share, spread } from '@haulyard/core/billing/receivables';
 import { invoiceDay } from '@haulyard/core/billing/schedule';
-import { type Change, changesBetween, type Due } from '@haulyard/core/billing/work-charges';
+import { type Change, changesBetween, type Due, lessDoneByHand } from '@haulyard/core/billing/work-charges';
 import { sum } from '@haulyard/core/money/money';
 import type { Work } from '../runtime/work';
 import { creditLines } from './credit';
 import { addLines, startDraft } from './drafts';
 import type { Origin } from './edit-draft';
-import { linesOf, selectLines } from './queries';
+import { type Line, linesOf, selectLines } from './queries';
 import { preferencesOf, siteBilling } from './settings';
 
 /** An order, or a rental's rent. */
@@ -21,6 +21,10 @@ export interface Billed<Terms> {
   terms: Terms;
   due: Due;
 }
+
+type BilledLine = Line & { status: string };
+
+const uncredited = ({ amount, credited }: Line): number => amount - credited;
 
 export async function billedBefore<Terms>(
   { db }: Work,
@@ -42,9 +46,10 @@ export async function reconcile(
   work: Work,
   subject: Subject,
   { terms, due }: Billed<unknown>,
-  before: Due = { charges: {}, reviews: {} },
+  earlier?: Due,
 ): Promise<string[]> {
   const { db } = work;
+  const before = earlier ?? { charges: {}, reviews: {} };
   const drafts: string[] = [];
   const sourceOf = (key: string): string => `${subject.id} ${key}`;
   const opened: Record<string, string> = {};
@@ -54,9 +59,12 @@ export async function reconcile(
     return (opened[batch] ??= await openDraft(work, subject, batch));
   };
 
-  for (const change of changesBetween(before.charges, due.charges)) {
-    const source = sourceOf(change.key);
-    if (change.amount < 0 && change.charge.amount > 0) drafts.push(...(await lower(work, source, change)));
+  for (const whole of changesBetween(before.charges, due.charges)) {
+    const source = sourceOf(whole.key);
+    const lines = earlier ? await linesFrom(work, source) : [];
+    const change = lessDoneByHand(whole, sum(lines.map(uncredited)));
+    if (change.amount === 0) continue;
+    if (change.amount < 0 && change.charge.amount > 0) drafts.push(...(await lower(work, lines, change)));
     else await raise(work, await draftFor(change.charge.kind), { ...subject.origin, source }, change);
   }
   for (const [key, review] of Object.entries(due.reviews)) {
@@ -134,9 +142,9 @@ async function raise(
   await addLines(work, invoiceId, [{ ...origin, ...chargeOf(amount, { ...charge, desc, qty }) }]);
 }
 
-/** Takes from the newest lines first. What was waived or credited before is not given back again. */
-async function lower(work: Work, source: string, change: Change): Promise<string[]> {
-  const lines = await selectLines(work)
+/** The lines that bill one charge, newest first. */
+function linesFrom(work: Work, source: string): Promise<BilledLine[]> {
+  return selectLines(work)
     .innerJoin('invoices', 'invoices.id', 'invoiceLines.invoiceId')
     .select('invoices.status')
     .where('source', '=', source)
@@ -144,7 +152,10 @@ async function lower(work: Work, source: string, change: Change): Promise<string
     .where('invoices.status', '!=', 'void')
     .orderBy('invoiceLines.position', 'desc')
     .execute();
-  const standing: Share[] = lines.map(({ id, amount, credited }) => ({ id, amount: amount - credited }));
+}
+
+async function lower(work: Work, lines: BilledLine[], change: Change): Promise<string[]> {
+  const standing: Share[] = lines.map((line) => ({ id: line.id, amount: uncredited(line) }));
   const drafts: string[] = [];
   for (const share of spread(-change.amount, standing)) {
     const line = lines.find(({ id }) => id === share.id)!;
@@ -167,6 +178,6 @@ async function lower(work: Work, source: string, change: Change): Promise<string
 
 /** After a discount and the office's own credits, an invoice may have less left on it than one of its lines. */
 async function creditWhatStands(work: Work, id: string, share: Share, reason: string): Promise<void> {
-  const left = sum((await linesOf(work, id)).map(({ amount, credited }) => amount - credited));
+  const left = sum((await linesOf(work, id)).map(uncredited));
   if (left > 0) await creditLines(work, { id, reason, lines: spread(left, [share]) });
 }

@@ -2,7 +2,9 @@ import { invoicesApi } from '@haulyard/core/billing/api';
 import type { BillingSettings } from '@haulyard/core/billing/settings';
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { customersApi } from '@haulyard/core/customers/api';
+import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
+import { rentalsApi } from '@haulyard/core/rentals/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import { transactIn } from '../payments/transact';
 import { priceRow, QUARRY_ROAD } from '../testing/hauler';
@@ -83,6 +85,57 @@ test('a long rental is billed each month and at pickup, every day of it once', a
   await runOn('06-01');
   expect(await books.rents()).toEqual([23 * 1500, 30 * 1500, 5 * 1500]);
 });
+
+test.each([2000, 1000, 0])(
+  'a new daily rent of %i cents leaves the days already billed at their price',
+  async (dailyRent) => {
+    const books = await rented();
+    await runOn('04-01');
+    await books.call(rentalsApi.update, { id: books.rentalId, dailyRent });
+    expect(await books.call(invoicesApi.earnings, { rentalIds: [books.rentalId] })).toMatchObject([
+      { unbilled: dailyRent },
+    ]);
+    await runOn('05-01');
+    await books.call(rentalsApi.update, { id: books.rentalId, dailyRent: 1500 });
+    on('05-05');
+    await books.completed({ serviceType: 'pickup', tons: '1' });
+    expect(await books.rents()).toEqual([23 * 1500, 30 * dailyRent, 5 * 1500].filter(Boolean));
+  },
+);
+
+test('a pickup that was called off, and is rebooked weeks later, ends the rent on its new date', async () => {
+  const books = await rented();
+  on('03-09');
+  const { id } = await books.order({ serviceType: 'pickup' });
+  await books.call(ordersApi.cancel, { id });
+  on('03-25');
+  await books.call(ordersApi.schedule, { orderIds: [id], requestedDate: '2027-03-25' });
+  await books.call(stopsApi.complete, { id, ticket: { net: '1', unit: 'shortTon' } });
+  expect(await books.rents()).toEqual([17 * 1500]);
+});
+
+test.each([
+  [true, [21 * 1500, 4 * 1500]],
+  [false, [4 * 1500]],
+])(
+  'rent from before a rental was entered waits for a decision, and later days are billed anyway (charged: %s)',
+  async (charge, amounts) => {
+    const books = await haulerWithBooks(server);
+    await books.call(rentalsApi.addExisting, {
+      siteId: books.site.id,
+      size: 20,
+      material: 'Mixed waste',
+      startedOn: '2027-02-01',
+      includedDays: 7,
+      dailyRent: 1500,
+    });
+    on('03-05');
+    await books.completed({ serviceType: 'pickup', tons: '1' });
+    await books.call(invoicesApi.decide, { id: (await books.invoices())[0]!.reviews[0]!.id, charge });
+    const [invoice] = await books.invoices({ status: 'sent' });
+    expect(invoice!.lines.filter(({ kind }) => kind === 'rent').map(({ amount }) => amount)).toEqual(amounts);
+  },
+);
 
 test("a monthly customer's hauls and rent go out as one invoice on the morning of the 1st", async () => {
   const books = await rented({}, 'monthly');

@@ -4,6 +4,7 @@ import type { BookingSettings } from '@haulyard/core/booking/settings';
 import { formatFor } from '@haulyard/core/company/format';
 import { howToReach } from '@haulyard/core/company/reach';
 import { ApiError, conflict, invalid } from '@haulyard/core/contract/errors';
+import { billingSettings } from '../billing/settings';
 import { lock } from '../database/locks';
 import { enqueue } from '../jobs/job';
 import { sendMail } from '../mail/send-mail';
@@ -63,9 +64,10 @@ export async function book(
     notes: '',
   });
   const payBy = settings.prepay && total > 0 ? new Date(+now + HOLD_MINUTES * 60_000) : null;
+  const { fuelPercent } = await billingSettings(work);
   await db
     .insertInto('bookings')
-    .values({ orderId: order.id, keyHash, visitor, total, acceptedTerms, payBy, createdAt: now })
+    .values({ orderId: order.id, keyHash, visitor, total, fuelPercent, acceptedTerms, payBy, createdAt: now })
     .execute();
   if (payBy) await enqueue(work, releaseUnpaid, { orderId: order.id }, { runAt: payBy });
   await acknowledge(work, input, order, offer, payBy);

@@ -1,9 +1,11 @@
+import { alertsApi } from '@haulyard/core/alerts/api';
 import { DEFAULT_BILLING_SETTINGS } from '@haulyard/core/billing/settings';
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { bookingApi } from '@haulyard/core/booking/api';
 import { companyApi } from '@haulyard/core/company/api';
 import { customersApi } from '@haulyard/core/customers/api';
 import { ordersApi } from '@haulyard/core/orders/api';
+import { paymentsApi } from '@haulyard/core/payments/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import fc from 'fast-check';
@@ -48,6 +50,7 @@ test('whatever the prices, surcharge and tax, a prepayment settles both invoices
       const { order, pay, read } = await booked(hauler);
       stripe.submit((await pay()).url, 'card');
       await stripe.deliver();
+      await hauler.call(billingSettingsApi.update, { fuelPercent: '20' });
       await hauler.call(stopsApi.complete, { id: order.id });
       await hauler.completed({ siteId: order.siteId, serviceType: 'pickup', tons: '1' });
 
@@ -91,6 +94,33 @@ test('a booking that is paid at the last moment is kept, though its webhook is s
   stripe.submit((await pay()).url, 'card');
   await server.runJobs();
   expect(await read()).toMatchObject({ status: 'requested', prepayment: 'processing' });
+});
+
+test('when a prepaid booking is cancelled, the office is told until it has refunded the money', async () => {
+  const { hauler, order, pay } = await booked();
+  stripe.submit((await pay()).url, 'card');
+  await stripe.deliver();
+  await hauler.call(ordersApi.cancel, { id: order.id });
+  expect((await hauler.call(alertsApi.list, {})).items).toMatchObject([
+    { title: expect.stringContaining('Prepaid booking cancelled') },
+  ]);
+  const { id, amount } = (await hauler.payments())[0]!;
+  await hauler.call(paymentsApi.refund, { id, amount, reason: 'Cancelled' });
+  await server.runJobs();
+  expect([(await hauler.call(alertsApi.list, {})).items, await hauler.balance(order.customerId)]).toEqual([
+    [],
+    0,
+  ]);
+});
+
+test('cancelling a booking closes its payment page', async () => {
+  const { hauler, order, pay } = await booked();
+  await hauler.call(ordersApi.schedule, { orderIds: [order.id], requestedDate: order.requestedDate });
+  await server.runJobs();
+  const { url } = await pay();
+  await hauler.call(ordersApi.cancel, { id: order.id });
+  await server.runJobs();
+  expect(stripe.sessionAt(url).status).toBe('expired');
 });
 
 test('an unpaid booking that the office has confirmed is kept', async () => {

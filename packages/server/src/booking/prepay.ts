@@ -1,9 +1,10 @@
 import { conflict } from '@haulyard/core/contract/errors';
 import { billedCustomer } from '../billing/queries';
-import type { Job } from '../jobs/job';
+import { enqueue, type Job } from '../jobs/job';
 import { sendMail } from '../mail/send-mail';
 import { moveOrder } from '../orders/move-order';
 import { lockOrder } from '../orders/queries';
+import { alertOffice } from '../payments/alert-office';
 import { closePage } from '../payments/close-pages';
 import { lockPayment } from '../payments/queries';
 import { startPayment } from '../payments/start-payment';
@@ -61,6 +62,19 @@ export const releaseUnpaid: Job<{ orderId: string }> = {
     await transact((work) => cancelIfUnpaid(work, orderId));
   },
 };
+
+/** Nobody can go on paying for a booking that was cancelled, and the office is told of money that it holds for one. */
+export async function bookingCancelled(work: Work, orderId: string): Promise<void> {
+  const booking = await bookingOf(work, orderId);
+  if (!booking?.paymentId || booking.prepayment === 'refunded') return;
+  if (booking.prepayment === 'due') return enqueue(work, releaseUnpaid, { orderId });
+  const payment = await lockPayment(work, booking.paymentId);
+  await alertOffice(work, payment, {
+    what: 'Prepaid booking cancelled',
+    amount: payment.amount - payment.returned,
+    reason: 'Refund the payment, or keep it as credit on their account.',
+  });
+}
 
 async function cancelIfUnpaid(work: Work, orderId: string): Promise<void> {
   if (!(await bookingOf(work, orderId))) return;

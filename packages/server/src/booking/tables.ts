@@ -8,6 +8,7 @@ export interface BookingTables {
     keyHash: string;
     visitor: string;
     total: number;
+    fuelPercent: string;
     acceptedTerms: string;
     payBy: Timestamp | null;
     paymentId: string | null;

@@ -2,6 +2,7 @@ import { howToReach } from '@haulyard/core/company/reach';
 import { conflict } from '@haulyard/core/contract/errors';
 import { NOT_STARTED, STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
 import { audit } from '../audit/audit';
+import { bookingCancelled } from '../booking/prepay';
 import type { Work } from '../runtime/work';
 import { moveOrder } from './move-order';
 import { lockOrder } from './queries';
@@ -21,5 +22,6 @@ export async function cancelOrder(
   const order = await lockOrder(work, id);
   checkCustomerMayChange(work, order);
   await moveOrder(work, order, 'cancelled', { reason });
+  await bookingCancelled(work, id);
   await audit(work, 'orders', id, `Cancelled order ${order.number}`);
 }

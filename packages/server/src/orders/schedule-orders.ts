@@ -28,7 +28,9 @@ export async function changeSlot(
     requestedDate,
     window,
   });
-  const asked = newDay && (askedByCustomer || work.actor?.role === 'customer');
+  // Rent ends on the day for which a pickup was asked, and a request that was called off no longer counts.
+  const asked =
+    newDay && (askedByCustomer || work.actor?.role === 'customer' || order.status === 'cancelled');
   const set = { requestedDate, window, askedFor: asked ? requestedDate : order.askedFor };
   if (newDay && ON_A_TRUCK.includes(order.status)) return moveOrder(work, order, 'scheduled', { set });
   const moved = await saveOrder(work, order, set);

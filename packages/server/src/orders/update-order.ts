@@ -6,6 +6,7 @@ import type { OrderDetail, OrderEdit } from '@haulyard/core/orders/api';
 import { ENDED, STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
 import { jobName } from '@haulyard/core/orders/service';
 import { auditEdit } from '../audit/audit';
+import { followPo } from '../billing/follow-po';
 import { checkMaterial, checkSize } from '../company/offered';
 import { checkVersion } from '../database/versions';
 import { getCarrier } from '../dispatch/put-on-truck';
@@ -77,6 +78,7 @@ export async function updateOrder(work: Work, edit: OrderEdit): Promise<OrderRow
         .execute();
       work.changed('rentals', rentalId, { customerId: order.customerId });
     }
+    if (differs('poNumber')) await followPo(work, saved);
     const after = inWords(work, await getOrderDetail(work, order.id));
     await auditEdit(work, 'orders', order.id, `Edited order ${order.number}`, before, after);
   }

@@ -27,7 +27,15 @@ async function startCharge(work: Work, wish: PaymentWish): Promise<string> {
   if (!saved) throw conflict('No card or bank account is saved.');
   const { id } = await addPayment(
     work,
-    { customerId, amount, status: 'pending', source: 'stripe', method: saved.method, date: work.today },
+    {
+      customerId,
+      amount,
+      status: 'pending',
+      source: 'stripe',
+      method: saved.method,
+      authorisationId: saved.providerCustomerId,
+      date: work.today,
+    },
     targets,
   );
   await enqueue(work, makeCharge, { id, askedAt: work.now.toISOString() });
@@ -49,11 +57,13 @@ export async function autopay(
 export const makeCharge = movingMoney('chargeSavedMethod', {
   async ask(processor, transact, id) {
     const request = await transact(async (work) => {
-      const { status, customerId, amount } = await lockPayment(work, id);
+      const { status, customerId, amount, authorisationId } = await lockPayment(work, id);
       if (status !== 'pending') return null;
       const targets = await invoicesOf(work, id);
       const saved = await savedMethodOf(work, customerId);
-      if (!saved) throw new ProviderRefusal('The saved payment method was removed.');
+      // After a merge the account may have another's card, whose holder never agreed to this charge.
+      if (saved?.providerCustomerId !== authorisationId)
+        throw new ProviderRefusal('The saved payment method was removed.');
       // If an earlier try did go through, its webhook still confirms the payment.
       if (!(await isAllOwed(work, customerId, targets)))
         throw new ProviderRefusal('The amount due changed before it was charged.');

@@ -40,6 +40,7 @@ export async function moveReturn(work: Work, before: ReturnRow, status: ReturnSt
   if (leaving > payment.unapplied) await release(work, { paymentId }, leaving - payment.unapplied);
   const returned = payment.returned + leaving;
   const isGone = returned === payment.amount;
+  if (isGone && before.kind === 'refund') await resolveAlert(work, 'paymentProblem', paymentId);
   await work.db
     .updateTable('payments')
     .set((eb) => ({

@@ -1,5 +1,6 @@
 import { alertsApi } from '@haulyard/core/alerts/api';
 import { invoicesApi } from '@haulyard/core/billing/api';
+import { customersApi } from '@haulyard/core/customers/api';
 import { mailApi } from '@haulyard/core/mail/api';
 import { paymentsApi } from '@haulyard/core/payments/api';
 import { onlinePaymentsApi } from '@haulyard/core/payments/online-api';
@@ -95,6 +96,18 @@ test('removing the saved method ends autopay, and detaches it at Stripe', async 
   await books.issued(50_000);
   await settled();
   expect([stripe.intents.size, [...stripe.methods.values()].at(-1)!.customer]).toEqual([0, null]);
+});
+
+test("a charge that is waiting when its customer is merged is not put on the other customer's card", async () => {
+  const books = await withSaved();
+  const { customer: kept } = await books.addCustomer('Kept');
+  stripe.submit((await books.call(onlinePaymentsApi.saveMethod, { customerId: kept.id })).url, 'card');
+  await stripe.deliver();
+  const { id } = await books.issued(50_000);
+  await books.call(customersApi.merge, { id: kept.id, duplicateId: books.customerId });
+  await settled();
+  expect(stripe.intents.size).toBe(0);
+  expect(await books.invoice(id)).toMatchObject({ balance: 50_000, processing: false });
 });
 
 test('a refund is sent once though replies are lost, and comes back if it later fails', async () => {
