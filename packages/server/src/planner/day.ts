@@ -22,11 +22,14 @@ export interface Day {
   pricesFor(load: Pick<RouteStop, 'material' | 'size'>): Map<string, number>;
 }
 
+export type Hold = 'credit' | 'prepayment';
+
 export interface DayStop extends RouteStop {
   window: Window;
   arrivedAt?: string | null;
   pinned?: boolean;
-  creditHold?: boolean;
+  /** Why only a person may give it a truck. */
+  hold?: Hold;
   /** A dispatcher chose its facility. */
   keepsFacility?: boolean;
   /** Where its rental has other stops that day. A proposal has the truck wait for it, until `notBefore`. */

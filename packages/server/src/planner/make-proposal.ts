@@ -5,7 +5,7 @@ import {
   type Timetable,
 } from '@haulyard/core/planner/proposal';
 import type { Plan, Reason } from '@haulyard/geo/planner/problem';
-import { type Day, type DayStop, openStops } from './day';
+import { type Day, type DayStop, type Hold, openStops } from './day';
 import { costOf, missedFacilities, overtimeSeconds, timetableOf } from './timetable';
 import type { Travel } from './travel-times';
 
@@ -13,8 +13,9 @@ import type { Travel } from './travel-times';
 const WORTHWHILE_SECONDS = 180;
 
 const NO_TIME = "There isn't enough of the day left.";
-const REASONS: Record<Reason | 'creditHold', (stop: DayStop) => string> = {
-  creditHold: () => 'The customer is on credit hold.',
+const REASONS: Record<Reason | Hold, (stop: DayStop) => string> = {
+  credit: () => 'The customer is on credit hold.',
+  prepayment: () => 'It was booked online, and has not been paid for.',
   noTruck: ({ size }) => `No truck that is working can carry a ${size} yd container.`,
   noFacility: ({ material }) => `No facility takes ${material}.`,
   facilityClosed: ({ material, keepsFacility }) =>
@@ -49,14 +50,14 @@ export function makeProposal(day: Day, travel: Travel, plan: Plan): Proposal {
   );
 
   const reasons = new Map(plan.unplanned.map(({ job, reason }) => [job, reason]));
-  const held = day.waiting.filter(({ creditHold }) => creditHold);
+  const held = day.waiting.filter(({ hold }) => hold);
   const leftOut = improves ? [...plan.unplanned.map(({ job }) => stops.get(job)!), ...held] : day.waiting;
   return {
     routes: improves ? routes : routes.map((route) => ({ ...route, proposed: route.present })),
     improves,
     endsAt: new Date(day.endsAt).toISOString(),
     leftOut: leftOut.map((stop) => {
-      const reason = held.includes(stop) ? 'creditHold' : (reasons.get(stop.id) ?? 'full');
+      const reason = held.includes(stop) ? stop.hold! : (reasons.get(stop.id) ?? 'full');
       return {
         orderId: stop.id,
         reason: REASONS[reason](stop),

@@ -63,7 +63,7 @@ export function poseProblem(day: Day, travel: Travel): Task {
     trucks: day.trucks.map(truckOf),
     jobs: [
       ...day.trucks.flatMap(({ id, toDo }) => toDo.map((stop) => jobOf(stop, id))),
-      ...day.waiting.filter(({ creditHold }) => !creditHold).map((stop) => jobOf(stop)),
+      ...day.waiting.filter(({ hold }) => !hold).map((stop) => jobOf(stop)),
     ],
     travel: travel.seconds(),
   };

@@ -6,6 +6,7 @@ import { OPEN } from '@haulyard/core/orders/lifecycle';
 import type { PlanRequest } from '@haulyard/core/planner/api';
 import { isUnderWay, routeLegs } from '@haulyard/core/planner/legs';
 import { getDistance } from 'geolib';
+import { bookingOf } from '../booking/queries';
 import type { Work } from '../runtime/work';
 import type { Day, DayStop, DayTruck } from './day';
 import { getSettings } from './settings';
@@ -55,8 +56,10 @@ export async function readDay(
     .execute();
   const planned = new Map(orders.map(({ id, plannedFacilityId }) => [id, plannedFacilityId]));
   const turns = turnsOf(orders, [startsAt, endsAt], at('12:00'));
+  const unpaid = await unpaidBookings(work, date);
   const dayStop = (stop: BoardStop): DayStop => ({
     ...stop,
+    hold: stop.creditHold ? 'credit' : unpaid.has(stop.id) ? 'prepayment' : undefined,
     keepsFacility: !!stop.facilityId && stop.facilityId !== planned.get(stop.id),
     turn: stop.pinned ? undefined : turns.get(stop.id),
   });
@@ -103,6 +106,20 @@ export async function readDay(
     waiting: truckId ? [] : board.unassigned.filter((stop) => !isFinished(stop)).map(dayStop),
     pricesFor: await tippingPrices(work, facilities),
   };
+}
+
+async function unpaidBookings(work: Work, date: string): Promise<Set<string>> {
+  const asked = await work.db
+    .selectFrom('bookings')
+    .innerJoin('orders', 'orders.id', 'bookings.orderId')
+    .select('orders.id')
+    .where('requestedDate', '=', date)
+    .where('status', '=', 'requested')
+    .where('payBy', 'is not', null)
+    .execute();
+  const unpaid = new Set<string>();
+  for (const { id } of asked) if ((await bookingOf(work, id))?.prepayment === 'due') unpaid.add(id);
+  return unpaid;
 }
 
 async function unusedTrucks({ db }: Work, { lanes }: Board): Promise<(lane: Lane) => string | null> {
