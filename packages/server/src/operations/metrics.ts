@@ -12,7 +12,7 @@ const FROM_DATABASE = {
   ],
   jobs_failed: [
     'Jobs that have used up their tries',
-    'select count(*) from graphile_worker.jobs where attempts >= max_attempts and locked_at is null',
+    'select count(*) from graphile_worker.jobs where attempts >= max_attempts and last_error is not null',
   ],
   backup_timestamp_seconds: [
     'When the last good backup was made',

@@ -19,7 +19,8 @@ export async function startMailbox(): Promise<Mailbox> {
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      const mail = await simpleParser(stream);
+      const mail = await simpleParser(stream).catch(done);
+      if (!mail) return;
       if (mailbox.refuseWith)
         return done(Object.assign(new Error('Not now'), { responseCode: mailbox.refuseWith }));
       received.push({ recipients: envelope.rcptTo.map(({ address }) => address), mail });
