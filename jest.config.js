@@ -1,4 +1,4 @@
-const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const swc = ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }];
 
 const node = (name, extra) => ({
   displayName: name,
@@ -19,11 +19,9 @@ const phone = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/e2e/native'],
   transform: {
-    'packages/server/|e2e/support/': swc,
-    '\\.(m?js|tsx?)$': [
-      'babel-jest',
-      { configFile: './packages/app/babel.config.js', plugins: ['@babel/plugin-transform-dynamic-import'] },
-    ],
+    // Babel is many times slower, and only React Native's Flow and the native libraries need it.
+    '(packages|e2e|lucide-react-native|@react-navigation|d3-\\w+)/.*\\.(m?js|tsx?)$': swc,
+    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './packages/app/babel.config.js' }],
   },
   transformIgnorePatterns: [
     'node_modules/(?!.*(react-native|@react-navigation|uuid|d3-|internmap|country-to-currency))',

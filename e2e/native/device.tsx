@@ -14,25 +14,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  DocumentDirectoryPath: '/documents',
-  exists: async () => false,
-}));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./hardware').fileSystem);
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',
   Camera: 'Camera',
   GeoJSONSource: 'GeoJSONSource',
   Layer: 'Layer',
 }));
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration() {},
-  watchPosition: () => 1,
-  getCurrentPosition() {},
-  clearWatch() {},
-}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/geolocation', () => require('./hardware').gps);
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-camera-kit', () => ({ Camera: 'Camera' }));
-jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-image-picker', () => require('./hardware').camera);
 jest.mock('react-native-inappbrowser-reborn', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('rollbar-react-native', () => ({}));
@@ -46,6 +39,9 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+// The preset's mock of it remembers each of React's many calls.
+performance.now = Date.now;
+globalThis.fetch = require('./hardware').radio.fetch;
 globalThis.WebSocket = require('ws');
 
 // Hermes has no more of Intl than this.

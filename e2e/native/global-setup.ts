@@ -1,5 +1,5 @@
-import { sampleUrls } from '../support/sample-urls';
 import { startDemo } from '../support/servers';
+import { sampleUrls } from './sample-urls';
 
 export default async function setUp() {
   const demo = (globalThis.demo = await startDemo());

@@ -1,79 +1,89 @@
 // Opens the phone's variant of every screen as each role, against the real server with the demo's data.
-import { format } from 'node:util';
-import { accountsApi } from '@haulyard/core/accounts/api';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { call } from '../../packages/app/src/api/call';
-import { session, setServer, startSession } from '../../packages/app/src/api/session';
-import { App } from '../../packages/app/src/App';
+import { View } from 'react-native';
+import { session } from '../../packages/app/src/api/session';
+import { ErrorBoundary } from '../../packages/app/src/navigation/ErrorBoundary';
 import { currentPath, navigation } from '../../packages/app/src/navigation/go';
 import { stateOf } from '../../packages/app/src/navigation/linking';
 import { features } from '../../packages/app/src/navigation/registry';
 import { createSitemap } from '../../packages/app/src/navigation/sitemap';
+import { DEMO_USERS } from '../../packages/server/src/demo/people';
+import { radio } from './hardware';
+import { complaints, launchApp, signInAs, WINDOW } from './launch';
 
-const PATIENCE = { timeout: 60_000, interval: 20 };
-const NO_RECORD = /^(Not available|Couldn't load this|You're offline|Back to your route)$/;
+const SAMPLE_URLS: string[] = JSON.parse(process.env.SAMPLE_URLS);
+const NO_RECORD = ['Not available', "Couldn't load this", "You're offline", 'Back to your route'];
 
-// The cache's day-long timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delay) => setTimeout(run, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
+// The library's own queries take longer than the rendering does.
+const viewsWith = (match: (props) => unknown) => screen.container.queryAll(({ props }) => !!match(props));
 
-/** React logs every error that a boundary catches, text outside a Text among them. */
-const complaints: string[] = [];
-let requests = 0;
+/** An answer is drawn a moment after it comes, and may lead to another request. */
+function loaded(name: string) {
+  let quietLooks = 0;
+  function look() {
+    const busy = radio.requests > 0 || viewsWith((props) => props['aria-label'] === 'Loading').length > 0;
+    quietLooks = busy ? 0 : quietLooks + 1;
+    if (quietLooks < 4) throw new Error(`${name} is still loading`);
+  }
+  return waitFor(look, { interval: 2 });
+}
 
-beforeAll(() => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  // A real server's news comes when it likes, and not within `act`.
-  console.error = (...words) => void (/\bact\b/.test(words[0]) || complaints.push(format(...words)));
-  const { fetch } = globalThis;
-  globalThis.fetch = (...request) => (requests++, fetch(...request).finally(() => requests--));
-});
-
-/** What is wrong with the screen, once it has loaded. */
 async function faultsOf(name: string) {
-  await waitFor(() => {
-    if (requests > 0 || screen.queryAllByLabelText('Loading').length > 0)
-      throw new Error(`${name} is still loading`);
-  }, PATIENCE);
-  const missing = screen.queryAllByText(NO_RECORD).map(({ children }) => children.join(''));
-  const blank = screen.queryAllByRole('heading').length === 0 ? ['It has no heading'] : [];
+  await loaded(name);
+  // A chart is drawn only once it knows its width.
+  const layout = { x: 0, y: 0, width: WINDOW.width, height: 200 };
+  for (const { props } of viewsWith(({ onLayout }) => onLayout))
+    await act(() => props.onLayout({ nativeEvent: { layout }, persist() {} }));
+  const missing = viewsWith(({ children }) => NO_RECORD.includes(children)).map(
+    ({ props }) => props.children,
+  );
+  const blank = viewsWith(({ role }) => role === 'heading').length === 0 ? ['It has no heading'] : [];
   return [...complaints.splice(0), ...missing, ...blank].map((fault) => `${name}: ${fault}`);
 }
 
-test.each(['nobody', 'admin', 'dispatcher', 'driver', 'customer'])(
+async function open(url: string) {
+  const { routes } = stateOf(createSitemap(features, session.get().me), url);
+  await act(() => navigation.resetRoot({ index: 0, routes: routes.slice(-1) }));
+  const faults = await faultsOf(url);
+  expect(currentPath.get()).toBe(url);
+  for (let at = 1, tab; (tab = viewsWith(({ role }) => role === 'tab')[at]); at++) {
+    await fireEvent.press(tab);
+    faults.push(...(await faultsOf(`${url}, tab ${at + 1}`)));
+  }
+  return faults;
+}
+
+test('a screen with no record behind it is noticed', async () => {
+  await signInAs();
+  await launchApp();
+  expect(await open('/book/nobody')).toContain('/book/nobody: Not available');
+});
+
+test('text outside a Text is noticed, even where a boundary hides it', async () => {
+  await render(
+    <ErrorBoundary quiet>
+      <View>{0}</View>
+    </ErrorBoundary>,
+  );
+  expect(complaints.splice(0).join()).toContain('within a <Text>');
+});
+
+test.each(['nobody', ...DEMO_USERS.map(({ role }) => role)])(
   'every screen and each of its tabs renders with %s signed in',
   async (role) => {
-    await setServer(process.env.DEMO_URL);
-    const user = (await call(accountsApi.welcome, {})).demoUsers.find((one) => one.role === role);
-    if (user) await startSession(await call(accountsApi.signIn, user));
+    const user = DEMO_USERS.find((one) => one.role === role);
+    await signInAs(user);
+    await launchApp();
     const sitemap = createSitemap(features, session.get().me);
-    await render(<App />);
-    await waitFor(() => expect(navigation.isReady()).toBe(true), PATIENCE);
 
     const faults: string[] = [];
     for (const { path } of sitemap.screens.filter(({ roles }) => !user || roles !== 'anyone')) {
-      const samples = JSON.parse(process.env.SAMPLE_URLS).filter(
-        (url) => sitemap.find(url)?.screen.path === path,
-      );
-      const urls = path.includes(':') ? samples : [path, ...samples];
+      const urls = path.includes(':')
+        ? SAMPLE_URLS.filter((url) => sitemap.find(url)?.screen.path === path)
+        : [path];
       if (urls.length === 0) faults.push(`${path}: It has no record in sample-urls.ts`);
-      for (const url of urls) {
-        await act(() => navigation.resetRoot({ index: 0, routes: stateOf(sitemap, url).routes.slice(-1) }));
-        faults.push(...(await faultsOf(url)));
-        expect(currentPath.get()).toBe(url.split('?')[0]);
-        for (let at = 1, tab; (tab = screen.queryAllByRole('tab')[at]); at++) {
-          await fireEvent.press(tab);
-          faults.push(...(await faultsOf(`${url}, tab ${at + 1}`)));
-        }
-      }
+      for (const url of urls) faults.push(...(await open(url)));
     }
     expect(faults).toEqual([]);
   },
-  300_000,
 );

@@ -8,17 +8,12 @@ import { startStripe, type StripeStandIn } from '../../packages/server/src/payme
 import { type Hauler, stockedHauler } from '../../packages/server/src/testing/hauler';
 import { type Mailbox, startMailbox } from '../../packages/server/src/testing/mailbox';
 import { chromiumOptions } from './chromium';
+import { middayZone } from './midday-zone';
 import { startAlone, startCluster } from './servers';
 
-export { expect };
+export { expect, middayZone };
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
-
-/** A zone in which it is now about midday, so that no test meets midnight, whenever it runs. */
-export function middayZone(): string {
-  const offset = 12 - new Date().getUTCHours();
-  return offset === 0 ? 'Etc/UTC' : `Etc/GMT${offset > 0 ? '-' : '+'}${Math.abs(offset)}`;
-}
 
 interface Credentials {
   email: string;
