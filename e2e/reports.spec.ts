@@ -33,7 +33,7 @@ test('4 t of concrete and 6 t of mixed waste show a diversion rate of 40.0% @che
   await owner.haul('Mixed waste', '6');
   await expect(figure(page, 'Diversion rate')).toContainText('40.0%');
   await expect(figure(page, 'Revenue')).toContainText('$1,060.00');
-  await expect(page.getByRole('table', { name: 'Tonnage by material' })).toContainText('Concrete4 t');
+  await expect(page.getByRole('table', { name: 'Tonnage by material' })).toContainText('Concrete4.00 t');
   await expectAccessible(page);
 });
 
@@ -101,7 +101,7 @@ test('an edited emission factor changes the estimate, which can be negative @rep
   await press(page, 'Save settings');
   await expect(page.getByRole('group', { name: 'Concrete' })).toContainText('Your own factors');
   await page.goto('/reports?tab=emissions');
-  await expect(figure(page, 'Avoided by recycling')).toContainText('-2 t CO₂e');
+  await expect(figure(page, 'Avoided by recycling')).toContainText('-2.00 t CO₂e');
 });
 
 test('a contractor fetches a diversion report from the portal, and the office from the customer @reports', async ({

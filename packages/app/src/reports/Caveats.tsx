@@ -1,12 +1,11 @@
 import { count, type Format } from '@haulyard/core/company/format';
 import { reportsApi } from '@haulyard/core/reports/api';
-import { WARM_SOURCE } from '@haulyard/core/reports/emissions';
 import type { Figures } from '@haulyard/core/reports/figures';
 import type { Range } from '@haulyard/core/reports/range';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useMe } from '../api';
-import { Banner, Button, Icon, Link, Row } from '../ui';
+import { Banner, Button, Icon, Link, Row, Text } from '../ui';
 import { FUEL_WORDS } from './fuel-words';
 import { type Caveat, type ReportView, rowsBehind } from './views';
 
@@ -31,7 +30,7 @@ export function Caveats({
   const present = names.filter((name) => figures[name]);
   if (present.length === 0) return null;
   return (
-    <Row wrap gap={20} style={{ rowGap: 0 }}>
+    <Row wrap gap={24}>
       {present.map((name) => (
         <Row key={name} gap={6} style={{ flexShrink: 1 }}>
           <Icon icon={Info} size={14} tone="amber" />
@@ -55,8 +54,13 @@ export function Assumptions({ view }: { view: ReportView }): ReactNode {
   const text = {
     margin: `A truck costs ${format.money(hourlyCost)} an hour. A stop that was not timed counts as ${untimedMinutes} minutes.`,
     diversion: `Diversion materials: ${company.diversionMaterials.join(', ') || 'none'}. Open a customer for a report to hand in.`,
-    emissions: `All of these are estimates. Trucks are taken at ${fuel.economy} ${economy} and ${fuel.kgCo2} ${kgCo2}. ${WARM_SOURCE}`,
+    emissions: `All of these are estimates. Trucks are taken at ${fuel.economy} ${economy} and ${fuel.kgCo2} ${kgCo2}. The recycling factors compare scenarios, and are not for an emissions inventory.`,
   }[view.value ?? ''];
-  const change = user.role === 'admin' && <Button size="small" title="Change" to="/settings/reports" />;
-  return text ? <Banner action={change}>{text}</Banner> : null;
+  const settingsUrl = view.value === 'diversion' ? '/settings/containers' : '/settings/reports';
+  const change = user.role === 'admin' && <Button size="small" title="Change" to={settingsUrl} />;
+  return text ? (
+    <Banner action={change}>
+      <Text variant="caption">{text}</Text>
+    </Banner>
+  ) : null;
 }

@@ -25,7 +25,7 @@ import {
   Text,
   useTheme,
 } from '../ui';
-import { presentation } from './columns';
+import { presentation } from './presentation';
 import { RangePicker, RefusedRange, useRange } from './RangePicker';
 import { SaveButton } from './SaveButton';
 
@@ -125,13 +125,13 @@ function Report({ report }: { report: DiversionReport }): ReactNode {
         {total.unweighed ? <Banner tone="amber">{unweighedNote(total.unweighed)}</Banner> : null}
       </Card>
       <Section title="By material">
-        <Table label="By material" {...presentation({ ...GROUPS, of: 'Material' }, materials, format)} />
+        <Table label="By material" {...presentation({ ...GROUPS, of: 'Material' }, materials)} />
       </Section>
       {sites.length > 1 && (
         <Section title="By site">
           <Table
             label="By site"
-            {...presentation({ ...GROUPS, of: 'Site' }, sites, format)}
+            {...presentation({ ...GROUPS, of: 'Site' }, sites)}
             onRowPress={({ id }) => setParams({ siteId: id })}
           />
         </Section>
@@ -139,7 +139,7 @@ function Report({ report }: { report: DiversionReport }): ReactNode {
       <Section title="Loads">
         <Table
           label="Loads"
-          {...presentation(LOADS, loads.slice(-shown).reverse(), format)}
+          {...presentation(LOADS, loads.slice(-shown).reverse())}
           to={({ link }) => link!}
           more={{ hasMore: shown < loads.length, loadingMore: false, loadMore: () => setShown(shown * 2) }}
         />

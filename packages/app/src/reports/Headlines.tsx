@@ -8,6 +8,7 @@ import { useApi, useFormat } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { Button, Card, Divider, optionsOf, QueryView, Row, Segmented, Stack, Text, useTheme } from '../ui';
 import { Caveats } from './Caveats';
+import { useInks } from './chart/inks';
 import { FigureChart } from './FigureChart';
 import { ExportSheet, LIVE } from './SheetTable';
 import { Tiles } from './Tiles';
@@ -15,7 +16,8 @@ import { type ReportView, rowsBehind } from './views';
 
 /** A view's figures, the chart of the chosen one, and how it is defined. */
 export function Headlines({ view, range }: { view: ReportView; range: Range }): ReactNode {
-  const { wide, gutter, colors, tones } = useTheme();
+  const { wide, gutter } = useTheme();
+  const inks = useInks();
   const params = useParams();
   const setParams = useSetParams();
   const step = Step.safeParse(params.step).data ?? usualStep(range);
@@ -23,7 +25,8 @@ export function Headlines({ view, range }: { view: ReportView; range: Range }): 
   const summary = useApi(
     reportsApi.summary,
     { ...range, step, figures: [...view.figures, ...view.caveats] },
-    LIVE,
+    // Years by the day are too large to keep offline.
+    { ...LIVE, persist: step === usualStep(range) },
   );
   return (
     <QueryView query={summary}>
@@ -40,8 +43,8 @@ export function Headlines({ view, range }: { view: ReportView; range: Range }): 
             <Stack padding={wide ? gutter : 12} style={{ paddingVertical: 12 }}>
               <Row wrap gap={12}>
                 <Row wrap gap={16} style={{ rowGap: 0, flexShrink: 1 }}>
-                  <Key range={current} color={tones.blue.text} />
-                  <Key range={before} color={colors.fieldLine} dashes="4 3" />
+                  <Key range={current} color={inks.current} />
+                  <Key range={before} color={inks.before} dashes="4 3" />
                 </Row>
                 <Row style={{ flexGrow: 1 }} justify={wide ? 'flex-end' : 'space-between'}>
                   <Segmented

@@ -1,8 +1,9 @@
 import { Step } from '@haulyard/core/reports/range';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useMe } from '../api';
 import { useParams, useSetParams } from '../navigation';
-import { Columns, Page, Stack, Tabs } from '../ui';
+import { Columns, Menu, Page, Spacer, Stack, Tabs, useTheme } from '../ui';
 import { Assumptions } from './Caveats';
 import { Headlines } from './Headlines';
 import { RangePicker, RefusedRange, useRange } from './RangePicker';
@@ -10,6 +11,7 @@ import { SheetSection } from './SheetTable';
 import { VIEWS } from './views';
 
 export function ReportsScreen(): ReactNode {
+  const { wide } = useTheme();
   const params = useParams();
   const setParams = useSetParams();
   const { numbersContainers } = useMe().company;
@@ -17,17 +19,24 @@ export function ReportsScreen(): ReactNode {
   const { range, problem } = chosen;
   const view = VIEWS.find(({ value }) => value === params.tab) ?? VIEWS[0]!;
   const step = Step.safeParse(params.step).data;
+  const open = (tab?: string): void => setParams({ tab, figure: undefined });
   return (
     <Page
       title="Reports"
-      actions={<RangePicker {...chosen} />}
       toolbar={
-        <Tabs
-          label="Reports"
-          options={VIEWS}
-          value={view.value}
-          onChange={(tab) => setParams({ tab, figure: undefined })}
-        />
+        <>
+          {wide ? (
+            <Tabs label="Reports" options={VIEWS} value={view.value} onChange={open} />
+          ) : (
+            <Menu
+              icon={ChevronDown}
+              title={view.label}
+              items={VIEWS.map(({ label, value }) => ({ label, onPress: () => open(value) }))}
+            />
+          )}
+          <Spacer />
+          <RangePicker {...chosen} />
+        </>
       }
     >
       {problem ? (

@@ -2,14 +2,14 @@ import { reportsApi, type SheetQuery } from '@haulyard/core/reports/api';
 import { type Field, sheetFileName, SHEETS } from '@haulyard/core/reports/sheets';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
-import { useFormat, usePages } from '../api';
+import { usePages } from '../api';
 import { saveDownload } from '../files';
 import { Card, Empty, QueryView, Section, type Sort, Table, Text } from '../ui';
-import { presentation } from './columns';
+import { presentation } from './presentation';
 import { SaveButton } from './SaveButton';
 import { urlOfRow } from './views';
 
-/** Distance grows with no hint to say so, hence the interval. Reports are too many and too large to keep offline. */
+/** Distance grows with no hint to say so, hence the interval. */
 export const LIVE = { keepPrevious: true, persist: false, refetchInterval: 60_000 };
 
 export function ExportSheet({ query }: { query: SheetQuery }): ReactNode {
@@ -32,13 +32,12 @@ export function SheetSection({ query }: { query: SheetQuery }): ReactNode {
 }
 
 export function SheetTable({ query, fill }: { query: SheetQuery; fill?: boolean }): ReactNode {
-  const format = useFormat();
   const sheet = SHEETS[query.sheet];
   const [sort, setSort] = useState<Sort>({ key: sheet.sort, descending: true });
   const order = { sort: sort.key as Field, ascending: !sort.descending };
   const pages = usePages(
     reportsApi.sheet,
-    { ...query, ...order, limit: fill ? 100 : sheet.by ? 8 : 12 },
+    { ...query, ...order, limit: fill ? 100 : query.sheet === 'periods' ? 12 : 8 },
     LIVE,
   );
   const empty = fill ? (
@@ -52,7 +51,7 @@ export function SheetTable({ query, fill }: { query: SheetQuery; fill?: boolean 
     <QueryView query={pages}>
       {(rows) => (
         <Table
-          {...presentation(sheet, rows, format, sheet.sortable ?? sheet.fields)}
+          {...presentation(sheet, rows, sheet.sortable ?? sheet.fields)}
           {...{ fill, sort, empty }}
           label={sheet.title}
           to={(row) => urlOfRow(query, row)}

@@ -55,12 +55,18 @@ export type Preset = keyof typeof PRESETS;
 const isWholeMonths = ({ from, to }: Range): boolean =>
   from.endsWith('-01') && addDays(to, 1).endsWith('-01');
 
-/** As many whole months just before it, or else as many days. */
+/** As many days just before it. A month or more from the 1st goes back by whole months, so that the months line up. */
 export function periodBefore(range: Range): Range {
-  const to = addDays(range.from, -1);
-  return isWholeMonths(range)
-    ? { from: monthStart(range.from, -split(range, 'month').length), to }
-    : { from: addDays(to, -daysBetween(range.from, range.to)), to };
+  const { from, to } = range;
+  if (!from.endsWith('-01') || addDays(to, 1) < monthStart(from, 1))
+    return { from: addDays(from, -1 - daysBetween(from, to)), to: addDays(from, -1) };
+  const months = split(range, 'month').length;
+  const monthEnd = addDays(from, -1);
+  const sameDay = addDays(monthStart(monthEnd), daysBetween(monthStart(to), to));
+  return {
+    from: monthStart(from, -months),
+    to: isWholeMonths(range) || sameDay > monthEnd ? monthEnd : sameDay,
+  };
 }
 
 export function usualStep({ from, to }: Range): Step {

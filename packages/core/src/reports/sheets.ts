@@ -155,7 +155,7 @@ const DEFINED = {
   },
   jobs: {
     title: 'Margin by job',
-    fields: ['date', 'number', 'customer', 'job', 'truckTime', ...MONEY],
+    fields: ['date', 'number', 'customer', 'job', ...MONEY],
     sort: 'date',
     sortable: ['date', 'revenue', 'tipping', 'margin'],
   },

@@ -18,16 +18,19 @@ export function symbolOf(unit: Unit, { usesMiles }: Format): string | undefined 
   return symbols[unit];
 }
 
-/** A value as the screen and the PDF write it. Larger ones get fewer places. */
+const PLACES: Partial<Record<Unit, number>> = { percent: 1, distance: 1, tons: 2, co2: 2 };
+
+/** A value as the screen and the PDF write it, to fixed places so that a column lines up. */
 export function written(value: string | number | null | undefined, unit: Unit, format: Format): string {
   if (value === null || value === undefined || value === '') return NOTHING;
   if (typeof value === 'string') return unit === 'date' ? format.date(value) : value;
   if (unit === 'money') return format.money(value);
-  if (unit === 'count') return format.number(value);
-  if (unit === 'percent') return `${value.toFixed(1)}%`;
-  const size = Math.abs(value);
-  const places = unit === 'minutes' ? 0 : unit === 'distance' ? 1 : unit === 'co2' && size < 1 ? 3 : 2;
-  return `${format.number(value, size < 1000 ? places : 0)} ${symbolOf(unit, format)}`;
+  const places = PLACES[unit] ?? 0;
+  const digits = value.toLocaleString(format.locale, {
+    minimumFractionDigits: places,
+    maximumFractionDigits: places,
+  });
+  return unit === 'count' ? digits : `${digits}${unit === 'percent' ? '' : ' '}${symbolOf(unit, format)}`;
 }
 
 /** How a figure moved: in points for a rate, and otherwise in percent. Null where there is nothing to compare. */

@@ -2,10 +2,10 @@ import type { SheetRow } from '@haulyard/core/reports/api';
 import { type FigureName, figuresOf } from '@haulyard/core/reports/figures';
 import type { Range } from '@haulyard/core/reports/range';
 import { type Dimension, NO_KEY } from '@haulyard/core/reports/sheets';
-import { NO_SUMS, type Sums } from '@haulyard/core/reports/sums';
+import type { Sums } from '@haulyard/core/reports/sums';
 import { type RawBuilder, sql } from 'kysely';
-import { type Reading, treated } from './reading';
-import { OF_DISTANCE, WORK_SUMS } from './series';
+import type { Reading } from './reading';
+import { needs, stored, sumsIn } from './stored';
 import type { ReportTables } from './tables';
 
 interface Grouping {
@@ -49,12 +49,10 @@ export async function groupsOf(
 ): Promise<SheetRow[]> {
   const { column, summedBy, among = sql`true`, name } = GROUPINGS[by];
   const within = sql`date between ${from} and ${to}`;
-  const source =
-    summedBy && !narrowing
-      ? sql`${treated(reading, 'reportDays')} as days where summed_by = ${summedBy}`
-      : sql`${treated(reading, 'reportWork')} as work where ${narrowing ?? sql`true`}`;
+  const daily = !narrowing && summedBy && sql`summed_by = ${summedBy}`;
+  const work = stored(reading, daily ? 'reportDays' : 'reportWork', names);
   const driven =
-    by === 'truck' && names.some((one) => OF_DISTANCE.includes(one))
+    by === 'truck' && needs('distances', names)
       ? sql`full join (
           select truck_id as key, sum(meters) as meters from truck_distances where ${within} group by 1
         ) as driven using (key)`
@@ -63,17 +61,11 @@ export async function groupsOf(
     Record<keyof Sums, number | null> & { key: string | number | null; name: string }
   >`
     select *, ${name} as name from (
-      select ${sql.ref(column)} as key, ${WORK_SUMS} from ${source} and ${within} and ${among} group by 1
+      select ${sql.ref(column)} as key, ${work.sums} from ${work.rows} as work
+      where ${daily || narrowing || sql`true`} and ${within} and ${among} group by 1
     ) as worked ${driven}`.execute(reading.db);
   return rows.map((row) => ({
     id: String(row.key ?? NO_KEY),
     cells: { name: row.name, ...figuresOf(names, sumsIn(row), reading.basis) },
   }));
-}
-
-/** A row's sums as numbers, with zero for those that it lacks. */
-export function sumsIn(row: Partial<Record<keyof Sums, unknown>>): Sums {
-  const sums = { ...NO_SUMS };
-  for (const name of Object.keys(sums) as (keyof Sums)[]) sums[name] = Number(row[name] ?? 0);
-  return sums;
 }

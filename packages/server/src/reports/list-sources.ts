@@ -4,9 +4,10 @@ import { figuresOf } from '@haulyard/core/reports/figures';
 import { sql } from 'kysely';
 import { paged } from '../database/paging';
 import { outDuring } from './container-use';
-import { SITE_NAME, sumsIn } from './groups';
+import { SITE_NAME } from './groups';
 import type { PageQuery } from './list-work';
 import type { Reading } from './reading';
+import { sumsIn } from './stored';
 
 /** The rows behind distance and truck emissions. */
 export async function listDistances({ db, basis }: Reading, query: PageQuery): Promise<Page<SheetRow>> {

@@ -5,13 +5,14 @@ import { figuresOf, isFigure } from '@haulyard/core/reports/figures';
 import { NO_KEY, SHEETS } from '@haulyard/core/reports/sheets';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { paged } from '../database/paging';
-import { GROUPINGS, SITE_NAME, sumsIn } from './groups';
-import { type Reading, treated } from './reading';
+import { GROUPINGS, SITE_NAME } from './groups';
+import type { Reading } from './reading';
+import { stored, sumsIn } from './stored';
 import type { ReportTables } from './tables';
 
 export type PageQuery = SheetQuery & { cursor?: string; limit: number };
 
-type WorkRow = Selectable<ReportTables['reportWork']> & { fate: string | null };
+type WorkRow = Selectable<ReportTables['reportWork']> & { fate?: string | null };
 
 /** The rows behind the figures: jobs with their margin, stops, or loads. */
 export async function listWork(
@@ -32,13 +33,10 @@ export async function listWork(
     by && sql<boolean>`coalesce(${sql.ref(GROUPINGS[by].column)}::text, ${NO_KEY}) = ${key ?? NO_KEY}`,
     only && (only === 'late' ? sql<boolean>`jobs > on_time` : sql<boolean>`${sql.ref(only)} <> 0`),
   ].filter((condition) => !!condition);
+  const { rows } = stored(reading, 'reportWork', SHEETS[sheet].fields.filter(isFigure));
   const page = await paged(
     db
-      .selectFrom(
-        sql<WorkRow>`(select *, ${margin} as margin from ${treated(reading, 'reportWork')} as work)`.as(
-          'work',
-        ),
-      )
+      .selectFrom(sql<WorkRow>`(select *, ${margin} as margin from ${rows} as work)`.as('work'))
       .selectAll()
       .where((eb) => eb.and(conditions)),
     { by: [...new Set([sort, 'date', 'position'])], direction: ascending ? 'asc' : 'desc' },
@@ -89,7 +87,7 @@ async function describe({ db, basis }: Reading, rows: WorkRow[], { sheet }: Shee
         job: jobOf(row, serviceType && jobName({ serviceType, size: row.size! })),
         result: row.failures ? `Failed: ${row.failReason}` : row.onTime ? 'On time' : 'Outside its window',
         material: row.material,
-        fate: row.unweighed ? 'No weight yet' : row.fate,
+        fate: row.unweighed ? 'No weight yet' : (row.fate ?? null),
         ...figuresOf(figures, sumsIn(row), basis),
         ...(row.uncosted > 0 && { tipping: null }),
       },

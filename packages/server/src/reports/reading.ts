@@ -3,8 +3,7 @@ import type { Facility } from '@haulyard/core/facilities/api';
 import { type Fate, fateOf, ruleFor } from '@haulyard/core/reports/diversion';
 import { savingPerKg } from '@haulyard/core/reports/emissions';
 import type { Range } from '@haulyard/core/reports/range';
-import { type Basis, MEASURES } from '@haulyard/core/reports/sums';
-import { type RawBuilder, sql } from 'kysely';
+import type { Basis } from '@haulyard/core/reports/sums';
 import type { Exchange } from '../http/route';
 import type { Work } from '../runtime/work';
 import { catchUp } from './catch-up';
@@ -59,36 +58,3 @@ async function readingOf(work: Work, { from, to }: Range): Promise<Reading> {
   });
   return { ...work, treatments, basis: { ...company, ...settings, usesMiles: formatFor(company).usesMiles } };
 }
-
-const WEIGHTED = {
-  materialKg: sql`case when counts then kg end`,
-  countedKg: sql`case when share is not null then kg end`,
-  divertedKg: sql`kg * share`,
-  unestimatedKg: sql`case when saving is null then kg * share end`,
-  avoided: sql`kg * share * saving`,
-};
-
-/** The columns of `treated` that add up. */
-export const ADDENDS = [...MEASURES, ...(Object.keys(WEIGHTED) as (keyof typeof WEIGHTED)[])];
-
-/** A stored table, each row with the weights that follow from its treatment. */
-export function treated({ treatments }: Reading, table: 'reportWork' | 'reportDays'): RawBuilder<unknown> {
-  const rules = treatments.map(({ material, facility, isDiversionMaterial, name, share, saving }) => ({
-    material,
-    place: facility?.id ?? NOWHERE,
-    counts: isDiversionMaterial,
-    fate: name,
-    share,
-    saving,
-  }));
-  const weights = Object.entries(WEIGHTED).map(([name, weight]) => sql`${weight} as ${sql.ref(name)}`);
-  return sql`(
-    select stored.*, fate, ${sql.join(weights)} from ${sql.table(table)} as stored
-    left join jsonb_to_recordset(${JSON.stringify(rules)})
-      as rule (material text, place uuid, counts boolean, fate text, share numeric, saving numeric)
-      on rule.material = stored.material and place = coalesce(facility_id, ${NOWHERE})
-  )`;
-}
-
-// Null joins nothing, so loads with no facility go by this id.
-const NOWHERE = '00000000-0000-0000-0000-000000000000';

@@ -4,14 +4,8 @@ import { type Range, split, type Step } from '@haulyard/core/reports/range';
 import { NO_SUMS, type Sums } from '@haulyard/core/reports/sums';
 import { type RawBuilder, sql } from 'kysely';
 import { containerDays, USE_SUMS } from './container-use';
-import { ADDENDS, type Reading, treated } from './reading';
-
-export const WORK_SUMS = sql.join(
-  ADDENDS.map((name) => sql`coalesce(sum(${sql.ref(name)}), 0)::float8 as ${sql.ref(name)}`),
-);
-
-export const OF_DISTANCE: FigureName[] = ['distance', 'emitted', 'netSaving'];
-const OF_CONTAINERS: FigureName[] = ['containerUse', 'daysOut', 'idleDays'];
+import type { Reading } from './reading';
+import { needs, stored } from './stored';
 
 /** The named figures for the whole range, and for each of its steps. */
 export async function seriesOf(
@@ -36,10 +30,10 @@ export async function seriesOf(
       group by rollup (1) having count(*) > 0`.execute(reading.db);
     for (const row of rows) Object.assign(sums[row.step ?? 0]!, row);
   }
-  const asksFor = (some: FigureName[]): boolean => some.some((name) => names.includes(name));
-  await add(WORK_SUMS, treated(reading, 'reportDays'), sql`summed_by = 'load'`);
-  if (asksFor(OF_DISTANCE)) await add(sql`sum(meters) as meters`, sql`truck_distances`);
-  if (asksFor(OF_CONTAINERS)) await add(USE_SUMS, containerDays(reading, range));
+  const work = stored(reading, 'reportDays', names);
+  await add(work.sums, work.rows, sql`summed_by = 'load'`);
+  if (needs('distances', names)) await add(sql`sum(meters) as meters`, sql`truck_distances`);
+  if (needs('rentals', names)) await add(USE_SUMS, containerDays(reading, range));
 
   const [whole, ...parts] = sums.map((one) => figuresOf(names, one, reading.basis));
   return {

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles, RADIUS, Row, Stack, Text, useTheme } from '../../ui';
 import { Cursor } from './Cursor';
+import { useInks } from './inks';
 import { Lines } from './Lines';
 import { placeTicks, valueTicks } from './scales';
 
@@ -21,14 +22,15 @@ interface ChartProps {
   tickOf: (value: number) => string;
 }
 
-const AXIS_WIDTH = 60;
+const AXIS_WIDTH = 48;
 const TICK_WIDTH = 72;
 const TIP_WIDTH = 236;
 const DOT = 9;
 
 export function Chart({ label, current, before, least, tickOf }: ChartProps): ReactNode {
   const styles = useStyles();
-  const { wide, colors, tones } = useTheme();
+  const { wide } = useTheme();
+  const inks = useInks();
   const [width, setWidth] = useState(0);
   const [pointed, setPointed] = useState<number | null>(null);
   const values = useMemo(
@@ -46,8 +48,8 @@ export function Chart({ label, current, before, least, tickOf }: ChartProps): Re
   const index = pointed !== null && pointed < current.length ? pointed : null;
   const known = values.current.flatMap((value, place) => (value === null ? [] : place));
   const pointsAt = (place: number): (Point & { color: string })[] => [
-    { ...current[place]!, color: tones.blue.text },
-    ...(before[place] ? [{ ...before[place], color: colors.fieldLine }] : []),
+    { ...current[place]!, color: inks.current },
+    ...(before[place] ? [{ ...before[place], color: inks.before }] : []),
   ];
   const dots = (place: number): ReactNode =>
     pointsAt(place)

@@ -1,5 +1,6 @@
 import type { Company } from '@haulyard/core/company/company';
 import { formatFor } from '@haulyard/core/company/format';
+import { invalid } from '@haulyard/core/contract/errors';
 import { DiversionLoad, type DiversionQuery, type DiversionReport } from '@haulyard/core/reports/api';
 import { diversionFileName, methodNotes, unweighedNote } from '@haulyard/core/reports/diversion-notes';
 import { rangeName } from '@haulyard/core/reports/range';
@@ -14,6 +15,9 @@ import { type Row, table } from '../../pdf/table';
 import { csvCells, csvHeadings } from '../csv';
 import { read } from '../reading';
 import { DIVERSION_FIGURES, diversionReport } from './report';
+
+/** About 70 pages. The server does nothing else while it lays them out. */
+const MAX_PDF_LOADS = 2000;
 
 const LARGE: TextStyle = { font: 'bold', size: 18 };
 const SMALL: TextStyle = { size: 8.5 };
@@ -76,6 +80,11 @@ export async function diversionCsv(exchange: Exchange, query: DiversionQuery): P
 export async function diversionPdf(exchange: Exchange, query: DiversionQuery): Promise<Sendable> {
   const { company, report } = await prepare(exchange, query);
   const { total, materials, sites, loads } = report;
+  if (loads.length > MAX_PDF_LOADS)
+    throw invalid(
+      'from',
+      `A PDF holds at most ${MAX_PDF_LOADS} loads. Choose one site or a shorter period, or download the CSV.`,
+    );
   const format = formatFor(company);
   const cell = (cells: Cells, field: Field): string => written(cells[field], FIELDS[field].unit, format);
 
