@@ -60,7 +60,10 @@ export async function announceProcess({ allCompanies: db, secrets, config }: Ser
   // A beat fails only while the database is away, which is logged elsewhere.
   const stopBeating = repeat(BEAT_MS, beat, () => {});
   return {
-    runsJobsAs: (jobRunner) => void (own.jobRunner = jobRunner),
+    runsJobsAs(jobRunner) {
+      own.jobRunner = jobRunner;
+      beat().catch(() => {});
+    },
     async stop() {
       await stopBeating();
       await db
