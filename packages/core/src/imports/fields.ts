@@ -5,6 +5,8 @@ export interface Field {
   /** Other headings that mean it, the likeliest first, separated by commas. */
   also: string;
   required?: boolean;
+  /** A field whose column will do in place of a required one. */
+  standIn?: string;
   /** Its cells show how the file writes numbers, or dates. */
   holds?: 'number' | 'date';
   /** Offered on screen only where the file has it, or on request. */
@@ -51,7 +53,9 @@ const site = {
 /** What a column can be, for each kind of file. */
 export const FIELDS = {
   customers: {
-    customer: { ...customer, required: true },
+    customer: { ...customer, required: true, standIn: 'lastName' },
+    firstName: { label: 'First name', also: 'first, given name', rare: true },
+    lastName: { label: 'Last name', also: 'last, surname, family name, full name', rare: true },
     email: { label: 'Email', also: 'billing email, main email, email address' },
     phone: {
       label: 'Phone',
@@ -89,6 +93,7 @@ export const FIELDS = {
     contactEmail: { label: 'Contact email', also: 'cc email, alt email', rare: true },
     contactPhone: { label: 'Contact phone', also: 'alt phone, mobile, cell', rare: true },
     taxExempt: { label: 'Tax exempt', also: 'exempt', rare: true },
+    taxCode: { label: 'Sales tax code', also: 'tax code', rare: true },
     active: { label: 'Active', also: 'active status, is active', rare: true },
     notes,
   },

@@ -37,14 +37,26 @@ interface Entry {
   row: CustomerRow;
   name: string;
   job: string;
+  isDeleted: boolean;
+}
+
+/** How QuickBooks Online marks a customer who is inactive. */
+const DELETED = / \(deleted(-\d+)?\)$/i;
+const FAX = /\bfax: ?[\d ()+.-]*/gi;
+
+/** A homeowner has no other name, and at a firm this is the contact. */
+function personIn(row: CustomerRow): string {
+  const [first, last] = [row.text('firstName'), row.text('lastName')];
+  return last.startsWith(`${first} `) ? last : `${first} ${last}`.trim();
 }
 
 /** Rows that share a name are one customer. */
 export function readCustomers(sheet: Sheet<'customers'>): ListedCustomer[] {
   const byName = new Map<string, Entry[]>();
   for (const row of sheet.rows) {
-    row.require('customer');
-    const entry = { row, ...readName(row) };
+    if (!personIn(row)) row.require('customer');
+    const { name, job } = readName(row, personIn(row));
+    const entry = { row, job, name: name.replace(DELETED, ''), isDeleted: DELETED.test(name) };
     const key = nameKey(entry.name);
     if (key && !byName.get(key)?.push(entry)) byName.set(key, [entry]);
   }
@@ -56,7 +68,12 @@ export function readCustomers(sheet: Sheet<'customers'>): ListedCustomer[] {
 function customerOf(entries: Entry[]): ListedCustomer {
   const { row: first, name } = entries[0]!;
   const rows = entries.map(({ row }) => row);
-  const notes = new Set(rows.map((row) => row.text('notes')));
+  const notes = new Set(
+    rows.flatMap((row) => [
+      row.text('notes'),
+      ...(row.text('phone').match(FAX) ?? []).map((fax) => fax.trim()),
+    ]),
+  );
   // One odd phone number should not hold up a whole list, nor be lost.
   const keepAsNote = (row: CustomerRow, field: FieldName<'customers'>, what: string, text: string): [] => {
     row.note(field, `“${text.slice(0, 60)}” isn't ${what}, so it goes into the customer's notes.`);
@@ -80,7 +97,8 @@ function customerOf(entries: Entry[]): ListedCustomer {
   const [phone = '', ...otherPhones] = new Set(rows.flatMap((row) => phones(row, 'phone')));
   const named = rows.flatMap((row) =>
     contactsOf(
-      row.text('contactName', SiteFields.shape.contactName),
+      row.text('contactName', SiteFields.shape.contactName) ||
+        (nameKey(personIn(row)) === nameKey(name) ? '' : personIn(row)),
       emails(row, 'contactEmail'),
       phones(row, 'contactPhone'),
     ),
@@ -90,6 +108,9 @@ function customerOf(entries: Entry[]): ListedCustomer {
   const billingAddress = rows
     .map((row) => readAddress(row, ['address', 'city', 'state', 'zip'], [name]))
     .find(Boolean);
+  // QuickBooks Desktop's own two codes are "Tax" and "Non".
+  const taxCode = first.text('taxCode');
+  if (!/^(tax|non|$)/i.test(taxCode)) keepAsNote(first, 'taxCode', 'Tax or Non', taxCode);
   const sites = entries.map((entry) => readSite(entry.row, entry));
 
   return {
@@ -99,8 +120,8 @@ function customerOf(entries: Entry[]): ListedCustomer {
     billingAddress: first.check('address', CustomerFields.shape.billingAddress, billingAddress ?? '') ?? '',
     phone,
     termsDays,
-    taxExempt: first.word('taxExempt', YES_OR_NO) === 'yes',
-    archived: rows.every((row) => row.word('active', YES_OR_NO) === 'no'),
+    taxExempt: first.word('taxExempt', YES_OR_NO) === 'yes' || /^non/i.test(taxCode),
+    archived: entries.every(({ row, isDeleted }) => isDeleted || row.word('active', YES_OR_NO) === 'no'),
     notes: first.check('notes', CustomerFields.shape.notes, [...notes].filter(Boolean).join('\n')) ?? '',
     openingBalance: balanceOf(entries),
     contacts: [...new Map(contacts.map((contact) => [contactKey(contact), contact])).values()],
@@ -132,7 +153,7 @@ function emailsIn(lines: string[]): string[] {
 /** QuickBooks' reports write "Phone: 217-555-0101 Mobile: 217-555-0102". */
 function phonesIn(lines: string[]): string[] {
   return lines
-    .flatMap((line) => line.split(/[;,]|\b(?:phone|mobile|cell|fax|tel):/i))
+    .flatMap((line) => line.replace(FAX, '').split(/[;,]|\b(?:phone|mobile|cell|tel):/i))
     .flatMap((part) => part.replace(/[‐-―−]/g, '-').trim() || []);
 }
 

@@ -13,6 +13,8 @@ export type SiteField =
   | 'lat'
   | 'lon';
 
+const STREET = /^\d\S* \S+ \S/;
+
 /** A site as a file names it. With no address, it is known by its label. */
 export interface ListedSite {
   label: string;
@@ -21,8 +23,11 @@ export interface ListedSite {
 }
 
 /** QuickBooks writes a job as "Customer:Job". A colon with a space after it is only punctuation. */
-export function readName<Name extends string>(row: Row<Name | 'customer'>): { name: string; job: string } {
-  const [name = '', ...jobs] = row.text('customer').split(/(?<=.):(?=\S)/);
+export function readName<Name extends string>(
+  row: Row<Name | 'customer'>,
+  otherwise = '',
+): { name: string; job: string } {
+  const [name = '', ...jobs] = (row.text('customer') || otherwise).split(/(?<=.):(?=\S)/);
   return {
     name: name && (row.check('customer', CustomerFields.shape.name, name) ?? ''),
     job: jobs.join(', '),
@@ -37,7 +42,7 @@ export function readAddress<Name extends string>(
 ): string {
   const [city, state, code] = rest.map((field) => row.text(field)) as [string, string, string];
   const repeats = names.map(nameKey);
-  const lines = row.lines(street).filter((line) => !repeats.includes(nameKey(line)));
+  const lines = [...new Set(row.lines(street))].filter((line) => !repeats.includes(nameKey(line)));
   // A spreadsheet takes a New England ZIP for a number, and drops its zero.
   const zip = /^(CT|MA|ME|NH|NJ|PR|RI|VI|VT) \d{3,4}$/i.test(`${state} ${code}`)
     ? code.padStart(5, '0')
@@ -64,12 +69,12 @@ export function readSite<Name extends string>(
   { name, job }: { name: string; job: string },
 ): ListedSite | null {
   const label = row.text('siteName', SiteFields.shape.label) || job.slice(0, 100);
-  // A job is often named after its street address, which must then stay.
-  const names = [
-    name,
-    row.text('customer'),
-    ...(/\d/.test(label) && row.lines('siteAddress').length < 3 ? [] : [label]),
-  ];
+  const titles = [name, label, row.text('customer'), ...row.text('customer').split(':')].map(nameKey);
+  // A job is often named after its street address, which must stay unless another line has one.
+  const hasStreet = row
+    .lines('siteAddress')
+    .some((line) => STREET.test(line) && !titles.includes(nameKey(line)));
+  const names = titles.filter((title) => hasStreet || title === nameKey(name) || !/\d/.test(title));
   const address =
     row.text('siteAddress') && readAddress(row, ['siteAddress', 'siteCity', 'siteState', 'siteZip'], names);
   if (address) row.check('siteAddress', SiteFields.shape.address, address);

@@ -10,7 +10,10 @@ import type { Remark } from './report';
 import type { Sheet } from './sheet';
 import type { Vocabulary } from './words';
 
-const NOTHING = /^(#?n\/?a|null|none|nan|[-–—?]+)$/i;
+/** Nan and Na are names. */
+const NOTHING = /^(#?[nN]\/[aA]|NA|na|[nN]ull|NULL|[nN]one|NONE|NaN|nan|[-–—?]+)$/;
+/** A figure that a formula or a person failed to find, which is not the same as none. */
+const UNKNOWN = /^(#n\/a|nan|\?+)$/i;
 
 /** Values that are written in two styles, which some texts fit alike. */
 interface Notation<Name extends 'dateOrder' | 'decimalMark'> {
@@ -110,6 +113,8 @@ export class Row<Name extends string = string> {
   decimal(field: Name, units?: Vocabulary<unknown>, isLikely?: (value: string) => boolean): string | null {
     const cell = this.cells[this.sheet.span(field)[0] ?? -1];
     const text = this.text(field);
+    if (UNKNOWN.test(String(cell)))
+      this.note(field, `${quoted(String(cell))} isn't a number, so it is taken as empty.`);
     const { unit } = splitUnit(text);
     if (unit && !units?.meanings.has(squash(unit)) && parseNumber(`1 ${unit}`, 'point') === null)
       return this.refuse(field, `${quoted(text)} isn't a number${units ? ` of ${units.expected}` : ''}.`);
@@ -130,7 +135,9 @@ export class Row<Name extends string = string> {
 
   /** In minor units. */
   money(field: Name, schema: z.ZodType<number> = Amount): number | null {
-    const value = this.decimal(field);
+    // "$1,250" is never a dollar and a quarter.
+    const isGrouped = /[$£] ?\d+,/.test(this.text(field));
+    const value = this.decimal(field, undefined, (reading) => isGrouped && Math.abs(Number(reading)) >= 1000);
     if (value === null) return null;
     const amount = toMinor(value, this.sheet.currency);
     if (amount !== null) return this.check(field, schema, amount);

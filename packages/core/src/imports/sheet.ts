@@ -58,8 +58,8 @@ export class Sheet<Kind extends ImportKind = ImportKind> {
     for (const [field, column] of this.columns)
       this.spans.set(field, /address|email/i.test(field) ? withContinuations(given, column) : [column]);
 
-    for (const { name, label, required } of fieldsOf(kind))
-      if (required && !this.columns.has(name)) this.lacks(label);
+    for (const { name, label, required, standIn = name } of fieldsOf(kind))
+      if (required && !this.columns.has(name) && !this.columns.has(standIn)) this.lacks(label);
     this.noteTwins();
     if (this.problems.length === 0) this.takeRows(body, top + 2, given);
   }
@@ -136,8 +136,10 @@ export class Sheet<Kind extends ImportKind = ImportKind> {
 
       const row = new Row<FieldName<Kind>>(this, firstNumber + at, cells);
       const first = String(filled[0]);
-      if (TOTAL.test(first)) return;
-      if (filled.length === 1 && (belowTable || REMARK.test(first) || parseDate(first, 'monthFirst')))
+      // A firm may be named Total, but a sum can't be written to or rung.
+      if (TOTAL.test(first) && !['email', 'phone', 'address'].some((field) => (row as Row).text(field)))
+        row.note(null, `“${first.slice(0, 80)}” looks like a total, so it is left out.`);
+      else if (filled.length === 1 && (belowTable || REMARK.test(first) || parseDate(first, 'monthFirst')))
         row.note(null, `“${first.slice(0, 80)}” looks like a remark, so it is left out.`);
       else if (headings.length > 0 && filledCells(cells.slice(headings.length)).length > 0)
         row.refuse(

@@ -59,6 +59,7 @@ test('a file fills in what a customer lacks, and replaces nothing', async () => 
   expect(counts).toEqual({ new: 2, updated: 1 });
   expect(notes.first).toEqual([
     { row: 5, column: 'Email', message: expect.stringContaining('new@acme.test') },
+    { row: 8, column: null, message: expect.stringContaining('looks like a total') },
   ]);
   expect((await stored('customers', 'name'))[0]).toMatchObject({
     billing_email: 'new@acme.test',

@@ -82,6 +82,8 @@ export const planCustomers: Planner<'customers'> = async (work, sheet, progress,
       title: customer.name,
       detail: [
         customer.billingEmail,
+        !saved && customer.taxExempt && 'Tax exempt',
+        !saved && customer.archived && 'Archived',
         theirContacts.length > 0 && count(theirContacts.length, 'contact'),
         placed.length > waiting && count(placed.length - waiting, 'site'),
         waiting > 0 && count(waiting, 'site needs a pin', 'sites need a pin'),

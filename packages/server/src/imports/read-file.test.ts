@@ -13,7 +13,12 @@ import { DESKTOP_CUSTOMERS, lines, ONLINE_CUSTOMERS } from './testing/files';
 
 async function read(kind: ImportKind, file: Buffer, settings: ImportSettings = {}) {
   const sheet = new Sheet(kind, (await readTable(kind, file)).grid, settings, 'USD');
-  return { records: listRecords(sheet), problems: sheet.problems, questions: [...sheet.questions.values()] };
+  return {
+    records: listRecords(sheet),
+    problems: sheet.problems,
+    notes: sheet.notes,
+    questions: [...sheet.questions.values()],
+  };
 }
 
 test.each([
@@ -70,6 +75,62 @@ test("an address's lines follow their numbers, wherever their columns stand", as
     lines('Bill to 3,Bill to 2,Bill to 1,Customer', 'Springfield,8 Mill St,Acme,Acme'),
   );
   expect(records).toMatchObject([{ billingAddress: '8 Mill St, Springfield' }]);
+});
+
+test('a customer is never taken for a total or an empty cell, and what is left out is named', async () => {
+  expect(
+    await read(
+      'customers',
+      lines('Name,Email,Balance', 'Total,ap@total.test,"$1,250"', 'Nan,,#N/A', 'TOTAL,,"$1,250"'),
+    ),
+  ).toMatchObject({
+    records: [{ name: 'Total', openingBalance: '1250.00' }, { name: 'Nan' }],
+    notes: [{ row: 4 }, { row: 3, column: 'Balance' }],
+    questions: [],
+  });
+});
+
+test('a first and last name is the customer where there is no firm, and otherwise its contact', async () => {
+  const { records } = await read(
+    'customers',
+    lines('First Name,Last Name,Company', 'Ann,Lee,', 'Bob,Ray,Ray Roofing'),
+  );
+  expect(records).toMatchObject([
+    { name: 'Ann Lee', contacts: [] },
+    { name: 'Ray Roofing', contacts: [{ name: 'Bob Ray' }] },
+  ]);
+  expect((await read('customers', lines('First,Last', 'Ann,Lee'))).records).toMatchObject([
+    { name: 'Ann Lee' },
+  ]);
+});
+
+test("QuickBooks' marks for an exempt customer, an inactive one and a fax number are understood", async () => {
+  const { records } = await read(
+    'customers',
+    lines(
+      'Customer,Sales Tax Code,Phone numbers',
+      'School District,Non,Phone: 217-555-0101 Fax: 217-555-0199',
+      'Old Co (deleted),Tax,',
+      'Reseller,RSL,',
+    ),
+  );
+  expect(records).toMatchObject([
+    { taxExempt: true, phone: '217-555-0101', contacts: [], notes: 'Fax: 217-555-0199' },
+    { name: 'Old Co', taxExempt: false, archived: true },
+    { taxExempt: false, notes: 'Sales Tax Code: RSL' },
+  ]);
+});
+
+test.each([
+  ['Acme:5 Oak St', 'Acme,5 Oak St'],
+  ['Acme:5 Oak St', '5 Oak St,5 Oak St'],
+  ['Acme:5 Oak St', '5 Oak St,'],
+  ['Acme:Maple Court:Bldg 2', 'Bldg 2,5 Oak St'],
+])('the job %s, shipped to %s, keeps its street and nothing else', async (job, shipTo) => {
+  const file = lines('Customer,Ship to 1,Ship to 2,Ship to 3', `${job},${shipTo},Springfield`);
+  expect((await read('customers', file)).records).toMatchObject([
+    { sites: [{ address: '5 Oak St, Springfield' }] },
+  ]);
 });
 
 test('any bytes give a result or a refusal in words', async () => {
