@@ -1,6 +1,7 @@
 import { accountingApi } from '@haulyard/core/accounting/api';
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { companyApi } from '@haulyard/core/company/api';
+import { QuickBooks } from './quickbooks/client';
 import { typeInvoice } from './testing/bookkeeper';
 import { setUpSync } from './testing/connected';
 import { quickBooksForFile } from './testing/syncing';
@@ -167,4 +168,15 @@ test('after a refusal is put right, the retry is a new request', async () => {
   books.closedThrough = '';
   await syncNow();
   expect(books.all('Invoice')).toHaveLength(1);
+});
+
+test('a record that fails in a way that nobody foresaw does not hold up the next', async () => {
+  const { issued, books, syncNow } = await syncing();
+  await issued(10_000);
+  await issued(20_000);
+  const broken = jest.spyOn(QuickBooks.prototype, 'write').mockRejectedValueOnce(new TypeError('Unforeseen'));
+  await server.runJobs().catch(() => {});
+  broken.mockRestore();
+  await syncNow();
+  expect(books.all('Invoice').map(({ TotalAmt }) => TotalAmt)).toEqual([200, 100]);
 });

@@ -1,12 +1,22 @@
 import { CustomerName } from '@haulyard/core/accounting/settings';
 import type { Work } from '../runtime/work';
 import { quoted } from './quickbooks/client';
-import type { Entities, Ref } from './quickbooks/entities';
+import type { Address, Entities, Ref } from './quickbooks/entities';
 import { CODES, isFault, NeedsPerson } from './quickbooks/faults';
 import { saveSync, type Session } from './session';
 import type { SyncRow } from './tables';
 
 type Fields = Pick<Entities['Customer'], 'DisplayName' | 'PrimaryEmailAddr' | 'PrimaryPhone' | 'BillAddr'>;
+
+/** Every part is sent, the empty ones too, so that none is left over from an earlier address. */
+function addressFrom(text: string): Address {
+  const lines = text.split(/\s*[\n,]\s*/);
+  const [, state = '', code = ''] =
+    (lines.length > 2 && /^([A-Z]{2,3})(?: ([A-Z\d -]{3,10}))?$/.exec(lines.at(-1)!)) || [];
+  const [City = ''] = state ? lines.splice(-2) : [];
+  const [Line1, ...rest] = lines;
+  return { Line1, Line2: rest.join(', '), City, CountrySubDivisionCode: state, PostalCode: code };
+}
 
 async function ours(
   { db }: Work,
@@ -27,12 +37,11 @@ async function ours(
     .executeTakeFirst();
   if (!customer) return undefined;
   const { name, chosenName, billingEmail, billingAddress, phone } = customer;
-  const [Line1, ...rest] = billingAddress.split(/\s*[\n,]\s*/);
   const fields: Fields = {
     DisplayName: chosenName ?? name,
     ...(billingEmail && { PrimaryEmailAddr: { Address: billingEmail } }),
     ...(phone && { PrimaryPhone: { FreeFormNumber: phone.slice(0, 30) } }),
-    ...(billingAddress && { BillAddr: { Line1, Line2: rest.join(', ') } }),
+    ...(billingAddress && { BillAddr: addressFrom(billingAddress) }),
   };
   return { remoteId: customer.accountingRef, fields };
 }

@@ -1,5 +1,5 @@
 import { ITEM_NAMES, type ItemKind } from '@haulyard/core/accounting/settings';
-import { jobHeading } from '@haulyard/core/billing/invoice';
+import { jobHeading, poLabel } from '@haulyard/core/billing/invoice';
 import { sql } from 'kysely';
 import { linesOf } from '../billing/queries';
 import type { InvoiceRow } from '../billing/tables';
@@ -66,7 +66,7 @@ function relinkSettlements({ transact }: Session, { recordId, remoteId }: SyncRo
 
 async function saleOf(session: Session, invoice: InvoiceRow): Promise<Partial<Sale>> {
   const settings = session.connection.settings!;
-  const isInvoice = invoice.total > 0;
+  const isInvoice = invoice.total >= 0;
   // A credit memo's amounts are positive.
   const amountOf = (amount: number): number => session.toMajor(isInvoice ? amount : -amount);
   const CustomerRef = await customerRef(session, invoice.customerId);
@@ -85,7 +85,7 @@ async function saleOf(session: Session, invoice: InvoiceRow): Promise<Partial<Sa
       },
     });
   }
-  const memo = [invoice.poNumber && `PO ${invoice.poNumber}`, invoice.note].filter(Boolean).join('\n');
+  const memo = [poLabel(invoice.poNumber), invoice.note].filter(Boolean).join('\n');
   return {
     CustomerRef,
     DocNumber: invoice.number!,

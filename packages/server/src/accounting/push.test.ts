@@ -54,6 +54,26 @@ test('a customer who is there already is matched by name, and only what changes 
   ]);
 });
 
+test("a customer's town, state and ZIP arrive in their own fields", async () => {
+  const { call, books } = await syncing();
+  await call(customersApi.create, {
+    name: 'Mill Co',
+    billingAddress: '41 Elm Ave, Suite 4\nHolyoke, MA 01040',
+  });
+  await server.runJobs();
+  expect(books.all('Customer')).toMatchObject([
+    {
+      BillAddr: {
+        Line1: '41 Elm Ave',
+        Line2: 'Suite 4',
+        City: 'Holyoke',
+        CountrySubDivisionCode: 'MA',
+        PostalCode: '01040',
+      },
+    },
+  ]);
+});
+
 test('a cheque pays the same invoices there, shrinks with a refund, and is voided when it bounces', async () => {
   const { call, issued, cheque, books, syncNow, payments } = await syncing();
   const balances = () => books.all('Invoice').map(({ Balance }) => Balance);

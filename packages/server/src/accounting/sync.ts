@@ -106,7 +106,8 @@ async function push(session: Session, row: SyncRow): Promise<void> {
     if (!row.keptByHand) await pushers[kind](session, row);
   } catch (error) {
     if (error instanceof NeedsPerson) return settle({ state: 'error', error: error.message, fix: error.fix });
-    if (error instanceof NoAnswer)
+    // Whatever else went wrong counts as a miss too, or this record would head the queue for ever.
+    if (!(error instanceof Disconnected))
       await settle(
         row.misses < RETRIES
           ? { misses: row.misses + 1 }
@@ -117,8 +118,9 @@ async function push(session: Session, row: SyncRow): Promise<void> {
   await settle({ state: 'synced', error: null, fix: null, misses: 0 });
 }
 
-function gaveUp({ message }: NoAnswer): string {
-  return `${message} Haulyard tried ${RETRIES} more times, then stopped. Retry when it is back.`;
+function gaveUp(error: unknown): string {
+  if (!(error instanceof NoAnswer)) return "Haulyard couldn't send this. The server's log says why.";
+  return `${error.message} Haulyard tried ${RETRIES} more times, then stopped. Retry when it is back.`;
 }
 
 async function backOff(work: Work, error: NoAnswer): Promise<void> {
