@@ -1,9 +1,10 @@
 import { haulyard } from '../testing/command';
 import { encodeFrame } from './testing/teltonika-frames';
 
+const GREETING = '000F333536333037303432343431303133';
 const decode = (line: string) => haulyard(['decode', ...line.split(' ')]);
 
-test("decode counts a tracker's records and prints its usable fixes, however old", async () => {
+test("decode counts the records in a tracker's whole capture and prints its usable fixes, however old", async () => {
   const fix = { lat: 39.8, lon: -89.64, speedKph: 48, heading: 270 };
   const recordedAt = '2019-01-04T12:27:19.000Z';
   const at = Date.parse(recordedAt);
@@ -11,8 +12,11 @@ test("decode counts a tracker's records and prints its usable fixes, however old
     { ...fix, at },
     { ...fix, at, satellites: 0 },
   ]);
-  const { stdout } = await decode(`teltonika ${frame.toString('hex')}`);
-  expect(JSON.parse(stdout)).toEqual({ records: 2, pings: [{ ...fix, recordedAt }] });
+  const noFix = encodeFrame([{ ...fix, at, satellites: 0 }]);
+  const { stdout } = await decode(
+    `teltonika ${GREETING} ${frame.toString('hex')} FF ${noFix.toString('hex')}`,
+  );
+  expect(JSON.parse(stdout)).toEqual({ records: 3, pings: [{ ...fix, recordedAt }] });
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { filterReport } from '@haulyard/core/fleet/filter';
 import { shownFix } from '@haulyard/core/fleet/fix';
 import { OperatorError } from '../runtime/operator-error';
 import { DECODERS, USUAL_PORTS } from '../sensors/decoders';
-import { BadFrame, decodeFrame } from './protocols/teltonika';
+import { BadFrame, decodeCapture } from './protocols/teltonika';
 
 const LAST_DATE = Date.parse('9999-12-31');
 
@@ -15,7 +15,7 @@ function bytesIn(hex: string): Buffer {
 
 function trackerFrame(bytes: Buffer): object {
   try {
-    const reports = decodeFrame(bytes);
+    const reports = decodeCapture(bytes);
     // Each is judged as of its own time, since a capture may be of any age.
     const fixes = reports.map((report) => filterReport(report, Math.min(report.at, LAST_DATE)));
     return { records: reports.length, pings: fixes.filter((fix) => typeof fix !== 'string').map(shownFix) };

@@ -79,7 +79,7 @@ async function noteBattery(
   });
 }
 
-async function noteFill(
+export async function noteFill(
   work: Work,
   sensor: SensorRow,
   mount: Mount,
@@ -94,7 +94,8 @@ async function noteFill(
   const ready = isReady(wasReady, fillPct);
   if (sensor.ready && !(wasReady && ready)) await resolveAlert(work, 'readyForPickup', id);
   Object.assign(sensor, { ready, lastFillPct: fillPct, lastFillAt: recordedAt });
-  if (!ready || wasReady || status === 'inTransit') return;
+  // A reading from before its last move is of a load that has been hauled away.
+  if (!ready || wasReady || status === 'inTransit' || recordedAt < (movedAt ?? '')) return;
   await raiseAlert(work, {
     kind: 'readyForPickup',
     subjectId: id,

@@ -1,8 +1,12 @@
 import { conflict, invalid } from '@haulyard/core/contract/errors';
 import { sensorKey, type SensorLink } from '@haulyard/core/sensors/api';
+import { fillOf, READY_PCT } from '@haulyard/core/sensors/fill';
 import { resolveAlert } from '../alerts/alerts';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
+import { noteFill } from './apply-uplink';
+import type { SensorRow } from './tables';
+import { mountsOf } from './take-uplinks';
 
 /** What a sensor measured in one container says nothing of the next. */
 const UNMEASURED = {
@@ -37,6 +41,20 @@ async function putOn(work: Work, id: string, sensorId: string | null, summary: s
   work.changed('containers', id);
 }
 
+/** The next message may be a day away, so the last distance is read again with the new calibration. */
+async function readAgain(work: Work, sensor: SensorRow): Promise<void> {
+  const fillPct = fillOf({ distanceMm: sensor.lastDistanceMm }, sensor);
+  const mount = (await mountsOf(work, [sensor])).get(sensor.id);
+  if (!mount || typeof fillPct === 'string' || fillPct === sensor.lastFillPct) return;
+  if (fillPct < READY_PCT) {
+    sensor.ready = false;
+    await resolveAlert(work, 'readyForPickup', mount.id);
+  }
+  await noteFill(work, sensor, mount, fillPct, sensor.lastFillAt ?? sensor.lastSeenAt!);
+  const { id, ready, lastFillPct, lastFillAt } = sensor;
+  await work.db.updateTable('sensors').set({ ready, lastFillPct, lastFillAt }).where('id', '=', id).execute();
+}
+
 export async function linkSensor(work: Work, link: SensorLink): Promise<void> {
   checkCalibration(link);
   const { id, make, emptyMm, fullMm } = link;
@@ -46,13 +64,15 @@ export async function linkSensor(work: Work, link: SensorLink): Promise<void> {
     .insertInto('sensors')
     .values({ deviceId, ...settings })
     .onConflict((clash) => clash.columns(['companyId', 'deviceId']).doUpdateSet(settings))
-    .returning('id')
+    .returningAll()
     .executeTakeFirstOrThrow();
   work.changed('sensors', sensor.id);
 
   const holder = await containerWith(work, sensor.id);
-  if (holder?.id === id.toLowerCase())
+  if (holder?.id === id.toLowerCase()) {
+    await readAgain(work, sensor);
     return audit(work, 'containers', id, `Calibrated the sensor ${deviceId}`);
+  }
   if (holder) throw invalid('deviceId', `This sensor is on container ${holder.code}. Unlink it there first.`);
   await work.db
     .updateTable('sensors')

@@ -176,3 +176,24 @@ test('a sensor is on one container at a time, and leaves its fill behind when it
   expect(await shown()).toMatchObject({ sensor: null, readings: [{ fillPct: 90 }] });
   expect(await alerts()).toEqual([]);
 });
+
+test('calibrating reads the last distance at once, and correcting it withdraws a false alert', async () => {
+  const { call, id, read, alerts, shown } = await withSensor('sensorJson');
+  await read('10:00', { distanceMm: 800 });
+  const calibrated = async (fullMm: number) => {
+    await call(sensorsApi.link, { id, deviceId: EUI, emptyMm: 2200, fullMm });
+    return [(await shown()).sensor.lastFillPct, (await alerts()).length];
+  };
+  expect(await calibrated(2000)).toEqual([100, 1]);
+  expect(await calibrated(200)).toEqual([70, 0]);
+});
+
+test("a late reading of the last customer's load raises no alert at the next one's site", async () => {
+  const { drop, read, alerts } = await withSensor('sensorJson');
+  server.setTime(at('11:00'));
+  await drop();
+  await read('12:00', { fillPct: 95, recordedAt: at('09:00') });
+  expect(await alerts()).toEqual([]);
+  await read('17:00', { fillPct: 90 });
+  expect(await alerts()).toHaveLength(1);
+});

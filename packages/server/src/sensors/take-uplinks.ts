@@ -68,7 +68,7 @@ async function lockSensors(
   return new Map(sensors.map((sensor) => [sensor.deviceId, sensor]));
 }
 
-async function mountsOf({ db }: Work, sensors: SensorRow[]): Promise<Map<string | null, Mount>> {
+export async function mountsOf({ db }: Work, sensors: SensorRow[]): Promise<Map<string | null, Mount>> {
   const sensorIds = sensors.map(({ id }) => id);
   const mounts = await db
     .selectFrom('containers')

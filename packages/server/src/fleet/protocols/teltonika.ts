@@ -115,3 +115,16 @@ export function decodeFrame(bytes: Buffer): Report[] {
   if (piece.length < bytes.length) throw new BadFrame('There are bytes after the frame');
   return decodeRecords(checkedBody(piece.frame));
 }
+
+/** The records of a captured connection: its greeting, if that was caught, then frames and keep-alives. */
+export function decodeCapture(bytes: Buffer): Report[] {
+  const reports: Report[] = [];
+  const greeting = bytes[1] === IMEI_DIGITS ? readGreeting(bytes) : null;
+  for (let rest = bytes.subarray(greeting?.length); rest.length > 0;) {
+    const piece = readFrame(rest);
+    if (!piece) throw new BadFrame('The frame is cut off');
+    if (piece.kind === 'frame') reports.push(...decodeFrame(piece.frame));
+    rest = rest.subarray(piece.length);
+  }
+  return reports;
+}
