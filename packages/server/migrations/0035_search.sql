@@ -10,7 +10,7 @@ create table search_words (
   position bigint generated always as identity,
   primary key (company_id, record_id, word)
 );
-create index on search_words (company_id, record_table, word, position desc);
+create index on search_words (company_id, record_table, word, position desc) include (record_id, all_words);
 call confine_to_company('search_words');
 
 -- "O'Hara & Peña, PO4471" gives {ohara, pena, po, 4471}.

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useId, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { Keyboard, Platform, View, type ViewInstance } from 'react-native';
 import { Icon, type IconType } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -44,6 +44,7 @@ export function Suggest({
   const { wide } = useTheme();
   const id = useId();
   const box = useRef<ViewInstance>(null);
+  const enterWaits = useRef(false);
   const [wanted, setWanted] = useState(false);
   const [moved, setMoved] = useState<number | null>(null);
   const open = wanted && !field.disabled && (suggestions.length > 0 || !!notice);
@@ -54,12 +55,14 @@ export function Suggest({
   const activeId = open && suggestions[active] ? `${id}-${active}` : undefined;
 
   function close(): void {
+    enterWaits.current = false;
     setWanted(false);
     setMoved(null);
     onClose?.();
   }
 
   function pick(suggestion: Suggestion | undefined): void {
+    enterWaits.current = false;
     if (!suggestion) return;
     suggestion.onPick();
     if (stayOpen) return onClose?.();
@@ -67,11 +70,15 @@ export function Suggest({
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }
 
+  const answered = useEffectEvent(() => enterWaits.current && pick(suggestions[active]));
+  useEffect(() => void (loading || answered()), [loading]);
+
   function onKeyDownCapture(event: KeyPress): void {
     const step = { ArrowDown: 1, ArrowUp: -1 }[event.key];
     if (step && open) setMoved((active + step + suggestions.length) % (suggestions.length || 1));
     else if (step) setWanted(true);
-    else if (open && event.key === 'Enter') pick(loading ? undefined : suggestions[active]);
+    else if (open && event.key === 'Enter' && loading) enterWaits.current = true;
+    else if (open && event.key === 'Enter') pick(suggestions[active]);
     else if (open && event.key === 'Escape') close();
     else {
       if (open && event.key === 'Tab' && pickOnTab && !loading && moved !== null) pick(suggestions[active]);
@@ -87,17 +94,23 @@ export function Suggest({
       onChange={(text) => {
         setWanted(true);
         setMoved(0);
+        enterWaits.current = false;
         onChange(text);
       }}
       input={{
         role: 'combobox',
         'aria-expanded': open,
         autoCorrect: false,
-        selectTextOnFocus: true,
         onBlur: close,
-        ...(Platform.OS !== 'web' && { onFocus: () => setWanted(true) }),
-        ...webProps({
-          onKeyDownCapture,
+        // In a browser `selectTextOnFocus` acts a moment late, and would swallow the first keys of a quick typist.
+        ...(Platform.OS === 'web'
+          ? webProps({
+              onFocus: ({ target }: { target: HTMLInputElement }) =>
+                field.input?.selectTextOnFocus === false || target.select(),
+            })
+          : { selectTextOnFocus: true, onFocus: () => setWanted(true) }),
+        ...(Platform.OS === 'web' && { onKeyDownCapture }),
+...webProps({
           onClick: () => setWanted(true),
           'aria-autocomplete': 'list',
           'aria-controls': open ? id : undefined,
