@@ -109,8 +109,8 @@ export function Suggest({
                 field.input?.selectTextOnFocus === false || target.select(),
             })
           : { selectTextOnFocus: true, onFocus: () => setWanted(true) }),
-        ...(Platform.OS === 'web' && { onKeyDownCapture }),
-...webProps({
+        ...(Platform.OS === 'web' && ({ onKeyDownCapture } as object)),
+        ...webProps({
           onClick: () => setWanted(true),
           'aria-autocomplete': 'list',
           'aria-controls': open ? id : undefined,
