@@ -43,7 +43,15 @@ test('a stop that is done with no signal outlasts the app and its caches, and th
       android: 'geo:39.8,-89.64?q=39.8,-89.64',
     }),
   );
-  for (const step of ['Start', 'Arrived', 'Complete', 'Take photo']) await press(step);
+  for (const step of ['Start', 'Arrived']) await press(step);
+  const complete = await screen.findByRole('button', { name: 'Complete', disabled: false });
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  await fireEvent.press(complete);
+  // It lies where a glove's second tap lands.
+  expect(screen.getByRole('button', { name: 'Complete stop' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTime(1000));
+  jest.useRealTimers();
+  await press('Take photo');
   await screen.findByLabelText('Remove photo 1');
   await fireEvent.changeText(screen.getByLabelText('Container dropped'), '2041');
   await press('Complete stop');

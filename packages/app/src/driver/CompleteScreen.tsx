@@ -20,6 +20,7 @@ import { WithStop } from './FromDay';
 import { ScaleFields, useBlankTicket } from './ScaleFields';
 import { SignatureField } from './SignatureField';
 import { StopPage } from './StopScreen';
+import { useSteady } from './useSteady';
 
 const TIPPED = optionsOf({ later: 'Not tipped yet', now: 'I have the scale ticket' });
 
@@ -50,6 +51,7 @@ function useFreeCodes(size: number): string[] {
 function CompletePage({ stop }: { stop: Stop }): ReactNode {
   const { numbersContainers, materials, tonUnit } = useMe().company;
   const free = useFreeCodes(stop.size);
+  const steady = useSteady('complete');
   const blankTicket = useBlankTicket(stop);
   const { drops, collects } = SERVICE_STEPS[stop.serviceType];
   const expected =
@@ -83,7 +85,7 @@ function CompletePage({ stop }: { stop: Stop }): ReactNode {
       narrow
       title={jobName(stop)}
       subtitle={stop.customerName}
-      footer={<SubmitButton form={form} size="driver" title="Complete stop" />}
+      footer={<SubmitButton form={form} size="driver" title="Complete stop" disabled={!steady} />}
     >
       <Form form={form}>
         {numbersContainers && drops && (

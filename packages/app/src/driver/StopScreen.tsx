@@ -13,9 +13,7 @@ import { WithStop } from './FromDay';
 import { placeOf, StopStanding } from './StopRows';
 import { useDay } from './useDay';
 import { useFacilityFor } from './useFacilities';
-
-/** A gloved tap often lands twice, and the second must not take the next step. */
-const BOUNCE_MS = 700;
+import { useSteady } from './useSteady';
 
 export function StopScreen(): ReactNode {
   return <WithStop>{(stop) => <StopPage stop={stop} />}</WithStop>;
@@ -122,11 +120,12 @@ export function StopPage({ stop }: { stop: Stop }): ReactNode {
 }
 
 function NextStep({ stop }: { stop: Stop }): ReactNode {
-  const [settling, setSettling] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const steady = useSteady(stop.status);
   const take = (step: 'start' | 'arrive') => async (): Promise<void> => {
-    setSettling(true);
+    setSaving(true);
     await record(step, stop, {}).catch(toastError);
-    setTimeout(() => setSettling(false), BOUNCE_MS);
+    setSaving(false);
   };
   const step =
     stop.status === 'onSite'
@@ -134,5 +133,5 @@ function NextStep({ stop }: { stop: Stop }): ReactNode {
       : stop.status === 'enRoute'
         ? { title: 'Arrived', onPress: take('arrive') }
         : { title: stop.status === 'failed' ? 'Try again' : 'Start', onPress: take('start') };
-  return <Button kind="main" size="driver" disabled={settling} {...step} />;
+  return <Button kind="main" size="driver" disabled={saving || !steady} {...step} />;
 }

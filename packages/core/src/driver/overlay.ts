@@ -3,6 +3,7 @@ import { ENDED, UNDER_WAY } from '../orders/lifecycle';
 import { SERVICE_STEPS } from '../orders/service';
 import { type Command, inputTo, isFor } from '../outbox/command';
 import { driverApi, stopCommands } from './api';
+import { isOpen } from './changes';
 import type { Day, Stop } from './day';
 
 export type StopCommand = Command<(typeof stopCommands)[keyof typeof stopCommands]>;
@@ -52,7 +53,9 @@ function atStop(day: Day, command: StopCommand): Day {
   }
 
   const arrived = inputTo(stopCommands.arrive, command) || stop.status === 'onSite';
-  const stops = edited({ status: arrived ? 'onSite' : 'enRoute', endedAt: null });
+  // The ETA of a stop that is taken out of turn allowed for those before it.
+  const etaAt = stop === day.stops.find(isOpen) || UNDER_WAY.includes(stop.status) ? stop.etaAt : null;
+  const stops = edited({ status: arrived ? 'onSite' : 'enRoute', endedAt: null, etaAt });
   // A truck heads for one stop at a time.
   const putOff = (one: Stop): boolean =>
     one.id !== id && one.truckId === stop.truckId && UNDER_WAY.includes(one.status);
