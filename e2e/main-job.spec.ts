@@ -10,7 +10,12 @@ import { startAlone } from './support/servers';
 import { followChecklist, signUp } from './support/set-up';
 import { expect, test } from './support/test';
 
-async function runMainJob(browser: Browser, baseURL: string, { yard, site }: { yard: string; site: string }) {
+async function runMainJob(
+  browser: Browser,
+  baseURL: string,
+  { yard, site }: { yard: string; site: string },
+  geolocation = DRIVERS_PHONE.geolocation,
+) {
   const office = await (await browser.newContext({ baseURL })).newPage();
   await signUp(office);
   const code = await followChecklist(office, yard);
@@ -25,7 +30,7 @@ async function runMainJob(browser: Browser, baseURL: string, { yard, site }: { y
   await drag(card(office, 'Acme Roofing'), await within(lane(office, 'Truck 1')));
   await expectRoute(office, 'Truck 1', ['Acme Roofing']);
 
-  const driver = await (await browser.newContext({ baseURL, ...DRIVERS_PHONE })).newPage();
+  const driver = await (await browser.newContext({ baseURL, ...DRIVERS_PHONE, geolocation })).newPage();
   await driver.goto(`/invite/${code}`);
   await fill(driver, { Email: `${randomUUID()}@example.test`, Password: PASSWORD });
   await press(driver, 'Accept invite');
@@ -57,7 +62,12 @@ test('the same works at real addresses, after a region is added @main-job', asyn
       HAULYARD_DATA: server.dataFolder,
     });
     expect(added.status).toBe(0);
-    await runMainJob(browser, server.url, { yard: 'Old Court Road', site: '1301 Reisterstown Road' });
+    await runMainJob(
+      browser,
+      server.url,
+      { yard: 'Old Court Road', site: '1301 Reisterstown Road' },
+      { latitude: 39.378, longitude: -76.73 },
+    );
   } finally {
     await server.stop();
   }

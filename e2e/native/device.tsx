@@ -39,6 +39,9 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+// The cache's day-long timers would keep Jest from exiting.
+const { setTimeout } = globalThis;
+globalThis.setTimeout = (...timer) => setTimeout(...timer).unref();
 // The preset's mock of it remembers each of React's many calls.
 performance.now = Date.now;
 globalThis.fetch = require('./hardware').radio.fetch;

@@ -1,6 +1,5 @@
 import { format } from 'node:util';
 import { accountsApi } from '@haulyard/core/accounts/api';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure, render, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { call } from '../../packages/app/src/api/call';
@@ -12,14 +11,6 @@ export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: WINDOW });
 configure({ asyncUtilTimeout: 120_000 });
 jest.setTimeout(600_000);
-
-// The cache's day-long timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delay) => setTimeout(run, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 /** React logs every error that a boundary catches, text outside a Text among them. */
 export const complaints: string[] = [];

@@ -2,7 +2,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { session } from '../../packages/app/src/api/session';
-import { ErrorBoundary } from '../../packages/app/src/navigation/ErrorBoundary';
+import { ErrorBoundary, lastCrash } from '../../packages/app/src/navigation/ErrorBoundary';
 import { currentPath, navigation } from '../../packages/app/src/navigation/go';
 import { stateOf } from '../../packages/app/src/navigation/linking';
 import { features } from '../../packages/app/src/navigation/registry';
@@ -66,6 +66,8 @@ test('text outside a Text is noticed, even where a boundary hides it', async () 
     </ErrorBoundary>,
   );
   expect(complaints.splice(0).join()).toContain('within a <Text>');
+  // Otherwise the next sign-in reports it to the server.
+  lastCrash.set(null);
 });
 
 test.each(['nobody', ...DEMO_USERS.map(({ role }) => role)])(
