@@ -1,4 +1,5 @@
 import { addDays } from '@haulyard/core/calendar/dates';
+import { facilitiesApi } from '@haulyard/core/facilities/api';
 import { plannerApi } from '@haulyard/core/planner/api';
 import type { Page } from '@playwright/test';
 import { withTown } from '../packages/server/src/planner/testing/planning';
@@ -75,6 +76,34 @@ test("on a phone, one truck's plan is compared, outdated by a change, and keeps 
   await expect(page.getByRole('img', { name: 'Pinned' })).toHaveCount(3);
   await press(page, 'Plan day');
   await expect(barOf(page)).toContainText('No better plan was found');
+});
+
+test('a plan says what it would unassign, and leads to the facility that a load lacks @planner', async ({
+  hauler,
+  openAs,
+}) => {
+  const { orderAt, assign, call, url } = tomorrowFor(hauler);
+  const rates = [{ material: 'Wood', perTon: 1000, minimum: 0 }];
+  await call(facilitiesApi.update, { id: hauler.facility.id, rates });
+  await call(plannerApi.saveSettings, { dayStarts: '07:00', dayEnds: '12:00', hourlyCost: 12_000 });
+  await orderAt({ material: 'Soil' });
+  const page = await openAs(hauler.admin, `${url}&map=off`);
+  await press(page, 'Plan day');
+  await expect(barOf(page)).toContainText('No stop could be planned');
+
+  await assign([
+    await orderAt({ material: 'Soil' }),
+    await orderAt({ serviceType: 'delivery', window: 'pm' }),
+  ]);
+  await orderAt({ serviceType: 'delivery' });
+  await press(page, 'Plan day');
+  await expect(
+    page.getByText('2 stops left out. Accepting unassigns 1 stop. No facility takes Soil'),
+  ).toBeVisible();
+  await expect(cardsOf(page, 'Truck 1')).toHaveText([/SWAP/, /DELIVERY.*From Unassigned/]);
+  await press(page, 'See why');
+  await press(page, 'Open facilities');
+  await expect(page.getByRole('heading', { name: 'Facilities' })).toBeVisible();
 });
 
 test('planning shows its progress, and can be cancelled @planner', async ({ hauler, openAs }) => {

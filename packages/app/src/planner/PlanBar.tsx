@@ -69,6 +69,7 @@ export function PlanBar({ plan, board }: { plan: Plan; board: Board }): ReactNod
       />
     );
 
+  const isEmpty = proposal.routes.every(({ proposed }) => proposed.stops.length === 0);
   return (
     <>
       {proposal.improves ? (
@@ -91,7 +92,7 @@ export function PlanBar({ plan, board }: { plan: Plan; board: Board }): ReactNod
         </Bar>
       ) : (
         <Bar
-          title="No better plan was found"
+          title={isEmpty ? 'No stop could be planned' : 'No better plan was found'}
           note="The routes stay as they are."
           actions={dismiss('Close')}
         />

@@ -15,7 +15,7 @@ export interface Preview {
   board: Board;
   proposal: Proposal;
   stops: Map<string, TimedStop>;
-  /** For each stop that would leave a truck, that truck's name. */
+  /** For each stop that would leave a truck, that truck's name. Among routes that have stops, a new one is marked too. */
   movedFrom: Map<string, string>;
 }
 
@@ -50,11 +50,14 @@ export function usePlanning(date: string, saved: Board | undefined): Planning {
 }
 
 function previewOf(saved: Board, proposal: Proposal): Preview {
+  const stops = proposedStops(proposal);
   const movedFrom = new Map<string, string>();
+  if (proposal.routes.some(({ was }) => was.length > 0))
+    for (const { id } of saved.unassigned) if (stops.has(id)) movedFrom.set(id, 'Unassigned');
   for (const { truckId, present, proposed } of proposal.routes) {
     const staying = orderIdsOf(proposed);
     const name = saved.lanes.find((lane) => lane.truckId === truckId)?.name;
     for (const id of orderIdsOf(present)) if (name && !staying.includes(id)) movedFrom.set(id, name);
   }
-  return { board: withProposal(saved, proposal), proposal, stops: proposedStops(proposal), movedFrom };
+  return { board: withProposal(saved, proposal), proposal, stops, movedFrom };
 }

@@ -51,13 +51,17 @@ export const ProposedRoute = z.object({
 });
 export type ProposedRoute = z.infer<typeof ProposedRoute>;
 
+/** What the office could add, to make room for a stop that was left out. */
+export const Lack = z.enum(['time', 'facility']);
+export type Lack = z.infer<typeof Lack>;
+
 export const Proposal = z.object({
   routes: z.array(ProposedRoute),
   /** False where no better plan than the present one was found. */
   improves: z.boolean(),
   /** When the trucks must be back. */
   endsAt: Forecast,
-  leftOut: z.array(z.object({ orderId: Id, reason: z.string(), needsTime: z.boolean() })),
+  leftOut: z.array(z.object({ orderId: Id, reason: z.string(), lacks: Lack.nullable() })),
   /** "Truck 3 has no driver." */
   unusedTrucks: z.array(z.string()),
 });

@@ -1,4 +1,6 @@
+import { cannotCarry } from '@haulyard/core/dispatch/board';
 import {
+  type Lack,
   type Proposal,
   type ProposedRoute,
   sumTotals,
@@ -25,6 +27,14 @@ const REASONS: Record<Reason | Hold, (stop: DayStop) => string> = {
   window: () => NO_TIME,
   shift: () => NO_TIME,
   full: () => 'The trucks that could take it have no time to spare.',
+};
+
+const LACKS: Partial<Record<Reason | Hold, Lack>> = {
+  noFacility: 'facility',
+  facilityClosed: 'facility',
+  window: 'time',
+  shift: 'time',
+  full: 'time',
 };
 
 export function makeProposal(day: Day, travel: Travel, plan: Plan): Proposal {
@@ -58,11 +68,7 @@ export function makeProposal(day: Day, travel: Travel, plan: Plan): Proposal {
     endsAt: new Date(day.endsAt).toISOString(),
     leftOut: leftOut.map((stop) => {
       const reason = held.includes(stop) ? stop.hold! : (reasons.get(stop.id) ?? 'full');
-      return {
-        orderId: stop.id,
-        reason: REASONS[reason](stop),
-        needsTime: ['window', 'shift', 'full'].includes(reason),
-      };
+      return { orderId: stop.id, reason: REASONS[reason](stop), lacks: LACKS[reason] ?? null };
     }),
     unusedTrucks: day.trucks.flatMap(({ unused }) => unused ?? []),
   };
@@ -70,12 +76,18 @@ export function makeProposal(day: Day, travel: Travel, plan: Plan): Proposal {
 
 /** The first of these that differs decides. The present routes may break rules that a proposal has to keep. */
 function isBetter(day: Day, proposed: Timetable[], present: Timetable[]): boolean {
+  const open = new Map(openStops(day).map((stop) => [stop.id, stop]));
+  const onWrongTruck = ({ stops }: Timetable, at: number): number => {
+    const truck = day.trucks[at]!;
+    const toDo = stops.flatMap(({ orderId }) => open.get(orderId) ?? []);
+    return toDo.filter((stop) => truck.unused || cannotCarry(truck, stop)).length;
+  };
   const faults = (routes: Timetable[]): number[] => {
     const sum = (of: (route: Timetable, at: number) => number): number =>
       routes.reduce((total, route, at) => total + of(route, at), 0);
     const { stops, lateStops } = sumTotals(routes.map(({ totals }) => totals));
     return [
-      sum((route, at) => (day.trucks[at]!.unused ? route.stops.length : 0)),
+      sum(onWrongTruck),
       sum(missedFacilities),
       sum((route) => overtimeSeconds(day, route)),
       -stops,

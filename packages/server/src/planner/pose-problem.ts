@@ -1,6 +1,13 @@
 import type { Window } from '@haulyard/core/orders/window';
 import { loadAfter } from '@haulyard/core/planner/legs';
-import { type Job, NOTHING, type Problem, type Span, type Truck } from '@haulyard/geo/planner/problem';
+import {
+  type Job,
+  NOTHING,
+  type Problem,
+  type Span,
+  type Tip,
+  type Truck,
+} from '@haulyard/geo/planner/problem';
 import { choicesFor, type Day, type DayStop, type DayTruck, openStops, worthInSeconds } from './day';
 import { freeAt } from './timetable';
 import type { Travel } from './travel-times';
@@ -45,11 +52,13 @@ export function poseProblem(day: Day, travel: Travel): Task {
   };
 
   function jobOf(stop: DayStop, truck?: string): Job {
-    const tips = choicesFor(day, stop).map(([id, price]) => {
+    const tips = choicesFor(day, stop).map(([id, price]): Tip => {
       const hours = day.hours.get(id);
       const at = travel.indexOf(depot.facilities.find((facility) => facility.id === id)!);
       return { id, at, fee: worthInSeconds(day, price), hours: hours && span(...hours) };
     });
+    // Whoever gave it a truck knows where to tip it, so it keeps one. The yard stands in for that place.
+    if (tips.length === 0 && truck) tips.push({ at: yard });
     const { id, serviceType: type, size, turn = [0, Infinity] } = stop;
     const [opens, closes] = windows[stop.window];
     const window = span(Math.max(opens, turn[0]), Math.min(closes, turn[1]));

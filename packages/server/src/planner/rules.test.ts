@@ -186,3 +186,24 @@ test("a rental's stops on one day keep their order, though collecting first woul
   );
   expect(stops.map(({ orderId }) => orderId)).toEqual([delivery.id, swap.id, pickup.id]);
 });
+
+test('a load that no facility takes stays planned once it has a truck, and holds up no other stop', async () => {
+  const { call, plan, orderAt, assign, facility, lanes } = await planningHauler(server);
+  await call(facilitiesApi.update, { id: facility.id, rates: rate(5000) });
+  const soil = [await orderAt({ material: 'Soil' }), await orderAt({ material: 'Soil' })];
+  await assign(soil);
+  const delivery = await orderAt({ serviceType: 'delivery' });
+  const proposal = await plan();
+  expect(proposal).toMatchObject({ improves: true, leftOut: [] });
+  await call(plannerApi.accept, proposal);
+  expect((await lanes())[0].toSorted()).toEqual([...soil, delivery].sort());
+});
+
+test('a stop leaves a truck that can no longer carry it, though that saves no time', async () => {
+  const { call, plan, orderAt, assign, addTruck, truck } = await planningHauler(server);
+  await addTruck('Truck 2');
+  const large = await orderAt({ serviceType: 'delivery', size: 30 });
+  await assign([large]);
+  await call(trucksApi.update, { id: truck.id, sizes: [20] });
+  expect(routesOf(await plan())).toEqual([[], [large]]);
+});
