@@ -3,7 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useApi } from '../api';
+import { useApi, useMe } from '../api';
 import { type MapMarker, MapView } from '../maps';
 import { go, useParams, useSetParams } from '../navigation';
 import { Button, Empty, makeStyles, Page, QueryView } from '../ui';
@@ -42,6 +42,7 @@ function Fleet({ listed }: { listed: MapTruck[] }): ReactNode {
   const setParams = useSetParams();
   const [refits, setRefits] = useState(0);
   const { positions, now, loaded } = usePositions();
+  const { yard } = useMe().company;
   const containers = useApi(fleetMapApi.containers, {});
 
   const all = useMemo(
@@ -60,16 +61,17 @@ function Fleet({ listed }: { listed: MapTruck[] }): ReactNode {
   const legs = route.data ?? NO_LEGS;
 
   const lines = useMemo(() => routeLines(legs), [legs]);
-  const onSites = useMemo(
-    () => (params.state ? [] : containerMarkers(containers.data ?? [], params.container)),
-    [containers.data, params.container, params.state],
-  );
+  const places = useMemo((): MapMarker[] => {
+    if (params.state) return [];
+    const onSites = containerMarkers(containers.data ?? [], params.container);
+    return yard ? [{ id: 'yard', kind: 'yard', point: yard }, ...onSites] : onSites;
+  }, [containers.data, params.container, params.state, yard]);
   const markers = useMemo(
     () =>
       truck
         ? [...routeMarkers(legs), ...truckMarkers([truck], truck.id)]
-        : [...onSites, ...truckMarkers(trucks)],
-    [truck, legs, onSites, trucks],
+        : [...places, ...truckMarkers(trucks)],
+    [truck, legs, places, trucks],
   );
 
   function press({ id, kind }: MapMarker): void {

@@ -20,7 +20,7 @@ import {
   Text,
 } from '../ui';
 import type { Query } from '../ui/QueryView';
-import { type LiveTruck, STATES, stopNumber } from './markers';
+import { type LiveTruck, STATES } from './markers';
 import { speedText } from './speed';
 
 interface Props {
@@ -67,7 +67,7 @@ export function TruckPane({ truck, route, now, onClose }: Props): ReactNode {
             legs.length === 0 ? (
               <Empty title="No stops left today" action={<Button title="Open dispatch" to="/dispatch" />} />
             ) : (
-              legs.map((leg, at) => <LegRow key={at} leg={leg} number={stopNumber(legs, leg)} />)
+              legs.map((leg, at) => <LegRow key={at} leg={leg} />)
             )
           }
         </QueryView>
@@ -76,14 +76,14 @@ export function TruckPane({ truck, route, now, onClose }: Props): ReactNode {
   );
 }
 
-function LegRow({ leg: { order, task, eta }, number }: { leg: RouteLeg; number: number }): ReactNode {
+function LegRow({ leg: { order, task, eta } }: { leg: RouteLeg }): ReactNode {
   const format = useFormat();
   return (
     <ListRow
       to={order ? `/orders/${order.id}` : undefined}
       leading={
         <Text weight="semibold" muted={!order} align="center" style={{ width: 24 }}>
-          {order ? number : '·'}
+          {order?.sequence ?? '·'}
         </Text>
       }
       title={order ? task : <Text muted>{task}</Text>}

@@ -59,17 +59,12 @@ export function containerMarkers(containers: readonly MapContainer[], selectedId
   }));
 }
 
-/** The number of the stop that a leg ends at, counting from the next. */
-export function stopNumber(legs: readonly RouteLeg[], leg: RouteLeg): number {
-  return legs.filter(({ order }) => order).indexOf(leg) + 1;
-}
-
 export function routeMarkers(legs: readonly RouteLeg[]): MapMarker[] {
   return legs.flatMap((leg, at): MapMarker[] => {
     const { order, kind } = leg;
     if (kind === 'yard' || kind === 'facility') return [{ id: `leg ${at}`, kind, point: leg }];
     if (!order) return [];
-    const label = String(stopNumber(legs, leg));
+    const label = String(order.sequence);
     return [{ id: order.id, kind: 'stop', point: leg, label, tone: STATUS_TONES[order.status] }];
   });
 }

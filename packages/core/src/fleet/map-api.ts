@@ -31,7 +31,7 @@ export const MapContainer = Point.extend({
 export type MapContainer = z.infer<typeof MapContainer>;
 
 export const RouteLeg = Leg.extend({
-  order: Order.pick({ id: true, status: true, customerName: true })
+  order: Order.pick({ id: true, status: true, sequence: true, customerName: true })
     .extend({ address: z.string() })
     .nullable(),
   /** The way there, from the leg before or from the truck. */

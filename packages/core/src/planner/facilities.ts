@@ -1,5 +1,7 @@
 import { getDistance } from 'geolib';
+import { momentAt, weekdayOf } from '../calendar/dates';
 import type { Point } from '../contract/fields';
+import type { Facility } from '../facilities/api';
 
 /** What a route needs to know of a facility. It holds no prices, so a driver may have it. */
 export interface TippingPlace extends Point {
@@ -22,4 +24,21 @@ export function facilityFor<Place extends TippingPlace>(
     takers.find(({ id }) => id === haul.facilityId) ??
     takers.sort((a, b) => getDistance(haul, a) - getDistance(haul, b))[0]
   );
+}
+
+/** In epoch milliseconds, by facility, where it has hours. One that is shut all day closed long ago. */
+export type OpeningHours = Map<string, [opens: number, closes: number]>;
+
+export function hoursOn(
+  facilities: readonly Pick<Facility, 'id' | 'hours'>[],
+  timezone: string,
+  date: string,
+): OpeningHours {
+  const at = (time: string): number => +momentAt(timezone, date, time);
+  const spans: OpeningHours = new Map();
+  for (const { id, hours } of facilities.filter((one) => one.hours.length > 0)) {
+    const open = hours.find(({ weekday }) => weekday === weekdayOf(date));
+    spans.set(id, open ? [at(open.opens), at(open.closes)] : [0, 0]);
+  }
+  return spans;
 }

@@ -1,7 +1,10 @@
 import { companyApi } from '@haulyard/core/company/api';
 import { customersApi } from '@haulyard/core/customers/api';
+import { facilitiesApi } from '@haulyard/core/facilities/api';
 import { fleetMapApi } from '@haulyard/core/fleet/map-api';
 import { ordersApi } from '@haulyard/core/orders/api';
+import { plannerApi } from '@haulyard/core/planner/api';
+import { stopsApi } from '@haulyard/core/stops/api';
 import { type Hauler, stockedHauler } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
 import { forgetStaleEtas } from './etas';
@@ -62,4 +65,27 @@ test('a site off the map gets the straight-line ETA, renewed at most every 30 s 
   server.setTime(at('09:10:30'));
   await forgetStaleEtas.run(server.services);
   expect((await etaOf(hauler, order)).etaAt).toBeNull();
+});
+
+test("ETAs wait for the working day until the driver begins, and for a facility's opening", async () => {
+  const hauler = await stockedHauler(server);
+  const { call } = hauler.admin;
+  await call(plannerApi.saveSettings, { dayStarts: '10:00', dayEnds: '17:00', hourlyCost: 12_000 });
+  const hours = [{ weekday: 1, opens: '11:30', closes: '16:00' }];
+  await call(facilitiesApi.update, { id: hauler.facility.id, hours });
+  const [first, second] = [
+    await hauler.assigned({ serviceType: 'dumpAndReturn' }),
+    await hauler.assigned({ serviceType: 'pickup' }),
+  ];
+  await pingAt(server, hauler, '09:00', northOfSite(0));
+  const ahead = () => call(fleetMapApi.route, { truckId: hauler.truck.id });
+  expect((await ahead()).slice(0, 2).map(({ eta }) => eta.at)).toEqual([at('10:00'), at('11:30')]);
+
+  await setStatus(server, first, 'enRoute');
+  expect((await ahead())[0].eta.at).toBe(at('09:00'));
+  await call(stopsApi.complete, { id: first.id });
+  expect((await ahead())[0]).toMatchObject({
+    order: { id: second.id, sequence: 2 },
+    eta: { at: at('09:00') },
+  });
 });

@@ -1,5 +1,6 @@
 import type { Point } from '@haulyard/core/contract/fields';
 import type { Window } from '@haulyard/core/orders/window';
+import type { OpeningHours } from '@haulyard/core/planner/facilities';
 import type { Depot, Leg, Load, RouteStop } from '@haulyard/core/planner/legs';
 import type { Vehicle } from '../maps/maps';
 import type { Turn } from './turns';
@@ -11,8 +12,7 @@ export interface Day {
   /** When the trucks must be back. */
   endsAt: number;
   hourlyCost: number;
-  /** By facility, where it has hours. One that is shut all day closed long ago. */
-  hours: Map<string, [opens: number, closes: number]>;
+  hours: OpeningHours;
   trucks: DayTruck[];
   /** As high and as heavy as any of the trucks, so that one set of travel times suits them all. */
   vehicle: Vehicle;

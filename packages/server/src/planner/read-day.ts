@@ -1,9 +1,10 @@
-import { momentAt, weekdayOf } from '@haulyard/core/calendar/dates';
+import { momentAt } from '@haulyard/core/calendar/dates';
 import { conflict } from '@haulyard/core/contract/errors';
 import { type Board, type BoardStop, isFinished, type Lane, remaining } from '@haulyard/core/dispatch/board';
 import { isStale } from '@haulyard/core/fleet/staleness';
 import { OPEN } from '@haulyard/core/orders/lifecycle';
 import type { PlanRequest } from '@haulyard/core/planner/api';
+import { hoursOn } from '@haulyard/core/planner/facilities';
 import { isUnderWay, routeLegs } from '@haulyard/core/planner/legs';
 import { getDistance } from 'geolib';
 import { bookingOf } from '../booking/queries';
@@ -38,11 +39,6 @@ export async function readDay(
     .orderBy('name')
     .execute();
   const depot = { ...company, yard, facilities };
-  const hours: Day['hours'] = new Map();
-  for (const facility of facilities.filter((one) => one.hours.length > 0)) {
-    const open = facility.hours.find(({ weekday }) => weekday === weekdayOf(date));
-    hours.set(facility.id, open ? [at(open.opens), at(open.closes)] : [0, 0]);
-  }
 
   const startsAt = Math.max(+now, at(settings.dayStarts));
   const endsAt = Math.max(+now, at(settings.dayEnds)) + overtimeHours * 3_600_000;
@@ -96,7 +92,7 @@ export async function readDay(
     noon: at('12:00'),
     endsAt,
     hourlyCost: settings.hourlyCost,
-    hours,
+    hours: hoursOn(facilities, company.timezone, date),
     trucks,
     vehicle: await db
       .selectFrom('trucks')
