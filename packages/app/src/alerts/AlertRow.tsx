@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAction, useFormat } from '../api';
 import { dotted } from '../records/lists';
+import { BookedHaul } from '../sensors/BookedHaul';
 import { OrderButtons } from '../sensors/OrderButtons';
 import { Icon, IconButton, type IconType, ListRow, RADIUS, Text, type Tone, useTheme } from '../ui';
 
@@ -52,9 +53,9 @@ export function AlertRow({ alert, now }: { alert: ListedAlert; now: Date }): Rea
           )
         }
       />
-      {alert.canOrder && (
+      {(alert.canOrder || alert.haul) && (
         <View style={{ paddingLeft: wide ? 56 : 60, paddingRight: 8, paddingTop: 2, paddingBottom: 12 }}>
-          <OrderButtons containerId={alert.subjectId} />
+          {alert.haul ? <BookedHaul haul={alert.haul} /> : <OrderButtons containerId={alert.subjectId} />}
         </View>
       )}
     </View>

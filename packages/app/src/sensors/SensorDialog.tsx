@@ -25,7 +25,7 @@ export function SensorDialog({ containerId, sensor, onClose }: Props): ReactNode
       emptyMm: linked ? sensor!.emptyMm : null,
       fullMm: linked ? sensor!.fullMm : null,
     },
-    done: linked ? 'Saved. It applies from the next reading.' : 'Sensor linked',
+    done: linked ? 'Calibration saved' : 'Sensor linked',
     onDone: onClose,
   });
   const optional = form.values.make === 'haulyard';

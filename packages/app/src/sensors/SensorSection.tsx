@@ -1,19 +1,8 @@
 import { MAKE_NAMES, type Sensor, sensorsApi } from '@haulyard/core/sensors/api';
 import { type ReactNode, useState } from 'react';
 import { useAction, useApi, useFormat, useNow } from '../api';
-import {
-  Badge,
-  Banner,
-  Button,
-  Details,
-  Link,
-  Menu,
-  ProgressBar,
-  QueryView,
-  Row,
-  Section,
-  Text,
-} from '../ui';
+import { Badge, Banner, Button, Details, Menu, ProgressBar, QueryView, Row, Section, Text } from '../ui';
+import { BookedHaul } from './BookedHaul';
 import { FillChart } from './FillChart';
 import { OrderButtons } from './OrderButtons';
 import { SensorDialog } from './SensorDialog';
@@ -53,9 +42,7 @@ export function SensorSection({ containerId: id }: { containerId: string }): Rea
               <Text muted>With a sensor, dispatch is told when it is full.</Text>
             )}
             {sensor?.ready && onSite && !haul && <OrderButtons containerId={id} />}
-            {sensor?.ready && haul && (
-              <Link to={`/orders/${haul.id}`}>Order {haul.number} will empty it</Link>
-            )}
+            {sensor?.ready && haul && <BookedHaul haul={haul} />}
             {readings.length > 1 && <FillChart readings={readings} />}
             {sensor && <SensorFacts sensor={sensor} />}
           </>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { OFFICE } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { Id, Instant, Nothing, pageInput, pageOf, ref } from '../contract/fields';
+import { OpenHaul } from '../sensors/api';
 import { AlertKind } from './kinds';
 
 export const Alert = z.object({
@@ -17,8 +18,9 @@ export const Alert = z.object({
 export type Alert = z.infer<typeof Alert>;
 
 export const ListedAlert = Alert.extend({
-  /** It is about a full container on a site, so a haul can be ordered from it. */
+  /** It is about a full container on a site, with no haul booked. */
   canOrder: z.boolean(),
+  haul: OpenHaul.nullable(),
 });
 export type ListedAlert = z.infer<typeof ListedAlert>;
 
@@ -28,7 +30,7 @@ export const alertsApi = {
     path: '/api/alerts',
     summary: 'List the open alerts, or the closed ones, newest first',
     access: OFFICE,
-    topics: ['alerts', 'containers'],
+    topics: ['alerts', 'containers', 'orders'],
     input: z.object({ closed: z.boolean().default(false), ...pageInput }),
     output: pageOf(ListedAlert),
   }),

@@ -75,6 +75,10 @@ export type EmptyingService = z.infer<typeof EmptyingService>;
 
 const onContainer = z.object({ id: ref('containers') });
 
+/** The open order that will empty a container. */
+export const OpenHaul = Order.pick({ id: true, number: true, requestedDate: true });
+export type OpenHaul = z.infer<typeof OpenHaul>;
+
 export const sensorsApi = {
   list: endpoint({
     method: 'GET',
@@ -96,8 +100,7 @@ export const sensorsApi = {
       sensor: Sensor.nullable(),
       readings: z.array(SensorReading),
       onSite: z.boolean(),
-      /** The open order that will empty it. */
-      haul: Order.pick({ id: true, number: true }).nullable(),
+      haul: OpenHaul.nullable(),
     }),
   }),
   link: endpoint({

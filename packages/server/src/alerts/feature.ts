@@ -1,25 +1,11 @@
 import { alertsApi } from '@haulyard/core/alerts/api';
-import { sql } from 'kysely';
-import { paged } from '../database/paging';
 import { route } from '../http/route';
 import type { Feature } from '../runtime/feature';
-
-const canOrder = sql<boolean>`kind = 'readyForPickup' and resolved_at is null
-  and exists (select from containers where containers.id = subject_id and site_id is not null)`;
+import { listAlerts } from './list-alerts';
 
 export const alerts: Feature = {
   routes: [
-    route(alertsApi.list, ({ db }, { closed, ...page }) =>
-      paged(
-        db
-          .selectFrom('alerts')
-          .selectAll()
-          .select(canOrder.as('canOrder'))
-          .where('resolvedAt', closed ? 'is not' : 'is', null),
-        { by: ['raisedAt', 'id'], direction: 'desc' },
-        page,
-      ),
-    ),
+    route(alertsApi.list, listAlerts),
     route(alertsApi.summary, ({ db }) =>
       db
         .selectFrom('alerts')

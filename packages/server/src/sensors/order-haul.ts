@@ -2,7 +2,7 @@ import type { Container } from '@haulyard/core/containers/api';
 import { conflict } from '@haulyard/core/contract/errors';
 import type { Order } from '@haulyard/core/orders/api';
 import { OPEN } from '@haulyard/core/orders/lifecycle';
-import type { EmptyingService } from '@haulyard/core/sensors/api';
+import type { EmptyingService, OpenHaul } from '@haulyard/core/sensors/api';
 import { resolveAlert } from '../alerts/alerts';
 import { createOrder } from '../orders/create-order';
 import { getOrder } from '../orders/queries';
@@ -12,10 +12,10 @@ import type { Work } from '../runtime/work';
 export function openHaulOf(
   { db }: Work,
   { id, siteId, size }: Pick<Container, 'id' | 'siteId' | 'size'>,
-): Promise<Pick<Order, 'id' | 'number'> | undefined> {
+): Promise<OpenHaul | undefined> {
   return db
     .selectFrom('orders')
-    .select(['id', 'number'])
+    .select(['id', 'number', 'requestedDate'])
     .where('siteId', '=', siteId)
     .where('size', '=', size)
     .where('status', 'in', OPEN)

@@ -84,6 +84,16 @@ test("one tap orders the haul on the container's own rental, once", async () => 
   expect((await shown()).haul.id).toBe(orders[0].id);
 });
 
+test('the alert names a haul that is already booked, in place of offering another', async () => {
+  const { hauler, drop, read, alerts } = await withSensor('sensorJson');
+  const { rentalId } = await drop();
+  await read('10:00', { fillPct: 90 });
+  const { id, number } = await hauler.order({ rentalId, material: 'Concrete', requestedDate: '2027-03-04' });
+  expect(await alerts()).toMatchObject([
+    { canOrder: false, haul: { id, number, requestedDate: '2027-03-04' } },
+  ]);
+});
+
 test('collecting a container closes its alert, and its next drop is a new filling though no reading saw it empty', async () => {
   const { hauler, call, drop, read, alerts } = await withSensor('sensorJson');
   await drop();
