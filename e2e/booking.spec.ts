@@ -17,7 +17,10 @@ async function fillIn(page: Page, name: string) {
   await page.getByRole('combobox', { name: 'Delivery address' }).fill('120 Quarry');
   await page.getByRole('option', { name: '120 Quarry Rd' }).click();
   await page.getByRole('radio', { name: /20 yd \$700\.00/ }).click();
-  await page.getByRole('radiogroup', { name: 'Delivery date' }).getByRole('radio').first().click();
+  const firstDate = page.getByRole('radiogroup', { name: 'Delivery date' }).getByRole('radio').first();
+  await expect(firstDate).toBeInViewport();
+  await firstDate.click();
+  await expect(page.getByLabel('Phone')).toBeInViewport();
   await page.getByLabel('Name').fill(name);
   await page.getByLabel('Email').fill('home@example.test');
   await page.getByLabel('Phone').fill('217-555-0177');

@@ -12,6 +12,7 @@ import { go, urlOf, useParams } from '../navigation';
 import { Banner, optionsOf, QueryView, Section } from '../ui';
 import { type BookingFormState, Checkout } from './Checkout';
 import { DateChoice, SizeChoice } from './choices';
+import { NextQuestion } from './NextQuestion';
 import { Storefront } from './Storefront';
 
 const Typed = NewBooking.omit({ total: true });
@@ -29,7 +30,7 @@ export function BookScreen(): ReactNode {
         <Storefront
           hauler={page.hauler}
           title="Book a container"
-          lead="Enter your address to see sizes, full prices and free dates."
+          lead="Enter your address to see sizes, prices and dates."
         >
           <BookingForm slug={slug} page={page} />
         </Storefront>
@@ -62,8 +63,8 @@ function BookingForm({ slug, page }: { slug: string; page: BookingPage }): React
     place?.lat != null && place.lon != null && material
       ? { slug, material, lat: place.lat, lon: place.lon }
       : null;
-  const found = useApi(bookingApi.offers, asked, { persist: false });
-  const offer = found.data?.offers.find((one) => one.size === size && one.dates.length > 0);
+  const found = useApi(bookingApi.offers, asked, { persist: false, keepPrevious: true });
+  const offer = asked && found.data?.offers.find((one) => one.size === size && one.dates.length > 0);
 
   return (
     <Form form={form}>
@@ -79,7 +80,9 @@ function BookingForm({ slug, page }: { slug: string; page: BookingPage }): React
             ) : (
               <Banner
                 tone="amber"
-                title={served ? 'Nothing is free to book online' : 'This address is outside our booking area'}
+                title={
+                  served ? 'Nothing is available to book online' : 'This address is outside our booking area'
+                }
               >
                 We may still be able to help: {howToReach(hauler)}.
               </Banner>
@@ -88,9 +91,9 @@ function BookingForm({ slug, page }: { slug: string; page: BookingPage }): React
         </QueryView>
       )}
       {offer && (
-        <Section title="Delivery date">
+        <NextQuestion title="Delivery date">
           <DateChoice dates={offer.dates} today={today} format={format} {...form.field('requestedDate')} />
-        </Section>
+        </NextQuestion>
       )}
       {offer?.dates.includes(requestedDate ?? '') ? (
         <Checkout form={form} offer={offer} page={page} />

@@ -1,13 +1,14 @@
 import { bookingApi, type OwnBooking, type Prepayment } from '@haulyard/core/booking/api';
+import { dateIn } from '@haulyard/core/calendar/dates';
 import { formatFor } from '@haulyard/core/company/format';
 import { howToReach } from '@haulyard/core/company/reach';
 import type { OrderStatus } from '@haulyard/core/orders/lifecycle';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { useAction, useApi } from '../api';
+import { useAction, useApi, useNow } from '../api';
 import { openHosted } from '../files';
 import { useParams, useSetParams } from '../navigation';
 import { StatusBadge } from '../orders/StatusBadge';
-import { Badge, Banner, Button, Details, QueryView, Text } from '../ui';
+import { Badge, Banner, Button, Details, Link, QueryView, Text } from '../ui';
 import { Storefront } from './Storefront';
 
 const TITLES: Record<OrderStatus, string> = {
@@ -19,6 +20,12 @@ const TITLES: Record<OrderStatus, string> = {
   completed: 'Your container was delivered',
   failed: "We couldn't deliver your container",
   cancelled: 'This booking was cancelled',
+};
+
+const REASONS_TO_CALL: Partial<Record<OrderStatus, string>> = {
+  completed: "When it's ready for pickup",
+  failed: 'To arrange another visit',
+  cancelled: 'If you still need a container',
 };
 
 const PAYMENTS: Record<Prepayment, ReactNode> = {
@@ -36,8 +43,9 @@ export function BookedScreen(): ReactNode {
 }
 
 function Receipt({ booking }: { booking: OwnBooking }): ReactNode {
-  const { hauler, status, prepayment, payBy } = booking;
+  const { hauler, status, prepayment, payBy, trackingUrl } = booking;
   const format = formatFor(hauler);
+  const today = dateIn(hauler.timezone, useNow());
   const waits = status === 'requested';
   return (
     <Storefront
@@ -47,20 +55,21 @@ function Receipt({ booking }: { booking: OwnBooking }): ReactNode {
     >
       {booking.payable && waits && <Banner tone="amber">Pay by {format.time(payBy!)} to keep it.</Banner>}
       {booking.payable && <PayButton title={`Pay ${format.money(booking.total)}`} />}
+      {trackingUrl && <Link href={trackingUrl}>Follow the truck on the map</Link>}
       <Details
         items={{
           Order: <Text mono>{booking.number}</Text>,
           Status: <StatusBadge status={status} />,
           Container: `${booking.size} yd, ${booking.material}`,
-          Delivery: format.date(booking.requestedDate),
+          Delivery: format.day(booking.requestedDate, today),
           Address: booking.address,
           Total: format.money(booking.total),
           Payment: PAYMENTS[status === 'completed' && prepayment === 'due' ? 'notAsked' : prepayment],
         }}
       />
-      {status !== 'cancelled' && (
-        <Text muted>To change it, or when it's ready for pickup, {howToReach(hauler)}.</Text>
-      )}
+      <Text muted>
+        {REASONS_TO_CALL[status] ?? "To change it, or when it's ready for pickup"}, {howToReach(hauler)}.
+      </Text>
     </Storefront>
   );
 }

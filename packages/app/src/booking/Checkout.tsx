@@ -2,7 +2,8 @@ import type { BookingPage, NewBooking, Offer } from '@haulyard/core/booking/api'
 import { formatFor } from '@haulyard/core/company/format';
 import type { ReactNode } from 'react';
 import { Checkbox, type Draft, type FormState, SubmitButton, TextField } from '../forms';
-import { Card, Divider, Row, Section, Text } from '../ui';
+import { Card, Divider, Row, Section, Stack, Text } from '../ui';
+import { NextQuestion } from './NextQuestion';
 
 export type BookingFormState = FormState<Draft<Omit<NewBooking, 'total'>>>;
 
@@ -16,7 +17,7 @@ export function Checkout({
   offer: Offer;
   page: BookingPage;
 }): ReactNode {
-  const { money } = formatFor(page.hauler);
+  const { money, date } = formatFor(page.hauler);
   const terms = form.field('acceptedTerms');
   const lines = Object.entries({
     'Delivery and pickup': offer.price,
@@ -25,7 +26,7 @@ export function Checkout({
   });
   return (
     <>
-      <Section title="Your details">
+      <NextQuestion title="Your details">
         <TextField label="Name" input={{ autoComplete: 'name' }} {...form.field('name')} />
         <TextField label="Email" kind="email" input={{ autoComplete: 'email' }} {...form.field('email')} />
         <TextField label="Phone" kind="phone" input={{ autoComplete: 'tel' }} {...form.field('phone')} />
@@ -35,9 +36,15 @@ export function Checkout({
           placeholder="Left side of the driveway"
           {...form.field('placementNotes')}
         />
-      </Section>
+      </NextQuestion>
       <Section title="Terms">
-        <Text muted>{page.terms}</Text>
+        <Stack gap={6}>
+          {page.terms.split(/\n+/).map((line, at) => (
+            <Text key={at} muted>
+              {line}
+            </Text>
+          ))}
+        </Stack>
         <Checkbox
           label="I accept these terms"
           value={terms.value === page.terms}
@@ -45,6 +52,9 @@ export function Checkout({
         />
       </Section>
       <Card gap={8} role="group" aria-label="Price">
+        <Text weight="medium">
+          {offer.size} yd container, delivered {date(form.values.requestedDate!)}
+        </Text>
         {lines.map(
           ([label, amount]) =>
             amount > 0 && (

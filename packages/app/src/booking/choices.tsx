@@ -4,6 +4,7 @@ import { count, type Format } from '@haulyard/core/company/format';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge, Button, makeStyles, RADIUS, Row, Stack, Text, Touchable } from '../ui';
+import { ContainerSketch } from './ContainerSketch';
 
 const FIRST_DATES = 6;
 const YARDS_IN_A_PICKUP = 2.5;
@@ -44,6 +45,7 @@ export function SizeChoice({
   onChange,
   format,
 }: ChoiceProps<number> & { offers: Offer[] }): ReactNode {
+  const largest = Math.max(...offers.map(({ size }) => size));
   return (
     <Stack gap={8} role="radiogroup" aria-label="Size">
       {offers.map((offer) => {
@@ -60,17 +62,23 @@ export function SizeChoice({
                 {offer.size} yd
               </Text>
               {gone ? (
-                <Badge label="None free" />
+                <Badge label="None available" />
               ) : (
                 <Text variant="heading">{format.money(offer.total)}</Text>
               )}
             </Row>
-            {!gone &&
-              [holds(offer.size), ...includedText(offer, format)].map((line) => (
-                <Text key={line} variant="caption" muted>
-                  {line}
-                </Text>
-              ))}
+            {!gone && (
+              <Row align="flex-end">
+                <Stack grow gap={2}>
+                  {[holds(offer.size), ...includedText(offer, format)].map((line) => (
+                    <Text key={line} variant="caption" muted>
+                      {line}
+                    </Text>
+                  ))}
+                </Stack>
+                <ContainerSketch share={offer.size / largest} chosen={offer.size === value} />
+              </Row>
+            )}
           </Tile>
         );
       })}

@@ -54,7 +54,7 @@ function OrderBody({ order }: { order: OrderDetail }): ReactNode {
       />
       {status !== 'cancelled' && <PriceCard quote={order.quote} serviceType={order.serviceType} />}
       {results.length > 0 && (
-        <Section title="Photos and weight">
+        <Section title="From the driver">
           {results.map((report) => (
             <ReportCard key={report.id} report={report}>
               {report.awaitsTicket && <Text muted>The weight follows once the load is tipped.</Text>}

@@ -78,6 +78,8 @@ export const OwnBooking = Booking.extend({
   address: z.string(),
   /** A prepayment is due, and its delivery is still to come. Afterwards the invoices are paid instead. */
   payable: z.boolean(),
+  /** While the truck is on its way or there. */
+  trackingUrl: z.string().nullable(),
   hauler: PublicHauler,
 });
 export type OwnBooking = z.infer<typeof OwnBooking>;

@@ -1,9 +1,12 @@
 import { bookingApi, bookingOfficeApi } from '@haulyard/core/booking/api';
 import type { BookingSettings } from '@haulyard/core/booking/settings';
 import { customersApi } from '@haulyard/core/customers/api';
+import { dispatchApi } from '@haulyard/core/dispatch/api';
 import { mailApi } from '@haulyard/core/mail/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
+import { trackingApi } from '@haulyard/core/tracking/api';
+import { setStatus } from '../fleet/testing/drive';
 import { anonymous, emptyHauler, priceRow, stockedHauler } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
 import { openBooking } from './testing/storefront';
@@ -136,4 +139,17 @@ test('one visitor gets five bookings a day, and ten tries a minute', async () =>
     body: { message: expect.stringContaining('Too many tries') },
   });
   expect((await visit(server, settings).book()).status).toBe(200);
+});
+
+test("the booking's page leads to the truck while it is on its way, unless that link is revoked", async () => {
+  const { book, orders, call, truck, companyId } = await setUp({ leadDays: 0 });
+  const { key, body } = await book({ requestedDate: '2027-03-01' });
+  const shown = async () => (await anonymous(server)(bookingApi.get, { key })).trackingUrl;
+  expect(body.trackingUrl).toBeNull();
+  const [{ id }] = await orders();
+  await call(dispatchApi.assign, { orderIds: [id], truckId: truck.id });
+  await setStatus(server, { id, companyId }, 'enRoute');
+  expect(await shown()).toBe((await call(trackingApi.link, { id })).link.url);
+  await call(trackingApi.revoke, { id });
+  expect(await shown()).toBeNull();
 });

@@ -1,11 +1,12 @@
 import type { Booking, OwnBooking, Prepayment } from '@haulyard/core/booking/api';
 import { notFound } from '@haulyard/core/contract/errors';
-import { OPEN } from '@haulyard/core/orders/lifecycle';
+import { OPEN, UNDER_WAY } from '@haulyard/core/orders/lifecycle';
 import type { PaymentStatus } from '@haulyard/core/payments/payment';
 import { getOrder } from '../orders/queries';
 import { fingerprint } from '../runtime/secrets';
 import type { Services } from '../runtime/services';
 import type { Work } from '../runtime/work';
+import { trackingUrl } from '../tracking/links';
 import { bookingSettings, publicHauler } from './page';
 
 const PREPAYMENTS: Partial<Record<PaymentStatus, Prepayment>> = {
@@ -35,7 +36,8 @@ export async function ownBooking(work: Work, orderId: string): Promise<OwnBookin
   const hauler = publicHauler(work, await bookingSettings(work));
   const booking = (await bookingOf(work, orderId))!;
   const payable = booking.prepayment === 'due' && OPEN.includes(order.status);
-  return { ...order, ...booking, payable, address: order.site.address, hauler };
+  const link = UNDER_WAY.includes(order.status) ? await trackingUrl(work, orderId) : null;
+  return { ...order, ...booking, payable, trackingUrl: link, address: order.site.address, hauler };
 }
 
 export function findByKey(
