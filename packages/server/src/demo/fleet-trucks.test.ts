@@ -1,10 +1,11 @@
 import { fleetApi } from '@haulyard/core/fleet/api';
+import { metersBetween } from '@haulyard/core/fleet/fix';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { connectSource } from '../fleet/testing/sources';
 import { inCompany } from '../runtime/work';
 import { stockedHauler } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
-import { drive, sampleTrucks, TICK_SECONDS } from './fleet-trucks';
+import { drive, headStart, sampleTrucks, TICK_SECONDS } from './fleet-trucks';
 import { seededRandom } from './seed';
 
 const server = serverForFile();
@@ -29,4 +30,15 @@ test('a sample truck starts its stop, drives there, is found to have arrived, an
   expect(
     (await admin.call(fleetApi.trail, { truckId: truck.id, date: hauler.today() })).meters,
   ).toBeGreaterThan(400);
+});
+
+test('a truck whose next call is at the yard opens the demo well on its way from there', async () => {
+  const hauler = await stockedHauler(server);
+  await hauler.assigned({ serviceType: 'delivery' });
+  const [truck] = await inCompany(server.services, hauler.companyId, sampleTrucks);
+  const yard = truck.point;
+  const pings = await inCompany(server.services, hauler.companyId, (work) =>
+    headStart(work, seededRandom(1), truck),
+  );
+  expect(metersBetween(yard, pings.at(-1))).toBeGreaterThan(500);
 });
