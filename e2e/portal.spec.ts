@@ -59,6 +59,18 @@ test.describe('in the portal', { tag: '@portal' }, () => {
     await expect(page.getByRole('button', { name: 'Swap' })).toBeHidden();
   });
 
+  test('a pickup of a size that is not on the site is queried', async ({ hauler, openPortal }) => {
+    const { id } = await hauler.assigned({ serviceType: 'delivery' });
+    await hauler.admin.call(stopsApi.complete, { id });
+    const page = await openPortal('/orders/new');
+    await choose(page, 'Service', 'Pickup');
+    await choose(page, 'Size', '30 yd');
+    const query = page.getByText('we show a 20 yd at this site');
+    await expect(query).toContainText('and no 30 yd');
+    await choose(page, 'Size', '20 yd');
+    await expect(query).toBeHidden();
+  });
+
   test("an order for a new site shows the customer's own price, and can be changed and cancelled", async ({
     hauler,
     openPortal,

@@ -6,12 +6,13 @@ import { SERVICE_NAMES, type ServiceType } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { Quote } from '@haulyard/core/prices/prices';
 import { allowanceText } from '@haulyard/core/prices/terms';
+import { rentalsApi } from '@haulyard/core/rentals/api';
 import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, useToday } from '../api';
 import { SiteDialog } from '../customers/SiteDialog';
 import { ChoiceField, DateField, type Draft, type FormState, SelectField, TextField } from '../forms';
 import { sizeOptions } from '../records/fields';
-import { Card, Columns, optionsOf, Row, Text } from '../ui';
+import { Banner, Card, Columns, optionsOf, Row, Text } from '../ui';
 import { useCustomerId, useOwnCustomer } from './own-account';
 
 export type OrderDraft = Draft<InputOf<typeof ordersApi.create>>;
@@ -59,6 +60,7 @@ export function JobFields({ form }: OrderForm): ReactNode {
         <SelectField label="Size" options={sizeOptions(sizes)} {...form.field('size')} />
         <SelectField label="Material" options={optionsOf(materials)} {...form.field('material')} />
       </Columns>
+      <OtherSizeThere values={form.values} />
       {newAddress !== undefined && (
         <SiteDialog
           customerId={customerId}
@@ -68,6 +70,18 @@ export function JobFields({ form }: OrderForm): ReactNode {
         />
       )}
     </>
+  );
+}
+
+/** Such an order is still taken, since the records may be what is wrong. */
+function OtherSizeThere({ values: { siteId, serviceType, size } }: { values: OrderDraft }): ReactNode {
+  const rentals = useApi(rentalsApi.list, siteId && serviceType !== 'delivery' ? { siteId } : null).data;
+  const sizes = [...new Set(rentals?.items.map((rental) => rental.size))];
+  if (!size || sizes.length === 0 || sizes.includes(size)) return null;
+  return (
+    <Banner tone="amber">
+      Check the size: we show a {sizes.join(' yd and a ')} yd at this site, and no {size} yd.
+    </Banner>
   );
 }
 
