@@ -1,9 +1,10 @@
-import { invalid } from '@haulyard/core/contract/errors';
+import { ApiError, invalid, unavailable } from '@haulyard/core/contract/errors';
 import { Id } from '@haulyard/core/contract/fields';
 import { advances, type ProviderName } from '@haulyard/core/payments/payment';
 import { resolveAlert } from '../alerts/alerts';
 import { accountChanged } from '../billing/ledger';
 import type { Exchange } from '../http/route';
+import { messageOf } from '../runtime/operator-error';
 import type { Work } from '../runtime/work';
 import { alertOffice } from './alert-office';
 import { mailOutcome } from './mail-outcome';
@@ -24,8 +25,13 @@ export async function takeWebhook(
   const transact = transactIn(services, companyId);
   const provider = await transact((work) => providerNamed(work, name));
   if (!provider) throw invalid('provider', 'This provider is not connected.');
-  for (const event of await provider.parseWebhook(bytes, request.headers))
-    await transact((work) => applyEvent(work, name, event));
+  const events = await provider.parseWebhook(bytes, request.headers).catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    // Reading an event takes a call to the provider, which sends it again after this answer.
+    services.log.warn({ reason: messageOf(error), companyId }, 'A payment webhook could not be read');
+    throw unavailable("The provider couldn't be asked about this event. Send it again.");
+  });
+  for (const event of events) await transact((work) => applyEvent(work, name, event));
 }
 
 /** Safe to repeat, in any order. An event about a payment that is not this company's is passed over. */

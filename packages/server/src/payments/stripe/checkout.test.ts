@@ -87,6 +87,17 @@ test('while Stripe is down the invoice stays sent, and Pay works when tried agai
   expect(stripe.sessionAt((await books.pay(id)).url!).status).toBe('open');
 });
 
+test('a webhook that Stripe cannot be asked about gets 503, and counts when it is sent again', async () => {
+  const books = await connected();
+  stripe.submit((await books.pay((await books.issued(50_000)).id)).url!);
+  const events = stripe.outbox.filter(({ type }) => type === 'checkout.session.completed');
+  stripe.faults.down = true;
+  expect(await stripe.deliver(events)).toEqual([503]);
+  stripe.faults.down = false;
+  expect(await stripe.deliver(events)).toEqual([200]);
+  expect(await books.balance()).toBe(0);
+});
+
 test('an open page is closed when another is opened, a cheque comes, or the invoice is voided', async () => {
   const books = await connected();
   const { id } = await books.issued(50_000);
