@@ -124,13 +124,13 @@ function Report({ report }: { report: DiversionReport }): ReactNode {
         </Columns>
         {total.unweighed ? <Banner tone="amber">{unweighedNote(total.unweighed)}</Banner> : null}
       </Card>
-      <Section title="By material">
-        <Table label="By material" {...presentation({ ...GROUPS, of: 'Material' }, materials)} />
+      <Section title="Materials">
+        <Table label="Materials" {...presentation({ ...GROUPS, of: 'Material' }, materials)} />
       </Section>
       {sites.length > 1 && (
-        <Section title="By site">
+        <Section title="Sites">
           <Table
-            label="By site"
+            label="Sites"
             {...presentation({ ...GROUPS, of: 'Site' }, sites)}
             onRowPress={({ id }) => setParams({ siteId: id })}
           />

@@ -82,8 +82,8 @@ export function presentation(
       subtitle: (
         <Stack gap={0}>
           {ranked && <Row style={{ marginVertical: 6 }}>{bar(row)}</Row>}
-          <Phrases row={row} fields={others.filter((field) => !isNumber(field))} />
-          <Phrases row={row} fields={others.filter(isNumber)} />
+          <Phrases row={row} sheet={sheet} fields={others.filter((field) => !isNumber(field))} />
+          <Phrases row={row} sheet={sheet} fields={others.filter(isNumber)} />
         </Stack>
       ),
     }),
@@ -108,8 +108,8 @@ function Cell({ row: { cells }, field, ...text }: TextProps & { row: SheetRow; f
 }
 
 /** With no column heading above it, a number says what it is. A count of none goes unsaid, but a rate of none does not. */
-function phraseOf({ cells }: SheetRow, field: Field, format: Format): string | undefined {
-  const { name, unit } = FIELDS[field];
+function phraseOf({ cells }: SheetRow, field: Field, name: string, format: Format): string | undefined {
+  const { unit } = FIELDS[field];
   const value = cells[field];
   if (!value && !(value === 0 && unit === 'percent')) return undefined;
   const shown = written(value, unit, format);
@@ -117,9 +117,9 @@ function phraseOf({ cells }: SheetRow, field: Field, format: Format): string | u
   return (field === 'number' ? `#${shown}` : `${name} ${shown}`).replaceAll(' ', '\u00A0');
 }
 
-function Phrases({ row, fields }: { row: SheetRow; fields: Field[] }): ReactNode {
+function Phrases({ row, sheet, fields }: { row: SheetRow; sheet: Layout; fields: Field[] }): ReactNode {
   const format = useFormat();
-  const phrases = fields.flatMap((field) => phraseOf(row, field, format) ?? []);
+  const phrases = fields.flatMap((field) => phraseOf(row, field, headingOf(field, sheet), format) ?? []);
   return (
     phrases.length > 0 && (
       <Text variant="caption" muted>

@@ -51,6 +51,7 @@ export const NO_KEY = '-';
 export const Only = z.enum([
   'revenue',
   'drafted',
+  'unpriced',
   'jobs',
   'late',
   'failures',
@@ -196,5 +197,9 @@ export const SheetName = z.enum(Object.keys(SHEETS) as SheetName[]);
 export const sheetFileName = ({ sheet, from, to }: Range & { sheet: SheetName }): string =>
   `${SHEETS[sheet].title} ${from} to ${to}`;
 
-export const headingOf = (field: Field, { of }: Pick<Sheet, 'of'> = {}): string =>
-  (field === 'name' && of) || FIELDS[field].name;
+export function headingOf(field: Field, { of, fields }: Pick<Sheet, 'of' | 'fields'>): string {
+  if (of && field === 'name') return of;
+  // Beside the diverted tons, "Diversion rate" would be taken for their share.
+  if (of && field === 'diversion' && fields.includes('byDestination')) return 'By material';
+  return FIELDS[field].name;
+}

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { audit } from '../audit/audit';
 import { sendMail } from '../mail/send-mail';
 import type { Work } from '../runtime/work';
-import { NO_EMAIL } from './documents/paper';
+import { NO_EMAIL } from './documents/mailing';
 import { lockAccounts } from './ledger';
 import { inView, type ListedInvoice, selectInvoices } from './list-invoices';
 import { payLinkOf } from './pay-links';

@@ -21,3 +21,11 @@ test('a long table repeats its titles, numbers its pages and keeps every row as 
   }
   for (const name of names) expect(pages.join('\n')).toContain(name);
 });
+
+test('rows that run onto the next page still say whose they are', async () => {
+  const rows = Array.from({ length: 40 }, () => ['Haul']);
+  const pdf = await renderPdf({ title: 'Sample', country: 'US' }, (page) =>
+    table(page, [{ title: 'Charge' }], [{ band: 'Order 1' }, ['Haul'], { band: 'Order 2' }, ...rows]),
+  );
+  expect(readPdf(pdf)[1]).toMatch(/^Charge\s+Order 2 \(continued\)\s+Haul/);
+});

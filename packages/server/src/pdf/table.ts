@@ -25,7 +25,7 @@ const PADDING = 5;
 const TALLEST_CELL = 420;
 const BAND: TextStyle = { font: 'bold', size: 8.5 };
 
-/** Wraps long cells, never splits a row, and repeats the column titles on each page. */
+/** Wraps long cells, never splits a row, and repeats the column titles and the band on each page. */
 export function table(pdf: Pdf, columns: Column[], rows: Row[]): void {
   const { left, width } = frame(pdf);
   const spare = width - columns.reduce((total, column) => total + (column.width ?? 0), 0);
@@ -73,9 +73,16 @@ export function table(pdf: Pdf, columns: Column[], rows: Row[]): void {
   const laidOut = rows.map(layOut);
   makeRoom(pdf, titles.height + (laidOut[0]?.height ?? 0));
   titles.draw();
+  let band: string | undefined;
   for (const [index, { height, draw }] of laidOut.entries()) {
-    const keptWithIt = 'band' in rows[index]! ? (laidOut[index + 1]?.height ?? 0) : 0;
-    if (makeRoom(pdf, height + keptWithIt)) titles.draw();
+    const row = rows[index]!;
+    const isBand = 'band' in row;
+    if (isBand) band = row.band;
+    const keptWithIt = isBand ? (laidOut[index + 1]?.height ?? 0) : 0;
+    if (makeRoom(pdf, height + keptWithIt)) {
+      titles.draw();
+      if (band && !isBand) layOut({ band: `${band} (continued)` }).draw();
+    }
     draw();
   }
 }

@@ -95,6 +95,18 @@ test('a statement run reaches everyone who owes money, and counts those who have
   );
 });
 
+test('a statement up to today names the unpaid invoices, even those from before its first day', async () => {
+  const books = await haulerWithBooks(server);
+  await books.issued(45_000);
+  await books.issued(50_000);
+  await books.cheque(60_000);
+  server.setTime('2027-06-15T15:00Z');
+  const june = { customerId: books.customerId, from: '2027-06-01', to: '2027-06-15' };
+  const [page] = await pagesOf(books.call(receivablesApi.statement, june));
+  expect(page).toMatch(/INV-1002\s+Mar 31, 2027\s+\$500\.00\s+\$350\.00/);
+  expect(page).not.toContain('INV-1001');
+});
+
 test('$140 with taxes of 5% and 9.975% is $160.97 on the invoice, its PDF, the payment page and the statement', async () => {
   const books = await haulerWithBooks(server, { country: 'CA', currency: 'CAD' });
   const { call, customerId, site } = books;

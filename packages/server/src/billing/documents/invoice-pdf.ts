@@ -5,13 +5,13 @@ import { sql } from 'kysely';
 import type { Transact } from '../../payments/transact';
 import { CAPTION, heading, INK, paragraph, type Pdf, STRONG } from '../../pdf/document';
 import { type Fact, facts } from '../../pdf/letterhead';
+import { imageFor, type Issuer, onLetterhead, type Paper, passage } from '../../pdf/paper';
 import { type Picture, PICTURE_HEIGHT, pictures } from '../../pdf/pictures';
 import { type Row, table, totals } from '../../pdf/table';
 import type { Work } from '../../runtime/work';
 import { getInvoice } from '../get-invoice';
 import { standingPayLink } from '../pay-links';
 import { billingSettings } from '../settings';
-import { imageFor, type Issuer, onLetterhead, type Paper, passage } from './paper';
 
 /** Keeps a month's invoice within what mail servers accept. */
 const MAX_PHOTOS = 60;

@@ -14,7 +14,7 @@ import { payLinkOf } from '../pay-links';
 import { billedCustomer } from '../queries';
 import type { InvoiceRow } from '../tables';
 import { invoicePdf } from './invoice-pdf';
-import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './paper';
+import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './mailing';
 
 /** Mails an issued invoice or credit note, unless there is nobody to mail it to. */
 export async function mailInvoice(

@@ -9,7 +9,7 @@ import { sendMail } from '../../mail/send-mail';
 import { inCompany, type Work } from '../../runtime/work';
 import { inView } from '../list-invoices';
 import { billedCustomer } from '../queries';
-import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './paper';
+import { attach, isAttached, NO_EMAIL, ONE_AT_A_TIME } from './mailing';
 import { statementPdf, type StatementRange } from './statement-pdf';
 
 export async function sendStatement(

@@ -6,11 +6,11 @@ import { diversionFileName, methodNotes, unweighedNote } from '@haulyard/core/re
 import { rangeName } from '@haulyard/core/reports/range';
 import { type Cells, type Field, FIELDS, headingOf } from '@haulyard/core/reports/sheets';
 import { isNumeric, written } from '@haulyard/core/reports/units';
-import { onLetterhead } from '../../billing/documents/paper';
 import { csvDownload } from '../../exports/csv';
 import type { Exchange, Sendable } from '../../http/route';
 import { heading, INK, paragraph, type Pdf, STRONG, type TextStyle } from '../../pdf/document';
 import { facts } from '../../pdf/letterhead';
+import { onLetterhead } from '../../pdf/paper';
 import { type Row, table } from '../../pdf/table';
 import { csvCells, csvHeadings } from '../csv';
 import { read } from '../reading';
@@ -72,7 +72,7 @@ export async function diversionCsv(exchange: Exchange, query: DiversionQuery): P
     csvHeadings(company, total),
     csvCells(company, total, { ...about, ...report.total }),
     [],
-    [`Hauled by ${company.name}.`],
+    [`Hauled by ${company.name}`],
     ...methodNotes(company, report).map((note) => [note]),
   ]);
 }
@@ -105,7 +105,7 @@ export async function diversionPdf(exchange: Exchange, query: DiversionQuery): P
     table(
       pdf,
       fields.map((field) => ({
-        title: headingOf(field, { of }),
+        title: headingOf(field, { of, fields }),
         width: widths[field] || undefined,
         align: isNumeric(FIELDS[field].unit) ? 'right' : 'left',
       })),
@@ -137,7 +137,7 @@ export async function diversionPdf(exchange: Exchange, query: DiversionQuery): P
 
     section(
       pdf,
-      'By material',
+      'Materials',
       'Material',
       GROUP_COLUMNS,
       materials.map(({ cells }) => cells),
@@ -146,7 +146,7 @@ export async function diversionPdf(exchange: Exchange, query: DiversionQuery): P
     if (sites.length > 1)
       section(
         pdf,
-        'By site',
+        'Sites',
         'Site',
         GROUP_COLUMNS,
         sites.map(({ cells }) => cells),

@@ -1,16 +1,9 @@
 import type { CompanyProfile } from '@haulyard/core/company/company';
-import { readFile, storeFile } from '../../files/files';
-import type { Letter } from '../../mail/letter';
-import { heading, paragraph, type Pdf, renderPdf } from '../../pdf/document';
-import { letterhead } from '../../pdf/letterhead';
-import { printable } from '../../pdf/pictures';
-import type { Services } from '../../runtime/services';
-import type { Work } from '../../runtime/work';
-
-export const NO_EMAIL = 'This customer has no billing email.';
-
-/** For jobs that make PDFs, so that a month end's thousands leave workers free for everything else. */
-export const ONE_AT_A_TIME = { queue: 'billing mail' };
+import { readFile } from '../files/files';
+import type { Services } from '../runtime/services';
+import { heading, paragraph, type Pdf, renderPdf } from './document';
+import { letterhead } from './letterhead';
+import { printable } from './pictures';
 
 export interface Paper {
   body: Buffer;
@@ -57,17 +50,4 @@ export function passage(pdf: Pdf, title: string, text: string): void {
   if (!text) return;
   heading(pdf, title, 30);
   paragraph(pdf, text);
-}
-
-export async function attach(
-  work: Work,
-  { body, contentType, filename }: Paper,
-  id: string,
-): Promise<Letter['attachments']> {
-  return [{ filename, fileId: await storeFile(work, body, { id, contentType }) }];
-}
-
-/** A job is given its file's id beforehand, and so can tell that it has run before. */
-export async function isAttached({ db }: Work, fileId: string): Promise<boolean> {
-  return Boolean(await db.selectFrom('files').select('id').where('id', '=', fileId).executeTakeFirst());
 }
