@@ -70,6 +70,14 @@ for (const [size, options] of SIZES) {
   });
 }
 
+test('a job with no price is named beside the margin that it lowers @reports', async ({ owner, openAs }) => {
+  await owner.completed({ tons: '1' });
+  await owner.completed({ size: 30, tons: '1' });
+  const page = await openAs(owner.admin, '/reports?tab=margin');
+  await press(page, '1 job has no price yet');
+  await expect(page.getByRole('row', { name: 'Swap' })).toHaveText([/Swap 30 yd/]);
+});
+
 test('a reversed range is refused with the reason, typed or in a link @reports', async ({
   hauler,
   openAs,

@@ -20,6 +20,7 @@ create table report_work (
   facility_id uuid,
   entries int not null,
   jobs int not null,
+  unpriced int not null,
   on_time int not null,
   failures int not null,
   timed_minutes int not null,

@@ -11,6 +11,7 @@ import { type Caveat, type ReportView, rowsBehind } from './views';
 
 const WORDS: Record<Caveat, (value: number, format: Format) => string> = {
   drafted: (amount, { money }) => `${money(amount)} in drafts is not yet revenue`,
+  unpriced: (jobs) => `${count(jobs, 'job has', 'jobs have')} no price yet`,
   unweighed: (loads) => `${count(loads, 'load has', 'loads have')} no weight yet`,
   uncosted: (loads) => `${count(loads, 'load has', 'loads have')} no tipping cost`,
   untimed: (jobs) => `${count(jobs, 'stop was', 'stops were')} not timed`,
@@ -30,7 +31,7 @@ export function Caveats({
   const present = names.filter((name) => figures[name]);
   if (present.length === 0) return null;
   return (
-    <Row wrap gap={24}>
+    <Row wrap gap={24} style={{ rowGap: 12 }}>
       {present.map((name) => (
         <Row key={name} gap={6} style={{ flexShrink: 1 }}>
           <Icon icon={Info} size={14} tone="amber" />

@@ -6,7 +6,7 @@ import { RangePicker, RefusedRange, useRange } from './RangePicker';
 import { ExportSheet, SheetTable } from './SheetTable';
 
 const NARROWINGS: Partial<Record<SheetName, Partial<Record<Only, string>>>> = {
-  jobs: { revenue: 'Invoiced', drafted: 'In drafts', untimed: 'Not timed' },
+  jobs: { revenue: 'Invoiced', drafted: 'In drafts', unpriced: 'No price', untimed: 'Not timed' },
   stops: { jobs: 'Completed', late: 'Not on time', failures: 'Failed', siteVisits: 'Timed on site' },
   loads: { unweighed: 'No weight', uncosted: 'No tipping cost' },
 };

@@ -8,6 +8,7 @@ import { urlOf } from '../navigation/urls';
 const BEHIND = {
   revenue: { sheet: 'jobs', only: 'revenue' },
   drafted: { sheet: 'jobs', only: 'drafted' },
+  unpriced: { sheet: 'jobs', only: 'unpriced' },
   margin: { sheet: 'jobs' },
   marginRate: { sheet: 'jobs' },
   truckCost: { sheet: 'jobs' },
@@ -43,21 +44,21 @@ export interface ReportView {
   /** Rows of tables, side by side where there is room. */
   sheets: SheetName[][];
 }
-export type Caveat = 'drafted' | 'untimed' | 'uncosted' | 'unweighed';
+export type Caveat = 'drafted' | 'unpriced' | 'untimed' | 'uncosted' | 'unweighed';
 
 export const VIEWS: ReportView[] = [
   {
     value: undefined,
     label: 'Overview',
     figures: ['revenue', 'margin', 'jobs', 'onTime', 'tons', 'diversion'],
-    caveats: ['drafted', 'unweighed'],
+    caveats: ['drafted', 'unpriced', 'unweighed'],
     sheets: [['customerRevenue', 'tonnage'], ['periods']],
   },
   {
     value: 'margin',
     label: 'Margin',
-    figures: ['margin', 'marginRate', 'revenue', 'tipping', 'truckCost'],
-    caveats: ['drafted', 'uncosted', 'untimed'],
+    figures: ['margin', 'marginRate', 'revenue', 'drafted', 'tipping', 'truckCost'],
+    caveats: ['unpriced', 'uncosted', 'untimed'],
     sheets: [['jobs'], ['customerMargins'], ['sizeMargins'], ['truckMargins']],
   },
   {

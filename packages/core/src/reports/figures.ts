@@ -100,6 +100,12 @@ const DEFINED = {
     definition: 'Deliveries, swaps, pickups and dump-and-returns, on the day that they were completed.',
     of: ofWork(({ jobs }) => jobs),
   },
+  unpriced: {
+    name: 'No price',
+    unit: 'count',
+    definition: 'Completed jobs that have not been given a price.',
+    of: ofWork(({ unpriced }) => unpriced),
+  },
   onTime: {
     name: 'On time',
     unit: 'percent',

@@ -5,6 +5,7 @@ import type { ReportSettings } from './settings';
 export const MEASURES = [
   'entries',
   'jobs',
+  'unpriced',
   'onTime',
   'failures',
   'revenue',

@@ -14,6 +14,7 @@ const LONGEST_SECONDS = 8 * 3600;
 const FORMULAS: Record<Measure, RawBuilder<unknown>> = {
   entries: sql`1`,
   jobs: sql`completed::int`,
+  unpriced: sql`(completed and not priced)::int`,
   onTime: sql`(completed and on_time)::int`,
   failures: sql`(not completed)::int`,
   revenue: sql`revenue`,
@@ -92,7 +93,7 @@ async function stopsOn({ db, company: { timezone } }: Work, days: Range): Promis
 
   return sql`
     select date, completed_at, orders.number, completed, loaded, customer_id, site_id, size, result.order_id, result.truck_id,
-      driver_id, fail_reason, tickets.facility_id, net_kg, cost,
+      driver_id, fail_reason, tickets.facility_id, net_kg, cost, quote is not null as priced,
       case when loaded then coalesce(tickets.material, result.material) end as material,
       coalesce(tipped_at > completed_at, true) as tipped_later,
       coalesce(arrived_at, completed_at) >= opens and coalesce(arrived_at, completed_at) < closes as on_time,

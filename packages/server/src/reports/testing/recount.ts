@@ -35,6 +35,7 @@ export async function recordsIn({ db, company }: Work, { from, to }: Range) {
       facility: ticket?.facilityId,
       place: facilities.find(({ id }) => id === ticket?.facilityId),
       done,
+      unpriced: done && !order.quote,
       isLoad,
       ticket,
       onTime: done && isOnTime(order, new Date(order.arrivedAt ?? completedAt), company.timezone),
@@ -93,6 +94,7 @@ export function recount({ company, hourlyCost, stops, charges }: Records): Recor
     margin: earned - tipping - truckCost,
     marginRate: rate(earned - tipping - truckCost, earned),
     jobs,
+    unpriced: many(({ unpriced }) => unpriced),
     failures: stops.length - jobs,
     untimed: many(({ minutes }) => minutes === null),
     onTime: rate(
