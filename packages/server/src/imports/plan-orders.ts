@@ -3,6 +3,8 @@ import { siteName } from '@haulyard/core/customers/site';
 import { type OrderDetails, readOrders } from '@haulyard/core/imports/read-orders';
 import type { Line } from '@haulyard/core/imports/report';
 import { jobName } from '@haulyard/core/orders/service';
+import { quoteFrom } from '@haulyard/core/prices/prices';
+import { offeredPricesOfEach } from '../prices/offered-prices';
 import type { Work } from '../runtime/work';
 import { bookOrder, rentalOf } from './book-order';
 import { KnownCustomers } from './known-customers';
@@ -24,6 +26,7 @@ export const planOrders: Planner<'orders'> = async (work, sheet, progress, looku
   const customers = await KnownCustomers.of(work);
   const sites = await KnownSites.of(work, lookups);
   const offer = new Offer(work);
+  const offeredTo = await offeredPricesOfEach(work);
   const booked = await countBooked(work, sites, listed[0]?.requestedDate ?? work.today);
 
   const lines: Line[] = [];
@@ -38,6 +41,11 @@ export const planOrders: Planner<'orders'> = async (work, sheet, progress, looku
     else {
       offer.size(row, order.size);
       order.material = offer.material(row, order.material);
+      if (!quoteFrom(offeredTo(customer.id), order))
+        row.note(
+          'service',
+          `${jobName(order)} has no price, so its invoice will wait for one. Import prices first.`,
+        );
       if (order.requestedDate < work.today)
         row.refuse('date', `${format.date(order.requestedDate)} is in the past.`);
       if (customer.archived || site.archived) row.refuse('customer', 'This customer or site is archived.');

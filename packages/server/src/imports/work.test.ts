@@ -87,6 +87,13 @@ test('orders are scheduled once each, a pickup joins its delivery, and nobody is
   );
   expect([orders[0].rental_id, orders[1].rental_id]).toContain(orders[2].rental_id);
   expect(await stored('mails')).toEqual([]);
+  const unpriced = await preview(
+    'orders',
+    ordersAt('120 Quarry Rd', 'Delivery,30,2027-04-09', 'Delivery,20,2027-04-09'),
+  );
+  expect(unpriced.notes.first).toMatchObject([
+    { row: 2, message: expect.stringContaining('30 yd has no price') },
+  ]);
   const late = await preview('orders', ordersAt('120 Quarry Rd', 'Swap,20,2027-03-09'));
   expect(late.problems.first).toEqual([{ row: 2, column: 'Date', message: 'Mar 9, 2027 is in the past.' }]);
 });
