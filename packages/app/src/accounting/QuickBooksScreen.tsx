@@ -66,12 +66,6 @@ export function QuickBooksScreen(): ReactNode {
 function NotConnected({ available, redirectUri }: AccountingStatus): ReactNode {
   return (
     <>
-      <Empty
-        icon={BookOpen}
-        title="Connect accounting to sync invoices"
-        message="Customers, invoices, credits and payments go to QuickBooks Online as work happens. Payments entered there come back."
-        action={<ConnectButton kind="main" title="Connect to QuickBooks" disabled={!available} />}
-      />
       {!available && (
         <Section
           title="This server needs Intuit's keys first"
@@ -80,6 +74,12 @@ function NotConnected({ available, redirectUri }: AccountingStatus): ReactNode {
           <CopyField label="Redirect URI" value={redirectUri} />
         </Section>
       )}
+      <Empty
+        icon={BookOpen}
+        title="Connect accounting to sync invoices"
+        message="Customers, invoices, credits and payments go to QuickBooks Online as work happens. Payments entered there come back."
+        action={<ConnectButton kind="main" title="Connect to QuickBooks" disabled={!available} />}
+      />
     </>
   );
 }
