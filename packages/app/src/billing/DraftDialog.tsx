@@ -1,6 +1,6 @@
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { CHARGE_KIND_NAMES, NewLine } from '@haulyard/core/billing/charge';
-import type { InvoiceDetail } from '@haulyard/core/billing/invoice';
+import { type InvoiceDetail, jobHeading } from '@haulyard/core/billing/invoice';
 import { customersApi } from '@haulyard/core/customers/api';
 import { siteName } from '@haulyard/core/customers/site';
 import { sum, times } from '@haulyard/core/money/money';
@@ -58,6 +58,7 @@ export function DraftDialog({ draft, customerId, onClose }: DraftDialogProps): R
     },
   });
   const lines = form.values.lines ?? [];
+  const jobs = new Map<unknown, string>(draft?.lines.map((line) => [line.id, jobHeading(line)]));
   const chosen = draft ? null : form.values.customerId;
   const sites = useApi(customersApi.sites, chosen ? { customerId: chosen } : null).data ?? [];
   const chooseCustomer = (id: string): void => {
@@ -91,8 +92,13 @@ export function DraftDialog({ draft, customerId, onClose }: DraftDialogProps): R
         <TextField label="PO number" optional kind="code" {...form.field('poNumber')} />
       </Columns>
       <List>
-        {lines.map((_, at) => (
+        {lines.map(({ id }, at) => (
           <Stack key={at} role="group" aria-label={`Line ${at + 1}`} padding={12} gap={8}>
+            {jobs.get(id) ? (
+              <Text variant="caption" weight="medium" muted>
+                {jobs.get(id)}
+              </Text>
+            ) : null}
             <Row align="flex-end">
               <Stack grow>
                 <TextField label="Description" {...form.field(`lines[${at}].desc`)} />

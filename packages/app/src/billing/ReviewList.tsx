@@ -11,7 +11,8 @@ import { Figure } from './Figure';
 import { ifIssuedAnyway } from './Reviews';
 import { Strip } from './Strip';
 
-const waitsFor = ({ reviews }: Invoice): string => reviews.map(({ message }) => message).join(' · ');
+const waitsFor = ({ reviews }: Invoice): string =>
+  [...new Set(reviews.map(({ message }) => message))].join(' · ');
 
 export function ReviewList(): ReactNode {
   const { money } = useFormat();
@@ -88,7 +89,13 @@ export function ReviewList(): ReactNode {
                   </Text>
                 ),
               },
-              { title: 'For', flex: 3, muted: true, cell: ({ summary }) => summary },
+              {
+                title: 'For',
+                flex: 3,
+                muted: true,
+                cell: ({ summary, reviews: [first] }) =>
+                  summary || (first?.orderNumber && `Order ${first.orderNumber}`),
+              },
               {
                 title: 'Total',
                 width: 110,

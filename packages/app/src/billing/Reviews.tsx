@@ -39,7 +39,12 @@ export function Reviews({ reviews }: Pick<Invoice, 'reviews'>): ReactNode {
   return (
     <>
       {reviews.map((review) => (
-        <Banner key={review.id} tone="amber" action={remedy(review)}>
+        <Banner
+          key={review.id}
+          tone="amber"
+          title={review.orderNumber ? `Order ${review.orderNumber}` : undefined}
+          action={remedy(review)}
+        >
           {review.message}
         </Banner>
       ))}

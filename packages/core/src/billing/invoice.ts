@@ -58,7 +58,7 @@ export const Invoice = z.object({
   closedBy: InvoiceKind.extract(['writeOff', 'credit']).nullable(),
   /** Null where it has not been mailed. */
   mailStatus: MailStatus.nullable(),
-  reviews: z.array(Review.extend({ id: Id })),
+  reviews: z.array(Review.extend({ id: Id, orderNumber: z.int().nullable() })),
   accountingId: z.string().nullable(),
   /** Null for what has not been given to accounting. */
   syncState: SyncState.nullable(),
@@ -151,7 +151,7 @@ export function sumsOf({
 
 /** "PO 778", with no second "PO" for a number that is written "PO-778". */
 export function poLabel(poNumber: string): string {
-  return !poNumber || /^PO(?![a-z])/i.test(poNumber) ? poNumber : `PO ${poNumber}`;
+  return !poNumber || /^P\.?O(?![a-z])/i.test(poNumber) ? poNumber : `PO ${poNumber}`;
 }
 
 /** Heads the lines of one job: "Order 1042 · 120 Quarry Rd · PO 778". */

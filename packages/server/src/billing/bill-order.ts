@@ -1,6 +1,5 @@
 import type { invoicesApi } from '@haulyard/core/billing/api';
 import { dueFor, type RecordedWork, type Terms } from '@haulyard/core/billing/work-charges';
-import { dateIn } from '@haulyard/core/calendar/dates';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { conflict } from '@haulyard/core/contract/errors';
 import { SERVICE_NAMES, SERVICE_STEPS } from '@haulyard/core/orders/service';
@@ -14,7 +13,7 @@ import type { Work } from '../runtime/work';
 import { chargeFinalRent } from './bill-rent';
 import { advanceDraft } from './issue';
 import { lockAccounts } from './ledger';
-import { siteAsPrinted } from './queries';
+import { originOfOrder } from './origin';
 import { billedBefore, reconcile } from './reconcile';
 import { billingSettings, preferencesOf } from './settings';
 
@@ -33,7 +32,7 @@ export async function billOrder(work: Work, order: OrderRow): Promise<void> {
 }
 
 async function chargeOrder(work: Work, order: OrderRow): Promise<string[]> {
-  const { id, customerId, siteId, rentalId, poNumber } = order;
+  const { id, customerId } = order;
   const before = await billedBefore<Terms>(work, id);
   const terms = before?.terms ?? (await termsToday(work, order));
   const recorded = await recordedWork(work, order);
@@ -42,15 +41,7 @@ async function chargeOrder(work: Work, order: OrderRow): Promise<string[]> {
     const items = await work.db.selectFrom('extraItems').selectAll().where('id', 'in', itemIds).execute();
     for (const { id: itemId, name, price } of items) terms.extraItems[itemId] ??= { name, price };
   }
-  const origin = {
-    serviceDate: order.endedAt ? dateIn(work.company.timezone, order.endedAt) : order.requestedDate,
-    orderId: id,
-    orderNumber: order.number,
-    rentalId,
-    siteId,
-    site: await siteAsPrinted(work, customerId, siteId),
-    poNumber,
-  };
+  const origin = await originOfOrder(work, order);
   return reconcile(work, { id, customerId, origin }, { terms, due: dueFor(recorded, terms) }, before?.due);
 }
 

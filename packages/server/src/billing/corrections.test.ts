@@ -94,11 +94,12 @@ test.each([
   },
 );
 
-test('a haul typed on a draft that had no price is not billed again when the order is priced', async () => {
+test("a haul typed on a draft that had no price is its order's, and is not billed again when that is priced", async () => {
   const books = await haulerWithBooks(server);
   const order = await books.completed({ size: 30, tons: '4' });
   const lines = [{ kind: 'haul' as const, desc: '30 yd swap', qty: '1', unitPrice: 45_000 }];
-  await books.call(invoicesApi.edit, { ...(await books.invoices())[0]!, lines });
+  const edited = await books.call(invoicesApi.edit, { ...(await books.invoices())[0]!, lines });
+  expect(edited.lines).toMatchObject([{ orderId: order.id, orderNumber: order.number }]);
   const price = { price: 45_000, includedTons: '3', overagePerTon: 6000 };
   await books.call(invoicesApi.priceOrder, { orderId: order.id, price });
   expect(await books.balance()).toBe(51_000);

@@ -7,9 +7,10 @@ import { changedMeanwhile, conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import { checkVersion } from '../database/versions';
 import type { Work } from '../runtime/work';
-import { addLines, deleteDraft, type NewInvoiceLine, refreshDraft, startDraft } from './drafts';
+import { addLines, deleteDraft, refreshDraft, startDraft } from './drafts';
 import { advanceDraft } from './issue';
 import { lockAccounts, lockInvoice } from './ledger';
+import { type Origin, originOf, originOfOrder } from './origin';
 import { siteAsPrinted } from './queries';
 import type { InvoiceRow, LineRow } from './tables';
 
@@ -58,14 +59,7 @@ async function replaceLines(work: Work, draft: InvoiceRow, lines: DraftLine[]): 
     .returningAll()
     .execute();
   const kept = new Map(old.map((line) => [line.id, line]));
-  const ofItsOrder = old.find(({ orderId }) => orderId && orderId === draft.orderId);
-  const added = ofItsOrder
-    ? originOf(ofItsOrder)
-    : {
-        serviceDate: work.today,
-        siteId: draft.siteId,
-        site: draft.siteId ? await siteAsPrinted(work, draft.customerId, draft.siteId) : '',
-      };
+  const added = await originOfAdded(work, draft, old);
   const awaited = await awaitedCharges(work, draft.id);
   await addLines(
     work,
@@ -92,15 +86,22 @@ async function awaitedCharges({ db }: Work, invoiceId: string): Promise<Partial<
   return { haul: sourceOf('price', 'haul'), overage: sourceOf('ticket', 'overage') };
 }
 
-export type Origin = Pick<
-  NewInvoiceLine,
-  'serviceDate' | 'orderId' | 'orderNumber' | 'rentalId' | 'siteId' | 'site' | 'poNumber' | 'source'
->;
-
-/** The work that a line bills. */
-export function originOf(line: LineRow): Origin {
-  const { serviceDate, orderId, orderNumber, rentalId, siteId, site, poNumber, source } = line;
-  return { serviceDate, orderId, orderNumber, rentalId, siteId, site, poNumber, source };
+/** A line added to one order's draft belongs to that order, even where it is the first. */
+async function originOfAdded(
+  work: Work,
+  { orderId, customerId, siteId }: InvoiceRow,
+  old: LineRow[],
+): Promise<Origin> {
+  if (!orderId)
+    return {
+      serviceDate: work.today,
+      siteId,
+      site: siteId ? await siteAsPrinted(work, customerId, siteId) : '',
+    };
+  const sibling = old.find((line) => line.orderId === orderId);
+  if (sibling) return originOf(sibling);
+  const order = work.db.selectFrom('orders').selectAll().where('id', '=', orderId);
+  return originOfOrder(work, await order.executeTakeFirstOrThrow());
 }
 
 export async function removeDraft(work: Work, { id }: { id: string }): Promise<void> {

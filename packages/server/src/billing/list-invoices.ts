@@ -43,8 +43,14 @@ export function selectInvoices({ db }: Work): SelectQueryBuilder<Database, 'invo
         eb
           .selectFrom('invoiceReviews')
           .selectAll('invoiceReviews')
+          .select(
+            sql<number | null>`(select number from orders where id = invoice_reviews.order_id)`.as(
+              'orderNumber',
+            ),
+          )
           .whereRef('invoiceId', '=', 'invoices.id')
-          .orderBy('message'),
+          .orderBy('message')
+          .orderBy('orderNumber'),
       ).as('reviews'),
     ]);
 }

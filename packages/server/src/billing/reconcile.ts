@@ -6,7 +6,7 @@ import { sum } from '@haulyard/core/money/money';
 import type { Work } from '../runtime/work';
 import { creditLines } from './credit';
 import { addLines, startDraft } from './drafts';
-import type { Origin } from './edit-draft';
+import type { Origin } from './origin';
 import { type Line, linesOf, selectLines } from './queries';
 import { preferencesOf, siteBilling } from './settings';
 

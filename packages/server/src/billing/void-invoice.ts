@@ -8,8 +8,8 @@ import type { Work } from '../runtime/work';
 import { applyCredit, release } from './allocations';
 import { mailInvoice } from './documents/mail-invoice';
 import { addLines, refreshDraft, startDraft } from './drafts';
-import { originOf } from './edit-draft';
 import { lockInvoice, post } from './ledger';
+import { originOf } from './origin';
 import { creditsOn, linesOf } from './queries';
 import type { InvoiceRow } from './tables';
 
