@@ -41,6 +41,7 @@ for (const [size, options] of [
     const page = await openAs(books.admin, '/billing?tab=review', options);
 
     await page.getByText('No price for a 30 yd swap').click();
+    await expect(page.getByText('Order 1001', { exact: true })).toBeVisible();
     await press(page, 'Set price');
     await dialog(page).getByLabel('Price', { exact: true }).fill('450');
     await press(dialog(page), 'Set price');
@@ -85,6 +86,15 @@ for (const [size, options] of [
     await expect(page.getByText('Taken back', { exact: true })).toBeVisible();
     await page.goto('/billing?tab=receivables');
     await expect(page.getByRole('group', { name: 'Unpaid' })).toContainText('$950.00');
+    await expectAccessible(page);
+
+    await press(page, 'Month end');
+    await expect(page.getByText('Nothing was invoiced or paid in this period.')).toBeVisible();
+    await fromMenu(page, 'This month', 'Last month');
+    await expect(page.getByLabel('Receivables', { exact: true })).toContainText(
+      'Invoices$950.00Payments-$1,000.00Refunds, bounces and disputes$1,000.00Owed at the end$950.00',
+    );
+    await expect(page.getByText('Taken back: Check 4471')).toBeVisible();
     await expectAccessible(page);
   });
 }
@@ -172,4 +182,19 @@ test("a surcharge, an extra item and a site's tax rate reach a customer's monthl
   await expect(page.getByText('Not yet issued')).toBeVisible();
   await expect(page.getByText('$479.40')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('refunding a credit note warns of a new debt only beyond the credit @billing', async ({
+  books,
+  openAs,
+}) => {
+  const order = await books.completed({ tons: '3.2' });
+  const cheque = await books.cheque(42_200);
+  await books.weigh(order.id, '2.3');
+  const page = await openAs(books.admin, `/payments/${cheque.id}`);
+  await fromMenu(page, 'Refund…');
+  await dialog(page).getByLabel('Amount').fill('60');
+  await expect(dialog(page)).toContainText('will owe $6.00 again');
+  await dialog(page).getByLabel('Amount').fill('54');
+  await expect(dialog(page)).not.toContainText('will owe');
 });

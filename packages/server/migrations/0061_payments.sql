@@ -110,6 +110,7 @@ create table ledger_entries (
 );
 create unique index ledger_entries_once on ledger_entries (company_id, invoice_id, payment_id, return_id, kind) nulls not distinct;
 create index on ledger_entries (company_id, customer_id, date, id) include (amount);
+create index on ledger_entries (company_id, date, id) include (amount);
 call confine_to_company('ledger_entries');
 revoke update, delete on ledger_entries from haulyard_tenant;
 grant update (customer_id) on ledger_entries to haulyard_tenant;

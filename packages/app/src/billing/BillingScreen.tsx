@@ -1,4 +1,5 @@
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
+import BookCheck from 'lucide-react-native/icons/book-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { SyncNow, SyncTrouble } from '../accounting/SyncNow';
@@ -6,7 +7,7 @@ import { useApi } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { PaymentList } from '../payments/PaymentList';
 import { RecordPaymentDialog } from '../payments/RecordPaymentDialog';
-import { Button, Menu, Page, Tabs, useTheme } from '../ui';
+import { Button, Menu, Page, Spacer, Tabs, useTheme } from '../ui';
 import { DraftDialog } from './DraftDialog';
 import { InvoiceList } from './InvoiceList';
 import { Receivables } from './Receivables';
@@ -50,12 +51,20 @@ export function BillingScreen(): ReactNode {
         </>
       }
       toolbar={
-        <Tabs
-          label="Billing"
-          options={tabs}
-          value={value}
-          onChange={(tab) => setParams({ tab, status: undefined })}
-        />
+        <>
+          <Tabs
+            label="Billing"
+            options={tabs}
+            value={value}
+            onChange={(tab) => setParams({ tab, status: undefined })}
+          />
+          {wide && (
+            <>
+              <Spacer />
+              <Button icon={BookCheck} title="Month end" to="/billing/month-end" />
+            </>
+          )}
+        </>
       }
     >
       <SyncTrouble />

@@ -1,8 +1,13 @@
+import type { LedgerEntry } from '@haulyard/core/billing/receivables';
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import type { ReactNode } from 'react';
 import { useFormat, usePages } from '../api';
 import { QueryView, Table, Text } from '../ui';
 import { Figure } from './Figure';
+
+export function urlOfEntry({ invoiceId, paymentId }: Pick<LedgerEntry, 'invoiceId' | 'paymentId'>): string {
+  return paymentId ? `/payments/${paymentId}` : `/invoices/${invoiceId}`;
+}
 
 /** Every change of a customer's balance, with the balance after it. */
 export function Ledger({ customerId }: { customerId: string }): ReactNode {
@@ -16,7 +21,7 @@ export function Ledger({ customerId }: { customerId: string }): ReactNode {
           rows={rows}
           more={entries}
           keyOf={({ id }) => String(id)}
-          to={({ invoiceId, paymentId }) => (paymentId ? `/payments/${paymentId}` : `/invoices/${invoiceId}`)}
+          to={urlOfEntry}
           columns={[
             { title: 'Date', width: 112, muted: true, cell: (entry) => date(entry.date) },
             { title: 'Entry', flex: 2, cell: ({ label }) => label },

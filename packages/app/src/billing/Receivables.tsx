@@ -140,6 +140,7 @@ function Totals(): ReactNode {
             onPress={() => void sendAll.run({})}
           />
         )}
+        {!wide && <Button title="Month end" to="/billing/month-end" />}
         <ExportButton list="receivables" />
       </Row>
     </Strip>

@@ -18,6 +18,11 @@ export const billing: Feature = {
       entry: { label: 'Billing', icon: Receipt, place: 'Money', tab: true, order: 310, useCount: useWaiting },
     },
     {
+      path: '/billing/month-end',
+      roles: OFFICE,
+      component: load(() => import('./MonthEndScreen'), 'MonthEndScreen'),
+    },
+    {
       path: '/invoices/:id',
       roles: OFFICE,
       panel: 560,

@@ -1,3 +1,4 @@
+import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import { paymentsApi } from '@haulyard/core/payments/api';
 import { type PaymentDetail, paymentLabel, returnName, SOURCE_NAMES } from '@haulyard/core/payments/payment';
 import { type ReactNode, useState } from 'react';
@@ -96,7 +97,7 @@ function PaymentPage({ payment }: { payment: PaymentDetail }): ReactNode {
 }
 
 function RefundDialog({ payment, onClose }: { payment: PaymentDetail; onClose: () => void }): ReactNode {
-  const { id, source, amount, returned, unapplied } = payment;
+  const { id, customerId, source, amount, returned, unapplied } = payment;
   const { money } = useFormat();
   const isSent = source === 'stripe';
   const form = useApiForm(paymentsApi.refund, {
@@ -104,7 +105,9 @@ function RefundDialog({ payment, onClose }: { payment: PaymentDetail; onClose: (
     done: isSent ? 'Refund started' : 'Refund recorded',
     onDone: onClose,
   });
-  const reopened = (form.values.amount ?? 0) - unapplied;
+  // Any credit on the account, such as a credit note's, pays what the refund reopens.
+  const balance = useApi(receivablesApi.account, { customerId }).data?.balance ?? -unapplied;
+  const reopened = (form.values.amount ?? 0) + Math.min(balance, 0);
   return (
     <FormDialog
       title="Refund"

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { OFFICE, OFFICE_OR_CUSTOMER } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { Amount, CalendarDate, Download, Id, Nothing, pageInput, pageOf, ref } from '../contract/fields';
-import { Ageing, LedgerEntry } from './receivables';
+import { Range } from '../reports/range';
+import { MonthEnd } from './month-end';
+import { Ageing, JournalEntry, LedgerEntry } from './receivables';
 import { BillingPreferences } from './settings';
 
 const customer = z.object({ customerId: ref('customers') });
@@ -41,6 +43,33 @@ export const receivablesApi = {
     topics: ['invoices', 'payments'],
     input: z.object(pageInput),
     output: pageOf(Debtor),
+  }),
+  monthEnd: endpoint({
+    method: 'GET',
+    path: '/api/billing/month-end',
+    summary:
+      "Get a period's change in what is owed, its sales by kind, its tax by rate and its payments by method",
+    access: OFFICE,
+    topics: ['invoices', 'payments'],
+    input: Range,
+    output: MonthEnd,
+  }),
+  monthEndCsv: endpoint({
+    method: 'GET',
+    path: '/api/billing/month-end/csv',
+    summary: "Get a period's sums, and what each customer owed at its end, as CSV",
+    access: OFFICE,
+    input: Range,
+    output: Download,
+  }),
+  journal: endpoint({
+    method: 'GET',
+    path: '/api/billing/entries',
+    summary: "List all customers' ledger entries in a period, oldest first",
+    access: OFFICE,
+    topics: ['invoices', 'payments'],
+    input: Range.safeExtend(pageInput),
+    output: pageOf(JournalEntry),
   }),
   account: endpoint({
     method: 'GET',

@@ -39,6 +39,14 @@ export const LedgerEntry = z.object({
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 
+export const JournalEntry = LedgerEntry.omit({ balance: true }).extend({
+  customerName: z.string(),
+  /** The parts of the amount, for an invoice, a credit note or the void of either. */
+  sales: Amount.nullable(),
+  tax: Amount.nullable(),
+});
+export type JournalEntry = z.infer<typeof JournalEntry>;
+
 export interface Share {
   id: string;
   amount: number;

@@ -26,6 +26,7 @@ export const LISTS = {
   changes: auditApi.list,
   containers: containersApi.list,
   customers: customersApi.list,
+  entries: receivablesApi.journal,
   facilities: facilitiesApi.list,
   inspections: inspectionsApi.list,
   invoices: invoicesApi.list,

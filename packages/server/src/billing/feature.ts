@@ -17,6 +17,7 @@ import { archiveExtraItem, saveExtraItem } from './extra-items';
 import { getInvoice } from './get-invoice';
 import { issueInvoice, issueMany } from './issue-by-hand';
 import { listInvoices } from './list-invoices';
+import { listJournal, monthEnd, monthEndCsv } from './month-end';
 import { payLinkOf, revokePayLink } from './pay-links';
 import { accountOf, countWaiting, listDebtors, listLedger, overview } from './receivables';
 import { remindNow } from './reminders';
@@ -50,6 +51,9 @@ export const billing: Feature = {
     route(receivablesApi.overview, overview),
     route(receivablesApi.waiting, countWaiting),
     route(receivablesApi.ageing, listDebtors),
+    route(receivablesApi.monthEnd, monthEnd),
+    route(receivablesApi.monthEndCsv, monthEndCsv),
+    route(receivablesApi.journal, listJournal),
     route(receivablesApi.account, accountOf),
     route(receivablesApi.ledger, listLedger),
     openRoute(receivablesApi.statement, ({ asCaller }, range) => statementPdf(asCaller, range)),

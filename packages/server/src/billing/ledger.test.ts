@@ -128,6 +128,13 @@ test('whatever happens, repeated and at once, the balance is invoices less credi
           .map(({ amount, returned }) => amount - returned),
       );
       expect([await books.balance(), ledger[0]?.balance ?? 0]).toEqual([billed - paid, billed - paid]);
+      const period = await books.call(receivablesApi.monthEnd, { from: books.today(), to: books.today() });
+      const { invoice = 0, credit = 0 } = period.movements;
+      expect(sum(Object.values(period.movements))).toBe(billed - paid);
+      expect(sum([...Object.values(period.sales), ...period.taxes.map(({ amount }) => amount)])).toBe(
+        invoice + credit,
+      );
+      expect(sum(period.receipts.map(({ received, returned }) => received - returned))).toBe(paid);
       expect(invoices.map(printed)).toEqual(expect.arrayContaining(seen.invoices.map(printed)));
       // Credit never lies idle beside a debt.
       expect(sum(invoices.map(({ balance }) => Math.max(0, balance)))).toBe(Math.max(0, billed - paid));

@@ -44,7 +44,7 @@ const word = (status: string | null): CsvCell => status?.replace(/^./, (first) =
 export function columnsFor({ currency, timezone, country }: Company): {
   [Name in ListName]: Columns<ItemOf<OutputOf<(typeof LISTS)[Name]>>>;
 } {
-  const money = (amount?: number): CsvCell => (amount === undefined ? null : toDecimal(amount, currency));
+  const money = (amount?: number | null): CsvCell => (amount == null ? null : toDecimal(amount, currency));
   const local = (moment: string | null): CsvCell =>
     moment && DateTime.fromISO(moment, { zone: timezone }).toFormat('yyyy-MM-dd HH:mm');
   return {
@@ -83,6 +83,14 @@ export function columnsFor({ currency, timezone, country }: Company): {
       'Containers out': 'containersOut',
       Active: ({ archived }) => !archived,
       Notes: 'notes',
+    },
+    entries: {
+      Date: 'date',
+      Entry: 'label',
+      Customer: 'customerName',
+      Sales: ({ sales }) => money(sales),
+      Tax: ({ tax }) => money(tax),
+      Amount: ({ amount }) => money(amount),
     },
     facilities: {
       Facility: 'name',

@@ -23,12 +23,14 @@ test('every list exports, in words and plain numbers, and no text as a formula',
   await hauler.completed({ tons: '3.2', siteId: site.id });
   await hauler.order();
   await hauler.cheque(5000);
+  const theirs = { customerId: hauler.customerId };
+  const filters: Partial<Record<ListName, object>> = {
+    ledger: theirs,
+    sites: theirs,
+    entries: { from: hauler.today(), to: hauler.today() },
+  };
   for (const name of Object.keys(LISTS) as ListName[]) {
-    const file = await fileOf(
-      hauler,
-      name,
-      name === 'ledger' || name === 'sites' ? { customerId: hauler.customerId } : {},
-    );
+    const file = await fileOf(hauler, name, filters[name]);
     expect(`${name}: ${file}`).not.toMatch(/undefined|null|\[object|[\da-f]{8}-[\da-f]{4}-|\dT\d/);
   }
   expect(rowsOf(await fileOf(hauler, 'orders', { status: ['completed'] }))).toMatchObject([
