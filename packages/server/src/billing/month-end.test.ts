@@ -1,8 +1,13 @@
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { receivablesApi } from '@haulyard/core/billing/receivables-api';
 import { billingSettingsApi, taxRatesApi } from '@haulyard/core/billing/settings-api';
+import { companyApi } from '@haulyard/core/company/api';
 import { paymentsApi } from '@haulyard/core/payments/api';
+import { pricesApi } from '@haulyard/core/prices/api';
+import { reportsApi } from '@haulyard/core/reports/api';
+import { priceRow } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
+import { billingRun } from './billing-run';
 import { haulerWithBooks } from './testing/books';
 
 const server = serverForFile();
@@ -86,4 +91,31 @@ test("a month's tax is summed by rate, and later voids, credits and bounces leav
     [null, null, -5000],
     [null, null, 6000],
   ]);
+});
+
+test("a monthly customer's March is revenue in March and a sale in April, and both come to the same cent", async () => {
+  const books = await haulerWithBooks(server);
+  const { call, customerId } = books;
+  await call(companyApi.update, { taxRate: '8.25' });
+  await call(billingSettingsApi.update, { fuelPercent: '4' });
+  await call(billingSettingsApi.setPreferences, { customerId, schedule: 'monthly', discountPercent: '5' });
+  await call(pricesApi.save, {
+    rows: [priceRow({ serviceType: 'delivery', price: 42_550, includedDays: 7, dailyRent: 1500 })],
+  });
+  await books.completed({ serviceType: 'delivery' });
+  server.setTime('2027-03-05T15:00Z');
+  const swap = await books.completed({ tons: '3.24' });
+  server.setTime('2027-04-01T15:00Z');
+  await billingRun.run(server.services);
+  await books.weigh(swap.id, '2.3');
+  await books.cheque(100_000);
+
+  expect(await call(receivablesApi.monthEnd, MARCH)).toMatchObject({ taxes: [], untaxed: 0, drafted: 0 });
+  expect(await call(receivablesApi.monthEnd, APRIL)).toMatchObject({
+    sales: { haul: 77_550, discount: -3878, fuel: 3102, overage: 1800, rent: 34_500 },
+    taxes: [{ base: 113_074, amount: 9794 - 465 }],
+    movements: { invoice: 128_508, credit: -6105, payment: -100_000 },
+  });
+  expect((await call(reportsApi.summary, MARCH)).current.figures.revenue).toBe(113_074);
+  expect(await books.balance()).toBe(22_403);
 });
