@@ -202,6 +202,7 @@ export const ordersApi = {
       customerId: ref('customers').optional(),
       siteId: ref('sites').optional(),
       rentalId: ref('rentals').optional(),
+      requestedDate: CalendarDate.optional(),
     }),
     output: z.object({ quote: Quote.nullable(), rentalId: Id.nullable() }),
   }),

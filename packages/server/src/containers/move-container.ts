@@ -55,7 +55,21 @@ export async function followLedger(work: Work, containerId: string): Promise<voi
   work.changed('containers', containerId, { roles: ['driver'] });
 }
 
-export const UNKNOWN_NUMBER = 'This number was not in the inventory.';
+const UNKNOWN_NUMBER = 'This number was not in the inventory.';
+
+/** After a wrong move is taken back: a mistyped number was in the inventory by that move alone. */
+export async function forgetIfMistyped(
+  { db }: Work,
+  { containerId, mismatch }: { containerId: string; mismatch: string | null },
+): Promise<void> {
+  if (mismatch !== UNKNOWN_NUMBER) return;
+  await db
+    .updateTable('containers')
+    .set({ archived: true })
+    .where('id', '=', containerId)
+    .where('movedAt', 'is', null)
+    .execute();
+}
 
 interface Stop {
   id: string;

@@ -1,7 +1,7 @@
 import { conflict } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import type { Work } from '../runtime/work';
-import { followLedger, UNKNOWN_NUMBER } from './move-container';
+import { followLedger, forgetIfMistyped } from './move-container';
 import { lockContainer } from './queries';
 
 interface Numbered {
@@ -33,15 +33,7 @@ export async function settleMismatch(
     );
 
   await replaceOnOrder(work, move.orderId, reported, actual);
-  if (move.mismatch === UNKNOWN_NUMBER) {
-    // A mistyped number was added to the inventory by this move alone.
-    await work.db
-      .updateTable('containers')
-      .set({ archived: true })
-      .where('id', '=', reported.id)
-      .where('movedAt', 'is', null)
-      .execute();
-  }
+  await forgetIfMistyped(work, move);
   await audit(work, 'orders', move.orderId, `Corrected container ${reported.code} to ${actual.code}`);
 }
 

@@ -3,6 +3,7 @@ import { conflict } from '@haulyard/core/contract/errors';
 import { NOT_STARTED, STATUS_NAMES } from '@haulyard/core/orders/lifecycle';
 import { audit } from '../audit/audit';
 import { bookingCancelled } from '../booking/prepay';
+import { cancelFollowers } from '../rentals/order-of-work';
 import type { Work } from '../runtime/work';
 import { moveOrder } from './move-order';
 import { lockOrder } from './queries';
@@ -21,7 +22,7 @@ export async function cancelOrder(
 ): Promise<void> {
   const order = await lockOrder(work, id);
   checkCustomerMayChange(work, order);
-  await moveOrder(work, order, 'cancelled', { reason });
+  await cancelFollowers(work, await moveOrder(work, order, 'cancelled', { reason }));
   await bookingCancelled(work, id);
   await audit(work, 'orders', id, `Cancelled order ${order.number}`);
 }

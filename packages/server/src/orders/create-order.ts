@@ -5,6 +5,7 @@ import type { NewOrder } from '@haulyard/core/orders/api';
 import { checkMaterial, checkSize } from '../company/offered';
 import { nextNumber } from '../database/counters';
 import { offeredPrices } from '../prices/offered-prices';
+import { checkInTurn } from '../rentals/order-of-work';
 import { rentalForOrder } from '../rentals/rental-for-order';
 import type { Work } from '../runtime/work';
 import { recordStatus } from './move-order';
@@ -73,6 +74,7 @@ export async function createOrder(work: Work, { price, ...input }: NewOrder): Pr
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (input.rentalId) await checkInTurn(work, order);
   await recordStatus(work, null, order, { at: work.now });
   return order;
 }

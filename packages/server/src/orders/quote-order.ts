@@ -3,7 +3,7 @@ import { forbidden } from '@haulyard/core/contract/errors';
 import type { ordersApi } from '@haulyard/core/orders/api';
 import { type Haul, type OfferedPrice, type Quote, quoteFrom } from '@haulyard/core/prices/prices';
 import { offeredPrices } from '../prices/offered-prices';
-import { rentalForOrder } from '../rentals/rental-for-order';
+import { rentalToJoin } from '../rentals/rental-for-order';
 import type { RentalRow } from '../rentals/tables';
 import type { Work } from '../runtime/work';
 
@@ -27,7 +27,7 @@ export function withAgreedPrice(
 
 export async function quoteOrder(
   work: Work,
-  { siteId, rentalId, ...haul }: ParsedInputOf<typeof ordersApi.quote>,
+  { siteId, ...haul }: ParsedInputOf<typeof ordersApi.quote>,
 ): Promise<OutputOf<typeof ordersApi.quote>> {
   const site = siteId
     ? await work.db
@@ -40,17 +40,9 @@ export async function quoteOrder(
     work,
     site?.customerId ?? work.actor?.customerId ?? haul.customerId ?? null,
   );
-  const order = {
-    ...haul,
-    rentalId,
-    requestedDate: work.today,
-    window: 'any',
-    poNumber: '',
-    notes: '',
-  } as const;
   const rental =
     site && haul.serviceType !== 'delivery'
-      ? await rentalForOrder(work, { ...order, siteId: site.id }, site.customerId, offered)
+      ? await rentalToJoin(work, { ...haul, siteId: site.id })
       : undefined;
   return { quote: listQuote(rental, offered, haul), rentalId: rental?.id ?? null };
 }

@@ -4,7 +4,8 @@ import { ON_A_TRUCK, OPEN } from '@haulyard/core/orders/lifecycle';
 import { auditEdit } from '../audit/audit';
 import { lock } from '../database/locks';
 import { notify } from '../notices/notify';
-import { rentalForOrder } from '../rentals/rental-for-order';
+import { checkInTurn } from '../rentals/order-of-work';
+import { rentalToJoin } from '../rentals/rental-for-order';
 import type { Work } from '../runtime/work';
 import { checkNotPast } from './create-order';
 import { moveOrder } from './move-order';
@@ -45,13 +46,15 @@ export async function scheduleOrder(work: Work, order: OrderRow, slot: Slot): Pr
   checkNotPast(work, slot.requestedDate);
   const rebooked = order.status === 'cancelled' || order.status === 'failed';
   // Refuses a service on a container that has since been collected, or a second pickup of it.
-  if (rebooked && order.rentalId && order.serviceType !== 'delivery')
-    await rentalForOrder(work, order, order.customerId, []);
+  if (rebooked && order.rentalId && order.serviceType !== 'delivery') await rentalToJoin(work, order);
   const moved = await changeSlot(work, order, slot);
   return rebooked || moved.status === 'requested' ? moveOrder(work, moved, 'scheduled') : moved;
 }
 
 export async function scheduleOrders(work: Work, { orderIds, ...slot }: NewDate): Promise<void> {
   await lock(work, 'dispatch');
-  for (const id of new Set(orderIds)) await scheduleOrder(work, await lockOrder(work, id), slot);
+  const moved: OrderRow[] = [];
+  for (const id of new Set(orderIds)) moved.push(await scheduleOrder(work, await lockOrder(work, id), slot));
+  // Checked last, so that a delivery and its pickup can move together.
+  for (const order of moved) await checkInTurn(work, order);
 }

@@ -11,6 +11,7 @@ import { checkMaterial, checkSize } from '../company/offered';
 import { checkVersion } from '../database/versions';
 import { getCarrier } from '../dispatch/put-on-truck';
 import { offeredPrices } from '../prices/offered-prices';
+import { checkInTurn } from '../rentals/order-of-work';
 import { rentalForOrder } from '../rentals/rental-for-order';
 import type { Work } from '../runtime/work';
 import { checkCustomerMayChange } from './cancel-order';
@@ -70,9 +71,13 @@ export async function updateOrder(work: Work, edit: OrderEdit): Promise<OrderRow
       quote: terms && JSON.stringify(terms),
     });
     if (serviceType === 'delivery' && rentalId) {
+      // Another material can have other rent.
+      const newRent =
+        quote?.includedDays !== order.quote?.includedDays || quote?.dailyRent !== order.quote?.dailyRent;
+      const rent = newRent && quote && { includedDays: quote.includedDays, dailyRent: quote.dailyRent };
       await work.db
         .updateTable('rentals')
-        .set({ material, poNumber })
+        .set({ material, poNumber, ...rent })
         .where('id', '=', rentalId)
         .where('status', '=', 'booked')
         .execute();
@@ -84,6 +89,7 @@ export async function updateOrder(work: Work, edit: OrderEdit): Promise<OrderRow
   }
   if (edit.access) await saveSiteAccess(work, siteId, edit.access);
   const { requestedDate = order.requestedDate, window, askedByCustomer } = edit;
+  if (differs('requestedDate')) await checkInTurn(work, { ...saved, requestedDate });
   return changeSlot(work, saved, { requestedDate, window, askedByCustomer });
 }
 

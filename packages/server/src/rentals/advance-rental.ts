@@ -8,7 +8,7 @@ import type { Work } from '../runtime/work';
 export async function advanceRental(
   work: Work,
   order: OrderRow,
-  droppedId: string | null,
+  { droppedId, collectedId }: Record<'droppedId' | 'collectedId', string | null>,
   at: Date,
 ): Promise<string | null> {
   const { customerId, siteId, size, material, poNumber, serviceType } = order;
@@ -22,6 +22,7 @@ export async function advanceRental(
       .executeTakeFirstOrThrow());
   }
   if (!id) return null;
+  if (collectedId && serviceType !== 'dumpAndReturn') await leaveTheOther(work, id, collectedId);
 
   const rental = work.db.updateTable('rentals').where('id', '=', id);
   // Reports can arrive in any order, so the start is the earliest, and an ended rental stays ended.
@@ -35,6 +36,24 @@ export async function advanceRental(
   if (serviceType !== 'pickup') await passContainerOn(work, id);
   work.changed('rentals', id, { customerId });
   return id;
+}
+
+/** Of two like containers on a site, the driver takes the full one. If that was another rental's, it gets the one left. */
+async function leaveTheOther(work: Work, rentalId: string, collectedId: string): Promise<void> {
+  const { rows } = await sql<{ id: string; customerId: string }>`
+    update rentals set container_id = served.container_id from rentals as served
+    where served.id = ${rentalId} and rentals.id <> served.id and rentals.status = 'active'
+      and (rentals.site_id, rentals.size, rentals.container_id) = (served.site_id, served.size, ${collectedId})
+    returning rentals.id, rentals.customer_id`.execute(work.db);
+  for (const { id, customerId } of rows) {
+    await work.db
+      .updateTable('rentals')
+      .set({ containerId: collectedId })
+      .where('id', '=', rentalId)
+      .execute();
+    await passContainerOn(work, id);
+    work.changed('rentals', id, { customerId });
+  }
 }
 
 /** Orders booked ahead are for whichever container their rental has by then. */

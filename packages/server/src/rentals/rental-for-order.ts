@@ -1,7 +1,10 @@
 import { invalid } from '@haulyard/core/contract/errors';
 import type { NewOrder } from '@haulyard/core/orders/api';
 import { OPEN } from '@haulyard/core/orders/lifecycle';
+import type { ServiceType } from '@haulyard/core/orders/service';
 import { type OfferedPrice, quoteFrom } from '@haulyard/core/prices/prices';
+import { expressionBuilder } from 'kysely';
+import type { Database } from '../database/tables';
 import type { Work } from '../runtime/work';
 import type { RentalRow } from './tables';
 
@@ -16,54 +19,58 @@ export async function rentalForOrder(
   customerId: string,
   offered: OfferedPrice[],
 ): Promise<RentalRow | undefined> {
-  const { siteId, size, material, poNumber, rentalId } = order;
-  if (order.serviceType === 'delivery') {
-    const { includedDays, dailyRent } = quoteFrom(offered, order) ?? {};
-    const prices = frozenPrices(offered, size);
-    return work.db
-      .insertInto('rentals')
-      .values({
-        customerId,
-        siteId,
-        size,
-        material,
-        poNumber,
-        status: 'booked',
-        includedDays,
-        dailyRent,
-        prices,
-        createdAt: work.now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  }
+  if (order.serviceType !== 'delivery') return rentalToJoin(work, order);
+  const { siteId, size, material, poNumber } = order;
+  const { includedDays, dailyRent } = quoteFrom(offered, order) ?? {};
+  return work.db
+    .insertInto('rentals')
+    .values({
+      customerId,
+      siteId,
+      size,
+      material,
+      poNumber,
+      status: 'booked',
+      includedDays,
+      dailyRent,
+      prices: frozenPrices(offered, size),
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
 
-  const candidates = work.db
+type Service = Pick<NewOrder, 'siteId' | 'size' | 'serviceType' | 'rentalId'> & { requestedDate?: string };
+
+/** The rental that a service names, or else the site's oldest that will have been delivered by its date. */
+export function rentalToJoin(
+  { db }: Work,
+  { siteId, size, serviceType, rentalId, requestedDate }: Service,
+): Promise<RentalRow | undefined> {
+  const { not, exists, selectFrom } = expressionBuilder<Database, 'rentals'>();
+  const booked = (service: ServiceType) =>
+    selectFrom('orders')
+      .select('orders.id')
+      .whereRef('orders.rentalId', '=', 'rentals.id')
+      .where('serviceType', '=', service)
+      .where('orders.status', 'in', OPEN);
+  let candidates = db
     .selectFrom('rentals')
     .selectAll()
     .where('siteId', '=', siteId)
     .where('size', '=', size)
-    .where('status', 'in', ['active', 'booked'])
-    .$if(order.serviceType === 'pickup', (query) =>
-      query.where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('orders')
-              .select('orders.id')
-              .whereRef('orders.rentalId', '=', 'rentals.id')
-              .where('serviceType', '=', 'pickup')
-              .where('orders.status', 'in', OPEN),
-          ),
+    .where('status', 'in', ['active', 'booked']);
+  if (serviceType === 'pickup') candidates = candidates.where(not(exists(booked('pickup'))));
+  if (rentalId)
+    return candidates
+      .where('id', '=', rentalId)
+      .executeTakeFirstOrThrow(() =>
+        invalid(
+          'rentalId',
+          `That rental is not a ${size} yd out at this site, or its pickup is already booked.`,
         ),
-      ),
-    );
-  if (!rentalId) return candidates.orderBy('startedOn').orderBy('createdAt').limit(1).executeTakeFirst();
-  return candidates
-    .where('id', '=', rentalId)
-    .executeTakeFirstOrThrow(() =>
-      invalid(
-        'rentalId',
-        `That rental is not a ${size} yd out at this site, or its pickup is already booked.`,
-      ),
-    );
+      );
+  if (requestedDate)
+    candidates = candidates.where(not(exists(booked('delivery').where('requestedDate', '>', requestedDate))));
+  return candidates.orderBy('startedOn').orderBy('createdAt').limit(1).executeTakeFirst();
 }

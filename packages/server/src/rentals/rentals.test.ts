@@ -1,7 +1,9 @@
 import { companyApi } from '@haulyard/core/company/api';
 import { containersApi } from '@haulyard/core/containers/api';
+import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { rentalsApi } from '@haulyard/core/rentals/api';
+import { stopsApi } from '@haulyard/core/stops/api';
 import { priceRow, stockedHauler } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
 
@@ -81,4 +83,76 @@ test('a container is taken from the day of its delivery until the day after its 
     ],
   });
   expect(await free('2027-03-03')).toEqual([-1, 4]);
+});
+
+test("a container's orders keep their turn: delivery, swap, pickup", async () => {
+  const { admin, order } = await stockedHauler(server);
+  const { id, rentalId } = await order({ serviceType: 'delivery', requestedDate: '2027-03-03' });
+  await expect(order({ rentalId, requestedDate: '2027-03-02' })).rejects.toThrow(
+    "earlier than the container's delivery on Mar 3, 2027",
+  );
+  const pickup = await order({ serviceType: 'pickup', requestedDate: '2027-03-05' });
+  const requestedDate = '2027-03-06';
+  const tooLate = "later than the container's pickup on Mar 5, 2027";
+  await expect(order({ rentalId, requestedDate })).rejects.toThrow(tooLate);
+  await expect(admin.call(ordersApi.update, { id, requestedDate })).rejects.toThrow(tooLate);
+  await expect(admin.call(ordersApi.schedule, { orderIds: [id], requestedDate })).rejects.toThrow(tooLate);
+  await admin.call(ordersApi.schedule, { orderIds: [id, pickup.id], requestedDate });
+});
+
+test("picking up a container that is not on record leaves a later delivery's rental alone", async () => {
+  const { admin, order, completed } = await stockedHauler(server);
+  const { rentalId } = await order({ serviceType: 'delivery', requestedDate: '2027-03-03' });
+  await completed({ serviceType: 'pickup', tons: '1' });
+  expect(await admin.call(rentalsApi.get, { id: rentalId })).toMatchObject({ status: 'booked' });
+});
+
+test('a cancelled delivery takes its pickup with it, and an early pickup the swap booked after it', async () => {
+  const { call, order, completed } = await withRentalOut();
+  const swap = await order({ requestedDate: '2027-03-04' });
+  await completed({ serviceType: 'pickup', tons: '1' });
+  const delivery = await order({ serviceType: 'delivery' });
+  const pickup = await order({ serviceType: 'pickup', requestedDate: '2027-03-05' });
+  await call(ordersApi.cancel, { id: delivery.id });
+
+  const lastEvent = async ({ id }) => (await call(ordersApi.get, { id })).events.at(-1);
+  expect(await lastEvent(swap)).toMatchObject({ to: 'cancelled', reason: 'Its container was picked up' });
+  expect(await lastEvent(pickup)).toMatchObject({ to: 'cancelled', reason: 'Its delivery was cancelled' });
+});
+
+test('a pickup that was booked before its rental was recorded ends it', async () => {
+  const { admin, order, site } = await stockedHauler(server);
+  const pickup = await order({ serviceType: 'pickup' });
+  const { id } = await admin.call(rentalsApi.addExisting, {
+    siteId: site.id,
+    size: 20,
+    material: 'Mixed waste',
+    startedOn: '2027-02-20',
+    includedDays: 7,
+    dailyRent: 1500,
+    poNumber: '',
+  });
+  await admin.call(stopsApi.complete, { id: pickup.id });
+  expect(await admin.call(rentalsApi.get, { id })).toMatchObject({ status: 'ended' });
+});
+
+test("when the driver takes a site's other container, the rental that goes on has the one left", async () => {
+  const { admin, order } = await stockedHauler(server);
+  for (const droppedCode of ['2017', '2041'])
+    await admin.call(stopsApi.complete, { id: (await order({ serviceType: 'delivery' })).id, droppedCode });
+  const { items } = await admin.call(rentalsApi.list, { q: '2017' });
+  const { id } = await order({ serviceType: 'pickup', rentalId: items[0].id });
+  await admin.call(stopsApi.complete, { id, collectedCode: '2041' });
+  expect((await admin.call(rentalsApi.list, {})).items).toMatchObject([{ containerCode: '2017' }]);
+});
+
+test("a delivery's new material brings its own rent", async () => {
+  const { admin, order } = await stockedHauler(server);
+  const rent = { includedDays: 3, dailyRent: 2500 };
+  await admin.call(pricesApi.save, {
+    rows: [priceRow({ serviceType: 'delivery', material: 'Concrete', price: 50_000, ...rent })],
+  });
+  const { id, rentalId } = await order({ serviceType: 'delivery' });
+  await admin.call(ordersApi.update, { id, material: 'Concrete' });
+  expect(await admin.call(rentalsApi.get, { id: rentalId })).toMatchObject(rent);
 });

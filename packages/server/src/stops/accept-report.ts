@@ -4,6 +4,7 @@ import { raiseAlert } from '../alerts/alerts';
 import { moveOrder } from '../orders/move-order';
 import type { OrderRow } from '../orders/tables';
 import { advanceRental } from '../rentals/advance-rental';
+import { cancelFollowers } from '../rentals/order-of-work';
 import type { Work } from '../runtime/work';
 import { saveTicket } from '../tickets/save-ticket';
 import { afterWork } from './after-work';
@@ -31,6 +32,7 @@ export async function acceptReport(work: Work, order: OrderRow, report: ReportRo
     .set({ standing: 'accepted', heldTicket: null, awaitsTicket })
     .where('id', '=', report.id)
     .execute();
+  await cancelFollowers(work, ended);
   await afterWork(work, ended);
 }
 
@@ -39,7 +41,7 @@ async function complete(work: Work, order: OrderRow, report: ReportRow): Promise
   const ticket = SERVICE_STEPS[order.serviceType].collects ? report.heldTicket : null;
   const { droppedId, collectedId } = await moveContainers(work, order, report, ticket && at);
   if (ticket) await saveTicket(work, order, ticket, report.material, at);
-  const rentalId = await advanceRental(work, order, droppedId, at);
+  const rentalId = await advanceRental(work, order, { droppedId, collectedId }, at);
   return moveOrder(work, order, 'completed', {
     at,
     set: { rentalId, truckId: report.truckId, containerId: droppedId ?? collectedId ?? order.containerId },

@@ -3,11 +3,12 @@ import { conflict } from '@haulyard/core/contract/errors';
 import type { stopsApi } from '@haulyard/core/stops/api';
 import { extrasInWords } from '@haulyard/core/stops/report';
 import { auditEdit } from '../audit/audit';
-import { followLedger, UNKNOWN_NUMBER } from '../containers/move-container';
+import { followLedger, forgetIfMistyped } from '../containers/move-container';
 import { checkVersion } from '../database/versions';
 import { lockOrder } from '../orders/queries';
 import { saveOrder } from '../orders/save-order';
 import type { OrderRow } from '../orders/tables';
+import { passContainerOn } from '../rentals/advance-rental';
 import type { Work } from '../runtime/work';
 import { ticketOf } from '../tickets/queries';
 import { afterWork } from './after-work';
@@ -49,16 +50,9 @@ async function moveAgain(work: Work, order: OrderRow, report: ReportRow): Promis
     .where('orderId', '=', order.id)
     .returning(['containerId', 'mismatch'])
     .execute();
-  for (const { containerId, mismatch } of wrong) {
-    await followLedger(work, containerId);
-    // A mistyped number made a container that does not exist.
-    if (mismatch === UNKNOWN_NUMBER)
-      await db
-        .updateTable('containers')
-        .set({ archived: true })
-        .where('id', '=', containerId)
-        .where('movedAt', 'is', null)
-        .execute();
+  for (const move of wrong) {
+    await followLedger(work, move.containerId);
+    await forgetIfMistyped(work, move);
   }
 
   const ticket = await ticketOf(work, order.id);
@@ -75,6 +69,7 @@ async function moveAgain(work: Work, order: OrderRow, report: ReportRow): Promis
       .where('id', '=', order.rentalId)
       .where('containerId', 'is not distinct from', order.containerId)
       .execute();
+    await passContainerOn(work, order.rentalId);
     work.changed('rentals', order.rentalId, { customerId: order.customerId });
   }
   return droppedId ?? collectedId;

@@ -2,6 +2,7 @@ import { auditApi } from '@haulyard/core/audit/api';
 import { invoicesApi } from '@haulyard/core/billing/api';
 import { billingSettingsApi } from '@haulyard/core/billing/settings-api';
 import { dispatchApi } from '@haulyard/core/dispatch/api';
+import { facilitiesApi } from '@haulyard/core/facilities/api';
 import { ordersApi } from '@haulyard/core/orders/api';
 import { stopsApi } from '@haulyard/core/stops/api';
 import { stockedHauler } from '../testing/hauler';
@@ -95,7 +96,9 @@ test('correcting mixed-up numbers puts the inventory and the rental right, and k
   const { id } = await assigned();
   const ticket = { net: '2', unit: 'shortTon' };
   await admin.call(stopsApi.complete, { id, droppedCode: '2017', collectedCode: '2014', ticket });
+  const next = await assigned();
   await admin.call(stopsApi.correct, { id, droppedCode: '2041', collectedCode: '2017' });
+  expect(await admin.call(ordersApi.get, { id: next.id })).toMatchObject({ containerCode: '2041' });
 
   const containers = Object.fromEntries((await rows('containers', companyId)).map((one) => [one.code, one]));
   expect(containers).toMatchObject({
@@ -119,4 +122,18 @@ test('a ticket typed in the office does not silently replace one that has just c
   await expect(save(null)).rejects.toMatchObject({ code: 'changed' });
   await save(ticket.version);
   await expect(save(ticket.version)).rejects.toMatchObject({ code: 'changed' });
+});
+
+test("correcting a ticket's number keeps the tipping cost of its day", async () => {
+  const { admin, completed, companyId, facility } = await stockedHauler(server);
+  const charge = (perTon) =>
+    admin.call(facilitiesApi.update, {
+      id: facility.id,
+      rates: [{ material: 'Mixed waste', perTon, minimum: 0 }],
+    });
+  await charge(5000);
+  const { id, ticket } = await completed({ tons: '2' });
+  await charge(9000);
+  await admin.call(stopsApi.saveTicket, { id, ticket: { ...ticket, number: 'T-7' } });
+  expect(await rows('tickets', companyId)).toMatchObject([{ number: 'T-7', cost: 10_000 }]);
 });

@@ -2,6 +2,7 @@ import { ApiError } from '@haulyard/core/contract/errors';
 import { times } from '@haulyard/core/money/money';
 import { netOf, type TicketEntry } from '@haulyard/core/tickets/ticket';
 import { doubtAboutWeight, toKg, toTons } from '@haulyard/core/tickets/weight';
+import Big from 'big.js';
 import { auditEdit } from '../audit/audit';
 import { markTipped } from '../containers/move-container';
 import type { OrderRow } from '../orders/tables';
@@ -54,9 +55,13 @@ export async function saveTicket(
   };
 
   if (before) {
+    // The facility's rates may have changed since, and the same load cost what it did.
+    const sameLoad =
+      before.facilityId === ticket.facilityId && before.material === material && Big(before.netKg).eq(netKg);
+    const cost = sameLoad ? (before.cost ?? ticket.cost) : ticket.cost;
     await db
       .updateTable('tickets')
-      .set({ ...ticket, version: before.version + 1 })
+      .set({ ...ticket, cost, version: before.version + 1 })
       .where('id', '=', before.id)
       .execute();
     await auditEdit(work, 'orders', order.id, `Corrected the ticket of order ${order.number}`, before, typed);

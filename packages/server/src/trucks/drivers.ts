@@ -32,14 +32,18 @@ export async function rememberDrivers(work: Work, truckId: string): Promise<void
     on conflict do nothing`.execute(work.db);
 }
 
-export async function setUsualDriver(work: Work, truckId: string, driverId: string | null): Promise<void> {
-  if (driverId) await checkIsDriver(work, driverId);
+export async function setUsualDriver(work: Work, truckId: string, driverId: string): Promise<void> {
   await work.db
     .updateTable('trucks')
     .set({ driverId, version: nextVersion })
     .where('id', '=', truckId)
     .execute();
+  await usualDriverChanged(work, truckId);
+}
+
+export async function usualDriverChanged(work: Work, truckId: string): Promise<void> {
   await rememberDrivers(work, truckId);
   await relieveDriver(work, truckId);
   work.changed('trucks', truckId, { roles: ['driver'] });
+  work.changed('orders', undefined, { roles: ['driver'] });
 }

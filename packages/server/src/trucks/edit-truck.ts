@@ -7,7 +7,7 @@ import { audit, auditEdit } from '../audit/audit';
 import { lock } from '../database/locks';
 import { deleteUnused, editRecord, verbOf } from '../database/records';
 import type { Work } from '../runtime/work';
-import { checkIsDriver, rememberDrivers } from './drivers';
+import { checkIsDriver, usualDriverChanged } from './drivers';
 
 export async function updateTruck(
   work: Work,
@@ -18,8 +18,7 @@ export async function updateTruck(
   if (edit.archived) await retire(work, after);
   if (after.driverId !== before.driverId) {
     if (after.driverId) await checkIsDriver(work, after.driverId);
-    await rememberDrivers(work, id);
-    work.changed('orders', undefined, { roles: ['driver'] });
+    await usualDriverChanged(work, id);
   }
   await auditEdit(work, 'trucks', id, `${verbOf(before, after)} ${after.name}`, before, edit);
   work.changed('trucks', id, { roles: ['driver'] });

@@ -1,4 +1,5 @@
 import type { OutputOf } from '@haulyard/core/contract/endpoint';
+import { CalendarDate } from '@haulyard/core/contract/fields';
 import { ordersApi } from '@haulyard/core/orders/api';
 import type { Quote } from '@haulyard/core/prices/prices';
 import { allowanceText } from '@haulyard/core/prices/terms';
@@ -9,7 +10,10 @@ import { Button, Row, Stack, Text } from '../../ui';
 import type { OrderDraft, OrderForm } from './order-form';
 
 export function useQuote(draft: OrderDraft | null): OutputOf<typeof ordersApi.quote> | undefined {
-  const filled = Object.fromEntries(Object.entries(draft ?? {}).filter(([, value]) => value != null));
+  const requestedDate = CalendarDate.safeParse(draft?.requestedDate).data;
+  const filled = Object.fromEntries(
+    Object.entries({ ...draft, requestedDate }).filter(([, value]) => value != null),
+  );
   return useApi(ordersApi.quote, ordersApi.quote.input.safeParse(filled).data ?? null, { persist: false })
     .data;
 }
