@@ -59,8 +59,14 @@ async function adoptOrders(work: Work, rentalId: string, { siteId, size }: Exist
 async function place(work: Work, id: string, { size, siteId }: Existing): Promise<void> {
   const container = await lockContainer(work, id);
   if (container.size !== size) throw invalid('containerId', `${container.code} is a ${container.size} yd.`);
-  const out = work.db.selectFrom('rentals').select('id').where('status', '=', 'active');
-  if (await out.where('containerId', '=', id).executeTakeFirst())
+  // A rental can still name a container that a driver has since reported elsewhere. That one lets it go.
+  const earlier = await work.db
+    .updateTable('rentals')
+    .set({ containerId: null })
+    .where((eb) => eb.and({ status: 'active', containerId: id }))
+    .returning('siteId')
+    .execute();
+  if (earlier.some((rental) => rental.siteId === container.siteId))
     throw invalid('containerId', `${container.code} is already out on another rental.`);
   if (container.siteId !== siteId)
     await moveContainer(work, id, { kind: 'corrected', status: 'deployed', siteId, at: work.now });

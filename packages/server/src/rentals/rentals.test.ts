@@ -9,6 +9,14 @@ import { serverForFile } from '../testing/server';
 
 const server = serverForFile();
 
+const ALREADY_OUT = {
+  size: 20,
+  material: 'Mixed waste',
+  startedOn: '2027-02-20',
+  includedDays: 7,
+  dailyRent: 1500,
+};
+
 async function withRentalOut() {
   const hauler = await stockedHauler(server);
   const row = priceRow({ serviceType: 'delivery', price: 40_000, includedDays: 7, dailyRent: 1500 });
@@ -123,15 +131,7 @@ test('a cancelled delivery takes its pickup with it, and an early pickup the swa
 test('a pickup that was booked before its rental was recorded ends it', async () => {
   const { admin, order, site } = await stockedHauler(server);
   const pickup = await order({ serviceType: 'pickup' });
-  const { id } = await admin.call(rentalsApi.addExisting, {
-    siteId: site.id,
-    size: 20,
-    material: 'Mixed waste',
-    startedOn: '2027-02-20',
-    includedDays: 7,
-    dailyRent: 1500,
-    poNumber: '',
-  });
+  const { id } = await admin.call(rentalsApi.addExisting, { ...ALREADY_OUT, siteId: site.id });
   await admin.call(stopsApi.complete, { id: pickup.id });
   expect(await admin.call(rentalsApi.get, { id })).toMatchObject({ status: 'ended' });
 });
@@ -155,4 +155,23 @@ test("a delivery's new material brings its own rent", async () => {
   const { id, rentalId } = await order({ serviceType: 'delivery' });
   await admin.call(ordersApi.update, { id, material: 'Concrete' });
   expect(await admin.call(rentalsApi.get, { id: rentalId })).toMatchObject(rent);
+});
+
+test('a container can join a rental that is already out, unless it still stands on another', async () => {
+  const { admin, order, addCustomer } = await stockedHauler(server);
+  await admin.call(stopsApi.complete, {
+    id: (await order({ serviceType: 'delivery' })).id,
+    droppedCode: '2017',
+  });
+  const [{ containerId }] = (await admin.call(rentalsApi.list, {})).items;
+  const siteId = (await addCustomer('Other')).site.id;
+  const record = () => admin.call(rentalsApi.addExisting, { ...ALREADY_OUT, siteId, containerId });
+  await expect(record()).rejects.toThrow('already out on another rental');
+
+  await admin.call(stopsApi.complete, {
+    id: (await order({ serviceType: 'pickup', siteId })).id,
+    collectedCode: '2017',
+  });
+  await record();
+  expect((await admin.call(rentalsApi.list, { q: '2017' })).items).toMatchObject([{ siteId }]);
 });
