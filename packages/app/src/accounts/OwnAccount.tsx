@@ -1,15 +1,21 @@
 import { accountsApi } from '@haulyard/core/accounts/api';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { signOut, useMe } from '../api';
-import { Form, PasswordField, TextField, useApiForm } from '../forms';
+import { Form, FormDialog, PasswordField, TextField, useApiForm } from '../forms';
 import { Button, Columns, confirm, Section, useTheme } from '../ui';
 
 export function ProfileSection(): ReactNode {
   const { name, phone, email } = useMe().user;
   const form = useApiForm(accountsApi.updateProfile, { values: { name, phone }, done: 'Details saved' });
+  const [changingEmail, setChangingEmail] = useState(false);
   return (
-    <Section title="Your details" description={`You sign in as ${email}.`}>
+    <Section
+      title="Your details"
+      description={`You sign in as ${email}.`}
+      actions={<Button title="Change email" onPress={() => setChangingEmail(true)} />}
+    >
+      {changingEmail && <EmailDialog onClose={() => setChangingEmail(false)} />}
       <Form form={form} submit="Save details">
         <Columns min={220}>
           <TextField label="Name" {...form.field('name')} />
@@ -17,6 +23,27 @@ export function ProfileSection(): ReactNode {
         </Columns>
       </Form>
     </Section>
+  );
+}
+
+function EmailDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useApiForm(accountsApi.changeEmail, {
+    values: { email: '', currentPassword: '' },
+    guard: false,
+    done: 'Email changed',
+    onDone: onClose,
+  });
+  return (
+    <FormDialog title="Change your email" form={form} submit="Save email" onClose={onClose}>
+      <TextField
+        label="New email"
+        kind="email"
+        autoFocus
+        hint="You'll sign in with this."
+        {...form.field('email')}
+      />
+      <PasswordField label="Your password" {...form.field('currentPassword')} />
+    </FormDialog>
   );
 }
 

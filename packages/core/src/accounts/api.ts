@@ -19,6 +19,8 @@ export type Me = z.infer<typeof Me>;
 const RefreshToken = z.object({ refreshToken: text(300) });
 const Code = text(100);
 
+const CurrentPassword = z.string().min(1, 'Fill this in').max(200);
+
 export const accountsApi = {
   welcome: endpoint({
     method: 'GET',
@@ -129,13 +131,22 @@ export const accountsApi = {
     input: z.object({ name: text(100), phone: Phone }),
     output: z.object({ id: Id }),
   }),
+  changeEmail: endpoint({
+    method: 'POST',
+    path: '/api/me/email',
+    summary: 'Change the email that you sign in with',
+    access: SIGNED_IN,
+    perMinute: 30,
+    input: z.object({ currentPassword: CurrentPassword, email: Email }),
+    output: Nothing,
+  }),
   changePassword: endpoint({
     method: 'POST',
     path: '/api/me/password',
     summary: 'Change your own password, ending your other sessions',
     access: SIGNED_IN,
     perMinute: 30,
-    input: z.object({ currentPassword: z.string().min(1, 'Fill this in').max(200), password: Password }),
+    input: z.object({ currentPassword: CurrentPassword, password: Password }),
     output: Nothing,
   }),
 };

@@ -12,7 +12,7 @@ export interface NewUser {
   customerId?: string | null;
 }
 
-const emailTaken = (): ApiError =>
+export const emailTaken = (): ApiError =>
   invalid('email', 'This email already has an account. Sign in, or use another address.');
 
 export function createUser(db: Db, user: NewUser): Promise<{ id: string; authId: string }> {

@@ -4,6 +4,7 @@ import { forbidden } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
 import { openRoute, route } from '../http/route';
 import type { Feature } from '../runtime/feature';
+import { changeEmail } from './change-email';
 import { acceptInvite, findInvite, invite, revokeInvite } from './invites';
 import { changePassword, issueResetLink, mailResetLink, resetPassword } from './passwords';
 import { closeSession, refreshSession } from './sessions';
@@ -42,6 +43,7 @@ export const accounts: Feature = {
       operator: company.operatesServer && actor.role === 'admin',
     })),
     route(accountsApi.updateProfile, (work, input) => updateUser(work, { ...input, id: work.actor.id })),
+    route(accountsApi.changeEmail, changeEmail),
     route(accountsApi.changePassword, changePassword),
 
     route(usersApi.list, async ({ db, actor, now }, input) => {

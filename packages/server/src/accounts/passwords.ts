@@ -97,16 +97,20 @@ export async function resetPassword(
   });
 }
 
-export async function changePassword(
-  work: UserWork,
-  input: { currentPassword: string; password: string },
-): Promise<void> {
+export async function checkOwnPassword(work: UserWork, typed: string): Promise<void> {
   const { passwordHash } = await work.db
     .selectFrom('users')
     .select('passwordHash')
     .where('id', '=', work.actor.id)
     .executeTakeFirstOrThrow();
-  if (!(await verify(passwordHash, input.currentPassword)))
+  if (!(await verify(passwordHash, typed)))
     throw invalid('currentPassword', "That isn't your current password.");
+}
+
+export async function changePassword(
+  work: UserWork,
+  input: { currentPassword: string; password: string },
+): Promise<void> {
+  await checkOwnPassword(work, input.currentPassword);
   await setPassword(work, work.actor.id, input.password);
 }

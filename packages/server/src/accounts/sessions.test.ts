@@ -84,3 +84,21 @@ test('equal passwords are stored as different salted hashes', async () => {
   expect(one).toMatch(/^\$argon2id\$/);
   expect(one).not.toBe(other);
 });
+
+test('a new sign-in email takes the password, must be free, and voids reset links', async () => {
+  const { admin, addUser } = await emptyHauler(server);
+  const driver = await addUser('driver');
+  const { code } = await admin.call(usersApi.resetLink, { id: driver.id });
+  const change = (email, currentPassword = PASSWORD) =>
+    driver.call(accountsApi.changeEmail, { email, currentPassword });
+  const email = `new-${driver.email}`;
+  await expect(change(email, 'a guess')).rejects.toThrow("isn't your current password");
+  await expect(change(admin.email)).rejects.toThrow('already has an account');
+
+  await change(email);
+  expect((await me((await signIn(email)).accessToken)).user.id).toBe(driver.id);
+  await expect(signIn(driver.email)).rejects.toMatchObject({ status: 401 });
+  await expect(anonymous(server)(accountsApi.resetPassword, { code, password: PASSWORD })).rejects.toThrow(
+    'used or expired',
+  );
+});
