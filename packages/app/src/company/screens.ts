@@ -1,8 +1,7 @@
-import { ADMIN, OFFICE } from '@haulyard/core/accounts/roles';
+import { ADMIN } from '@haulyard/core/accounts/roles';
 import Building from 'lucide-react-native/icons/building';
 import Container from 'lucide-react-native/icons/container';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Mail from 'lucide-react-native/icons/mail';
 import Percent from 'lucide-react-native/icons/percent';
 import { type Feature, load } from '../navigation/feature';
 
@@ -55,12 +54,6 @@ export const company: Feature = {
         order: 990,
         description: 'The five steps to your first haul',
       },
-    },
-    {
-      path: '/mail',
-      roles: OFFICE,
-      component: load(() => import('../mail/MailScreen'), 'MailScreen'),
-      entry: { label: 'Mail log', icon: Mail, place: 'Company', order: 470 },
     },
   ],
   extras: [

@@ -1,11 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/layout';
 import type { Option } from '../ui/option';
 import { useTheme } from '../ui/ThemeProvider';
 import type { FieldProps } from './Field';
@@ -117,47 +114,4 @@ export function SelectField<Value>({
   });
   const chosen = [...list.options, ...(picked ? [picked] : [])].find((option) => isChosen(option.value));
   return <Suggest pickOnTab {...choices} value={choices.value ?? chosen?.label ?? valueLabel} />;
-}
-
-export interface MultiSelectFieldProps<Value> extends ListProps<Value> {
-  value: readonly NoInfer<Value>[] | null | undefined;
-  onChange: (value: NoInfer<Value>[]) => void;
-}
-
-export function MultiSelectField<Value>({
-  value,
-  onChange,
-  ...list
-}: MultiSelectFieldProps<Value>): ReactNode {
-  const chosen = value ?? [];
-  const toggle = (one: Value): void =>
-    onChange(chosen.includes(one) ? chosen.filter((other) => other !== one) : [...chosen, one]);
-  const choices = useChoices(
-    list,
-    (one) => chosen.includes(one),
-    (option) => toggle(option.value),
-  );
-  return (
-    <Stack gap={8}>
-      <Suggest {...choices} />
-      {chosen.length > 0 && (
-        <Row wrap gap={4}>
-          {chosen.map((one) => {
-            const label = list.options.find((option) => option.value === one)?.label ?? String(one);
-            return (
-              <Button
-                key={String(one)}
-                size="small"
-                icon={X}
-                title={label}
-                aria-label={`Remove ${label}`}
-                disabled={list.disabled}
-                onPress={() => toggle(one)}
-              />
-            );
-          })}
-        </Row>
-      )}
-    </Stack>
-  );
 }

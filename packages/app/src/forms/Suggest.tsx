@@ -25,7 +25,6 @@ export interface SuggestProps extends TextFieldProps {
   loading?: boolean;
   /** Tab takes the marked suggestion, once something has been typed. */
   pickOnTab?: boolean;
-  stayOpen?: boolean;
   onClose?: () => void;
 }
 
@@ -35,7 +34,6 @@ export function Suggest({
   notice,
   loading,
   pickOnTab,
-  stayOpen,
   onClose,
   onChange,
   ...field
@@ -65,7 +63,6 @@ export function Suggest({
     enterWaits.current = false;
     if (!suggestion) return;
     suggestion.onPick();
-    if (stayOpen) return onClose?.();
     close();
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }

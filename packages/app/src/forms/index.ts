@@ -1,10 +1,10 @@
 export { Checkbox, Switch } from '../ui/Checkbox';
 export { ChoiceField } from './ChoiceField';
-export { DateField, TimeField } from './DateFields';
+export { DateField, DayField, TimeField } from './DateFields';
 export { Field, type FieldProps } from './Field';
 export { Form, FormDialog, FormError, SubmitButton } from './Form';
 export { DecimalField, IntegerField, MoneyField } from './NumberFields';
-export { MultiSelectField, SelectField } from './SelectField';
+export { SelectField } from './SelectField';
 export { Suggest, type Suggestion } from './Suggest';
 export { PasswordField, SearchField, TextField } from './TextField';
 export { type Binding, type Draft, type FormState, useApiForm, useForm } from './useForm';

@@ -14,6 +14,7 @@ import { facilities } from '../facilities/screens';
 import { fleet } from '../fleet/screens';
 import { imports } from '../imports/screens';
 import { inspections } from '../inspections/screens';
+import { mail } from '../mail/screens';
 import { maps } from '../maps/screens';
 import { messages } from '../messages/screens';
 import { notices } from '../notices/screens';
@@ -51,6 +52,7 @@ export const features: Feature[] = [
   fleet,
   imports,
   inspections,
+  mail,
   maps,
   messages,
   notices,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from '@haulyard/core/calendar/dates';
 import { dispatchApi } from '@haulyard/core/dispatch/api';
 import { remaining } from '@haulyard/core/dispatch/board';
@@ -122,4 +123,12 @@ test('a route is traced along roads', async () => {
   });
   expect(legs).toMatchObject([{ byRoad: true }]);
   expect(legs[0].line.length).toBeGreaterThan(2);
+});
+
+test("a truck's new usual driver ends the shift of its last, whose phone is no longer the truck", async () => {
+  const { admin, driver, truck, addUser } = await stockedHauler(server);
+  const at = server.services.clock.now().toISOString();
+  await driver.call(driverApi.startShift, { id: randomUUID(), truckId: truck.id, at });
+  await admin.call(trucksApi.update, { id: truck.id, driverId: (await addUser('driver')).id });
+  expect((await driver.call(driverApi.day, {})).shifts).toMatchObject([{ endedAt: at }]);
 });

@@ -20,6 +20,10 @@ export function getCarrier({ db }: Work, id: string): Promise<Carrier> {
     .executeTakeFirstOrThrow();
 }
 
+export function cannotTake(truck: Carrier, job: { size: number }): string | null {
+  return truck.archived ? `${truck.name} is archived.` : cannotCarry(truck, job);
+}
+
 /** Gives an order a place in a truck's route on its own date. `order` is locked, and so is "dispatch". */
 export async function putOnTruck(
   work: Work,
@@ -36,7 +40,7 @@ export async function putOnTruck(
 
   if (order.status === 'completed') throw conflict(`Order ${order.number} is already completed.`);
   if (order.status === 'cancelled') throw conflict(`Order ${order.number} was cancelled. Rebook it first.`);
-  const refusal = truck.archived ? `${truck.name} is archived.` : cannotCarry(truck, order);
+  const refusal = cannotTake(truck, order);
   if (refusal) throw conflict(refusal);
 
   const driverId = await driverOn(work, truck.id, order.requestedDate);

@@ -2,7 +2,6 @@ import { formatFor } from '@haulyard/core/company/format';
 import type { ParsedInputOf } from '@haulyard/core/contract/endpoint';
 import { invalid } from '@haulyard/core/contract/errors';
 import { siteName } from '@haulyard/core/customers/site';
-import { cannotCarry } from '@haulyard/core/dispatch/board';
 import { jobName } from '@haulyard/core/orders/service';
 import type { NewRecurring, recurringApi } from '@haulyard/core/recurring/api';
 import { patternText } from '@haulyard/core/recurring/pattern';
@@ -12,7 +11,7 @@ import { checkMaterial, checkSize } from '../company/offered';
 import { siteInUse } from '../customers/queries';
 import { lock } from '../database/locks';
 import { editRecord } from '../database/records';
-import { getCarrier } from '../dispatch/put-on-truck';
+import { cannotTake, getCarrier } from '../dispatch/put-on-truck';
 import { checkPo, customerAt } from '../orders/create-order';
 import { updateOrder } from '../orders/update-order';
 import type { Work } from '../runtime/work';
@@ -81,8 +80,7 @@ async function checkService(work: Work, service: RecurringRow): Promise<void> {
   checkMaterial(work, service.material);
   checkPo(await customerAt(work, service.siteId), service.poNumber);
   if (!service.truckId) return;
-  const truck = await getCarrier(work, service.truckId);
-  const refusal = truck.archived ? `${truck.name} is archived.` : cannotCarry(truck, service);
+  const refusal = cannotTake(await getCarrier(work, service.truckId), service);
   if (refusal) throw invalid('truckId', refusal);
 }
 
