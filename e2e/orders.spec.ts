@@ -1,6 +1,8 @@
+import { addDays } from '@haulyard/core/calendar/dates';
 import { customersApi } from '@haulyard/core/customers/api';
 import { ordersApi } from '@haulyard/core/orders/api';
-import { fromMenu } from './support/forms';
+import { stopsApi } from '@haulyard/core/stops/api';
+import { choose, fromMenu, press, submit } from './support/forms';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 test('an order at a suggested address gets a located site, and is requested @check-02', async ({
@@ -135,4 +137,40 @@ test('on a phone an order at a pin is taken, found, cancelled, rebooked, repeate
   expect((await hauler.admin.call(ordersApi.list, {})).items).toMatchObject([
     { number: 1001, site: { address: 'Lot 14, Phase 2', lat: expect.closeTo(39.8, 1) } },
   ]);
+});
+
+test('a wrong address is put right from the order, over the board @office', async ({ hauler, openAs }) => {
+  await hauler.order();
+  const page = await openAs(hauler.admin, '/dispatch?map=off');
+  const panel = page.getByRole('region', { name: 'Details' });
+  await page.getByRole('link', { name: 'Acme Roofing' }).click();
+  await expect(panel.getByText('Order 1001')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Dispatch' })).toHaveAttribute('aria-current', 'page');
+
+  await fromMenu(page, 'Correct the address');
+  await choose(page, 'Address', '250 Water St', '250 water');
+  await submit(page, 'Save');
+  await expect(panel.getByText('250 Water St, Springfield')).toBeVisible();
+
+  await press(panel, 'Edit');
+  await choose(panel, 'Site', 'New site');
+  await choose(page, 'Address', '120 Quarry Rd', '120 quarry');
+  await submit(page, 'Add site');
+  await press(panel, 'Save changes');
+  await expect(panel.getByText('250 Water St, Springfield → 120 Quarry Rd')).toBeVisible();
+});
+
+test('on a phone, Today narrows the orders and More tells of an alert @office', async ({
+  hauler,
+  openAs,
+}) => {
+  await hauler.order({ requestedDate: addDays(hauler.today(), 1) });
+  const { id } = await hauler.assigned();
+  const page = await openAs(hauler.admin, '/orders', PHONE);
+  const rows = page.getByRole('link', { name: 'Acme Roofing' });
+  await expect(rows).toHaveCount(2);
+  await press(page, 'Today');
+  await expect(rows).toHaveCount(1);
+  await hauler.admin.call(stopsApi.fail, { id, failReason: 'Locked gate' });
+  await expect(page.getByRole('link', { name: 'More 1 in Alerts' })).toBeVisible();
 });

@@ -2,7 +2,11 @@ import { followChecklist, signUp } from './support/set-up';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
 test('a new admin signs up, and Orders, Fleet and Billing are empty @check-01', async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
   await signUp(page);
+  await expect(page.getByText('Finish setting up')).toBeVisible();
+  for (const name of ['Change log', 'Settings'])
+    await expect(page.getByRole('link', { name })).toBeInViewport({ ratio: 1 });
   const states = {
     Orders: 'No orders yet — create your first order',
     Fleet: 'No trucks — add a truck',

@@ -22,6 +22,12 @@ export function CodeDialog({ kind, name, issued, onClose }: CodeDialogProps): Re
       footer={<Button kind="main" title="Done" onPress={onClose} />}
     >
       {issued.mailed && <Banner tone="green">{`It is also on its way to ${name} by mail.`}</Banner>}
+      {/^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/.test(issued.link) && (
+        <Banner tone="amber">
+          This link opens only on this computer. For phones to reach it, whoever runs the server sets HOST and
+          PUBLIC_URL.
+        </Banner>
+      )}
       <Stack align="center" gap={8}>
         <QrCode value={issued.link} label="QR code to scan with a phone" />
         <Text muted align="center">

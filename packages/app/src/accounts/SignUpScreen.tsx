@@ -36,20 +36,20 @@ export function SignUpScreen(): ReactNode {
           input={{ autoComplete: 'organization' }}
           {...form.field('company.name')}
         />
-        <Columns min={140}>
-          <SelectField
-            label="Country"
-            options={COUNTRIES}
-            {...form.field('company.country')}
-            onChange={(country) => form.set('company', { ...company, ...regionOf(country, guess.timezone) })}
-          />
-          <SelectField label="Currency" options={CURRENCIES} {...form.field('company.currency')} />
-        </Columns>
         <SelectField
-          label="Time zone"
-          options={timezoneOptions(company?.country, company?.timezone)}
-          {...form.field('company.timezone')}
+          label="Country"
+          options={COUNTRIES}
+          {...form.field('company.country')}
+          onChange={(country) => form.set('company', { ...company, ...regionOf(country, guess.timezone) })}
         />
+        <Columns min={140}>
+          <SelectField label="Currency" options={CURRENCIES} {...form.field('company.currency')} />
+          <SelectField
+            label="Time zone"
+            options={timezoneOptions(company?.country, company?.timezone)}
+            {...form.field('company.timezone')}
+          />
+        </Columns>
         {welcome?.needsSetupCode && (
           <TextField
             label="Set-up code"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useMe, usePages } from '../api';
 import { useParams, useSetParams } from '../navigation';
 import { AddButton, useFlag } from '../records/lists';
-import { Page, Tabs, useTheme } from '../ui';
+import { Page, Tabs } from '../ui';
 import { AddContainersDialog, CountDialog } from './AddContainersDialog';
 import { Availability } from './Availability';
 import { ContainerList } from './ContainerList';
@@ -11,7 +11,6 @@ import { ContainerMap } from './ContainerMap';
 import { Mismatches } from './Mismatches';
 
 export function InventoryScreen(): ReactNode {
-  const { wide } = useTheme();
   const { numbersContainers } = useMe().company;
   const params = useParams();
   const setParams = useSetParams();
@@ -30,7 +29,10 @@ export function InventoryScreen(): ReactNode {
       fill
       title="Inventory"
       actions={
-        <AddButton kind="main" title={numbersContainers ? (wide ? 'Add containers' : 'Add') : 'Set counts'} />
+        <AddButton
+          kind={numbersContainers ? 'main' : 'plain'}
+          title={numbersContainers ? 'Add containers' : 'Set counts'}
+        />
       }
       toolbar={
         <Tabs label="Inventory" options={views} value={view} onChange={(next) => setParams({ view: next })} />

@@ -20,6 +20,7 @@ export function Mismatches({ mismatches }: { mismatches: Pages<typeof movesApi.m
             fill
             label="Mismatches"
             rows={rows}
+            more={mismatches}
             to={({ orderId, containerId }) => (orderId ? `/orders/${orderId}` : `/containers/${containerId}`)}
             columns={[
               { title: 'Number', width: 100, mono: true, cell: ({ code }) => code },

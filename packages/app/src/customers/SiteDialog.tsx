@@ -37,7 +37,12 @@ export function SiteDialog({ customerId, site, address = '', onSaved, onClose }:
       onClose={onClose}
     >
       {form.changedMeanwhile}
-      <AddressField label="Address" autoFocus={!site} {...placeField(form)} />
+      <AddressField
+        label="Address"
+        autoFocus={!site}
+        hint={site && 'Every order and container at this site follows a change.'}
+        {...placeField(form)}
+      />
       <TextField
         label="Site name"
         optional

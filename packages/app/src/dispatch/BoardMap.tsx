@@ -117,7 +117,7 @@ export function BoardMap({ filter, isLate, ...props }: BoardMapProps): ReactNode
       <MapView
         label="Map of the day's stops"
         {...{ markers, lines }}
-        fit={framed.length > 0 ? [...framed, ...ends] : undefined}
+        fit={framed.length > 0 ? [...framed, ...ends, ...(yard ? [yard] : [])] : undefined}
         fitKey={`${followed?.truckId} ${framed.length > 0} ${ends.length > 0}`}
         onMarkerPress={press}
       />

@@ -6,7 +6,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import MapIcon from 'lucide-react-native/icons/map';
-import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
@@ -17,8 +16,8 @@ import { undoPlan } from '../planner/actions';
 import { PlanBar } from '../planner/PlanBar';
 import { PlanButton } from '../planner/PlanButton';
 import { PreviewContext, usePlanning } from '../planner/usePlanning';
-import { dotted } from '../records/lists';
-import { Button, IconButton, Menu, Page, QueryView, useTheme } from '../ui';
+import { AddButton, dotted } from '../records/lists';
+import { IconButton, Menu, Page, QueryView, useTheme } from '../ui';
 import { BoardToolbar } from './BoardToolbar';
 import { BoardView } from './BoardView';
 import { printRouteSheet } from './route-sheet';
@@ -47,8 +46,7 @@ export function BoardScreen(): ReactNode {
   const done = stops.filter(({ status }) => status === 'completed').length;
   const summary = dotted(
     useFormat().day(date, today),
-    board.data && count(stops.length, 'stop'),
-    done > 0 && `${done} done`,
+    board.data && (done > 0 ? `${done} of ${stops.length} done` : count(stops.length, 'stop')),
   );
   const hidesCompleted = params.completed === 'hidden';
   const showsMap = params.map ? params.map === 'on' : wide;
@@ -77,11 +75,9 @@ export function BoardScreen(): ReactNode {
             ]}
           />
           {date >= today && <PlanButton {...{ date, planning }} />}
-          <Button
+          <AddButton
             kind="main"
-            icon={Plus}
-            title={wide ? 'New order' : undefined}
-            aria-label="New order"
+            title="New order"
             to={urlOf('/orders/new', { date: date > today ? date : undefined })}
           />
         </>

@@ -1,5 +1,5 @@
 import type { Board } from '@haulyard/core/dispatch/board';
-import type { StopTest } from '@haulyard/core/dispatch/problems';
+import { needsTruckOn, type StopTest } from '@haulyard/core/dispatch/problems';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
@@ -56,7 +56,7 @@ function Pile({ board: { unassigned, leftovers }, filter, isLate }: { board: Boa
           Unassigned
         </Text>
         <Text weight="medium" muted>
-          {stops.length}
+          {stops.filter(needsTruckOn(setting.date)).length}
         </Text>
         {!wide && leftOver}
         <Spacer />

@@ -1,6 +1,5 @@
 import { allStops, type Board, isFinished, type Lane } from '@haulyard/core/dispatch/board';
-import { lateOn, needsReview, type StopTest } from '@haulyard/core/dispatch/problems';
-import { UNASSIGNED } from '@haulyard/core/orders/lifecycle';
+import { lateOn, needsReview, needsTruckOn, type StopTest } from '@haulyard/core/dispatch/problems';
 import { useMemo } from 'react';
 import { useMe, useNow, useToday } from '../api';
 import { usePositions } from '../fleet/usePositions';
@@ -38,11 +37,7 @@ export function useProblems(board: Board | undefined, date: string): Problems {
       count: stops.filter(test).length,
     });
     return {
-      unassigned: problem(
-        'Unassigned',
-        'amber',
-        (stop) => UNASSIGNED.includes(stop.status) || stop.requestedDate < date,
-      ),
+      unassigned: problem('Unassigned', 'amber', needsTruckOn(date)),
       late: problem('Late', 'red', isLate),
       stale: { ...problem('Stale', 'amber', ({ id }) => stranded.has(id)), count: silent.length },
       review: problem('Needs review', 'amber', needsReview),

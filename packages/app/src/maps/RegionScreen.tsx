@@ -2,7 +2,7 @@ import type { OutputOf } from '@haulyard/core/contract/endpoint';
 import { IMPORT_STEPS, mapsApi, MAX_REGION_BYTES } from '@haulyard/core/maps/api';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactNode, useState } from 'react';
-import { useAction, useApi, useFormat } from '../api';
+import { useAction, useApi, useFormat, useMe } from '../api';
 import { pickDocument } from '../files';
 import { TextField } from '../forms';
 import {
@@ -42,12 +42,25 @@ export function RegionScreen(): ReactNode {
 function RegionInUse({ region }: Pick<Status, 'region'>): ReactNode {
   const format = useFormat();
   const [west, south, east, north] = region.bounds;
+  const { yard } = useMe().company;
+  const offMap = yard && (yard.lon < west || yard.lon > east || yard.lat < south || yard.lat > north);
   return (
-    <Section title={region.name} actions={region.sample && <Badge tone="amber" label="Sample town" />}>
+    <Section
+      title={region.name}
+      actions={
+        region.sample ? <Badge tone="amber" label="Sample town" /> : <Badge tone="green" label="In use" />
+      }
+    >
+      {offMap && (
+        <Banner tone="amber" action={<Button size="small" title="Change the yard" to="/settings/company" />}>
+          Your yard is outside this map, so trips from it are straight-line estimates.
+        </Banner>
+      )}
       <MapView
         key={region.id}
         label={`Map of ${region.name}`}
         height={320}
+        markers={yard ? [{ id: 'yard', kind: 'yard', point: yard, caption: 'Yard' }] : []}
         fit={[
           { lon: west, lat: south },
           { lon: east, lat: north },

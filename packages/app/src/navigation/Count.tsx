@@ -10,6 +10,15 @@ export function Count({ entry: { useCount = useNoCount } }: { entry: Entry }): R
   return <CountPill count={useCount()} />;
 }
 
+/** Says only that there is a count. The dots of several entries lie on one spot. */
+export function CountDot({ entry: { label, useCount = useNoCount } }: { entry: Entry }): ReactNode {
+  const backgroundColor = useTheme().colors.main;
+  const count = useCount();
+  if (!count) return null;
+  const dot = { position: 'absolute', top: 4, left: 4, width: 10, height: 10, borderRadius: 5 } as const;
+  return <View role="img" aria-label={`${count} in ${label}`} style={[dot, { backgroundColor }]} />;
+}
+
 export function CountPill({ count }: { count: number | undefined }): ReactNode {
   const { colors } = useTheme();
   if (!count) return null;

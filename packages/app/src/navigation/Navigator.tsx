@@ -26,6 +26,7 @@ export function Navigator(): ReactNode {
   const { colors, dark, wide } = useTheme();
   const [{ sitemap, linking, initialState, signedIn }] = useState(prepare);
   const shown = sitemap.find(useCurrentPath())?.screen;
+  const [page, setPage] = useState('/');
   useLayoutEffect(() => navigateWithin(sitemap), [sitemap]);
   useEffect(() => {
     launch.over = true;
@@ -34,7 +35,10 @@ export function Navigator(): ReactNode {
 
   const publishPath = (): void => {
     const state = navigation.getRootState();
-    if (state) currentPath.set(urlOfState(sitemap, state).split('?')[0]!);
+    if (!state) return;
+    currentPath.set(urlOfState(sitemap, state).split('?')[0]!);
+    const index = state.routes.findLastIndex(({ name }) => !sitemap.named(name)?.panel);
+    setPage(urlOfState(sitemap, { ...state, index }).split('?')[0]!);
   };
   const base = dark ? DarkTheme : DefaultTheme;
   return (
@@ -49,7 +53,7 @@ export function Navigator(): ReactNode {
         onStateChange={publishPath}
       >
         <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.surface }}>
-          {wide && signedIn && !(shown && isBare(shown)) && <Sidebar />}
+          {wide && signedIn && !(shown && isBare(shown)) && <Sidebar page={page} />}
           <View role="main" style={{ flex: 1 }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               {sitemap.tabs.length > 0 && <Stack.Screen name={TABS} component={Tabs} />}

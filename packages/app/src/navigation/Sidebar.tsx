@@ -1,4 +1,3 @@
-import { ROLE_NAMES } from '@haulyard/core/accounts/roles';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -15,19 +14,23 @@ import { webProps } from '../ui/web-props';
 import { Count } from './Count';
 import { Extras } from './Extras';
 import { GROUPS } from './feature';
-import { useCurrentPath } from './go';
 import { isTopLevel, type Listed, useSitemap } from './sitemap';
 
-export function Sidebar(): ReactNode {
+/** `page` is the URL of the page in view, under any side panel. */
+export function Sidebar({ page }: { page: string }): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { user, company } = useMe();
   const sitemap = useSitemap();
   const insets = useSafeAreaInsets();
-  const current = sitemap.trail(useCurrentPath()).findLast(({ screen }) => isTopLevel(screen))?.screen;
+  const current = sitemap.trail(page).findLast(({ screen }) => isTopLevel(screen))?.screen;
   // Drivers and customers have no groups: their sidebar is their tabs.
   const office = !!sitemap.find('/more');
+  // Settings stays in view at the foot, however low the window.
+  const settings = sitemap.listed.find(({ path }) => path === '/settings');
+  const others = sitemap.listed.filter((screen) => screen !== settings);
   const groups = office
-    ? GROUPS.map((title) => ({ title, screens: sitemap.listed.filter(({ entry }) => entry.place === title) }))
+    ? GROUPS.map((title) => ({ title, screens: others.filter(({ entry }) => entry.place === title) }))
     : [{ title: '', screens: sitemap.tabs }];
 
   return (
@@ -47,7 +50,7 @@ export function Sidebar(): ReactNode {
         {groups
           .filter(({ screens }) => screens.length > 0)
           .map(({ title, screens }, index) => (
-            <Stack key={title} gap={1}>
+            <Stack key={title} gap={0}>
               {index > 0 && (
                 <Text variant="caption" weight="medium" muted style={styles.title}>
                   {title}
@@ -60,17 +63,15 @@ export function Sidebar(): ReactNode {
           ))}
       </ScrollView>
       {office && (
-        <Touchable fade to="/account" style={styles.account}>
-          <Icon icon={CircleUser} size={20} />
-          <Stack gap={0} grow>
-            <Text weight="medium" lines={1}>
+        <View style={styles.foot}>
+          {settings && <Item screen={settings} active={settings === current} />}
+          <Touchable to="/account" hover={colors.pressed} style={styles.item}>
+            <Icon icon={CircleUser} />
+            <Text weight="medium" lines={1} style={styles.label}>
               {user.name}
             </Text>
-            <Text variant="caption" muted>
-              {ROLE_NAMES[user.role]}
-            </Text>
-          </Stack>
-        </Touchable>
+          </Touchable>
+        </View>
       )}
     </View>
   );
@@ -103,25 +104,17 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
   },
   brand: { minHeight: 52, paddingHorizontal: 14 },
-  groups: { gap: 12, paddingHorizontal: 8, paddingBottom: 8 },
+  groups: { gap: 8, paddingHorizontal: 8, paddingBottom: 8 },
   title: { paddingHorizontal: 10, paddingVertical: 4 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 30,
+    minHeight: 28,
     paddingHorizontal: 10,
     borderRadius: 6,
   },
   active: { backgroundColor: colors.pressed },
   label: { flex: 1 },
-  account: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+  foot: { paddingHorizontal: 8, paddingVertical: 6, borderTopWidth: 1, borderColor: colors.line },
 }));

@@ -6,16 +6,18 @@ import { Text } from '../ui/Text';
 import { makeStyles, useTheme } from '../ui/ThemeProvider';
 import { Touchable } from '../ui/Touchable';
 import { webProps } from '../ui/web-props';
-import { Count } from './Count';
+import { Count, CountDot } from './Count';
 import { useSitemap } from './sitemap';
 
 export function TabBar({ current }: { current?: string }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { tabs, listed } = useSitemap();
+  const underMore = listed.filter(({ entry }) => entry.useCount && !entry.tab);
   return (
     <View role="navigation" aria-label="Main" style={[styles.bar, { paddingBottom: bottom }]}>
-      {useSitemap().tabs.map(({ path, entry }) => {
+      {tabs.map(({ path, entry }) => {
         const active = path === current;
         return (
           <Touchable
@@ -40,6 +42,8 @@ export function TabBar({ current }: { current?: string }): ReactNode {
             </Text>
             <View style={styles.count}>
               <Count entry={entry} />
+              {path === '/more' &&
+                underMore.map((screen) => <CountDot key={screen.path} entry={screen.entry} />)}
             </View>
           </Touchable>
         );

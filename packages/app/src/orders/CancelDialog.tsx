@@ -2,7 +2,7 @@ import { type Order, ordersApi } from '@haulyard/core/orders/api';
 import { isUnderWay } from '@haulyard/core/planner/legs';
 import type { ReactNode } from 'react';
 import { FormDialog, TextField, useApiForm } from '../forms';
-import { Banner } from '../ui';
+import { Banner, Text } from '../ui';
 
 export function CancelDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const form = useApiForm(ordersApi.cancel, {
@@ -22,6 +22,9 @@ export function CancelDialog({ order, onClose }: { order: Order; onClose: () => 
         <Banner tone="amber">
           {order.truckName} has already started. Call the driver too, in case their phone has no signal.
         </Banner>
+      )}
+      {order.serviceType === 'delivery' && (
+        <Text muted>Any swap or pickup booked on its container is cancelled too.</Text>
       )}
       <TextField
         label="Reason"

@@ -1,5 +1,4 @@
 import { customersApi } from '@haulyard/core/customers/api';
-import { siteName } from '@haulyard/core/customers/site';
 import { facilitiesApi } from '@haulyard/core/facilities/api';
 import { type Order, ordersApi, PhoneOrder } from '@haulyard/core/orders/api';
 import { ENDED } from '@haulyard/core/orders/lifecycle';
@@ -8,6 +7,7 @@ import { takes } from '@haulyard/core/planner/facilities';
 import { type ReactNode, useState } from 'react';
 import { createSubmitter, useApi } from '../api';
 import { LastChange } from '../audit/History';
+import { SiteFields } from '../customers/CustomerField';
 import { Form, SelectField, useForm } from '../forms';
 import { goBack, useParams } from '../navigation';
 import { Banner, Button, Page, QueryView, toast } from '../ui';
@@ -79,13 +79,7 @@ function EditOrder({ order }: { order: Order }): ReactNode {
       <Form form={form}>
         {!ended && (
           <>
-            <SelectField
-              label="Site"
-              options={sites
-                .filter((site) => !site.archived || site.id === order.siteId)
-                .map((site) => ({ value: site.id, label: siteName(site) }))}
-              {...form.field('siteId')}
-            />
+            <SiteFields customerId={customerId} {...form.field('siteId')} />
             <JobFields form={form} />
             {typed.serviceType === 'pickup' && changed.includes('requestedDate') && (
               <AskedByCustomer value={askedByCustomer} onChange={setAskedByCustomer} />

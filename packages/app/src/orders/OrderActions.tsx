@@ -5,10 +5,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useAction, useToday } from '../api';
+import { SiteDialog } from '../customers/SiteDialog';
 import { goBack, urlOf } from '../navigation';
 import { CompleteDialog } from '../stops/CompleteDialog';
 import { FailDialog } from '../stops/FailDialog';
@@ -21,7 +23,7 @@ import { RescheduleDialog } from './RescheduleDialog';
 export function OrderActions({ order }: { order: OrderDetail }): ReactNode {
   const { id, number, status, truckId, requestedDate } = order;
   const today = useToday();
-  const [asking, setAsking] = useState<'truck' | 'date' | 'cancel' | 'complete' | 'fail'>();
+  const [asking, setAsking] = useState<'truck' | 'date' | 'cancel' | 'complete' | 'fail' | 'site'>();
   const onClose = (): void => setAsking(undefined);
   const confirmDate = useAction(ordersApi.schedule, { done: 'Date confirmed' });
   const tryAgain = useAction(dispatchApi.assign, { done: `Order ${number} is back on the route` });
@@ -72,6 +74,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactNode {
         items={[
           open && { label: 'Reschedule…', icon: Calendar, onPress: () => setAsking('date') },
           status !== 'completed' && { label: 'Repeat', icon: Repeat, to: repeat },
+          open && { label: 'Correct the address or pin…', icon: MapPin, onPress: () => setAsking('site') },
           canMove(status, 'completed') && {
             label: 'Complete for the driver…',
             icon: CircleCheck,
@@ -95,6 +98,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactNode {
       />
       {asking === 'truck' && <AssignDialog {...{ order, onClose }} />}
       {asking === 'date' && <RescheduleDialog orders={[order]} onClose={onClose} />}
+      {asking === 'site' && <SiteDialog customerId={order.customerId} site={order.site} onClose={onClose} />}
       {asking === 'cancel' && <CancelDialog {...{ order, onClose }} />}
       {asking === 'complete' && <CompleteDialog {...{ order, onClose }} />}
       {asking === 'fail' && <FailDialog {...{ order, onClose }} />}

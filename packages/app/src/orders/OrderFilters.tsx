@@ -6,11 +6,11 @@ import { SERVICE_NAMES, ServiceType } from '@haulyard/core/orders/service';
 import { trucksApi } from '@haulyard/core/trucks/api';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useState } from 'react';
-import { useApi } from '../api';
+import { useApi, useToday } from '../api';
 import { CustomerField } from '../customers/CustomerField';
 import { DateField, SelectField } from '../forms';
 import { useParams, useSetParams } from '../navigation';
-import { Button, Dialog, optionsOf, Stack, Text, useTheme } from '../ui';
+import { Button, Chip, Dialog, optionsOf, Stack, Text, useTheme } from '../ui';
 
 const NAMES = ['status', 'customerId', 'siteId', 'serviceType', 'truckId', 'from', 'to'] as const;
 
@@ -50,6 +50,7 @@ export function OrderFilters(): ReactNode {
   const params = useParams();
   const setParams = useSetParams();
   const { active, clear } = useOrderFilter();
+  const today = useToday();
   const [open, setOpen] = useState(false);
   const trucks = useApi(trucksApi.list, {}).data ?? [];
   const bind = (name: (typeof NAMES)[number], label: string, width: number) => ({
@@ -79,18 +80,25 @@ export function OrderFilters(): ReactNode {
       <DateField {...bind('to', 'To', 140)} />
     </>
   );
+  const onlyToday = params.from === today && params.to === today;
+  const day = onlyToday ? undefined : today;
+  const todayChip = (
+    <Chip label="Today" selected={onlyToday} onPress={() => setParams({ from: day, to: day })} />
+  );
   const clearing = active > 0 && <Button kind="quiet" title="Clear" onPress={clear} />;
   if (wide)
     return (
       <>
         {status}
         {others}
+        {todayChip}
         {clearing}
       </>
     );
   return (
     <>
       <Stack grow>{status}</Stack>
+      {todayChip}
       <Button
         icon={ListFilter}
         title={active > 0 ? `Filters (${active})` : 'Filters'}

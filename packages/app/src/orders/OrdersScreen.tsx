@@ -3,17 +3,16 @@ import { ordersApi } from '@haulyard/core/orders/api';
 import { jobName } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormat, usePages, useToday } from '../api';
 import { ExportButton } from '../exports/ExportButton';
 import { useParams, useSetParams } from '../navigation';
-import { Button, Empty, Page, QueryView, Table, Text, useTheme } from '../ui';
+import { AddButton } from '../records/lists';
+import { Button, Empty, Page, QueryView, Table, Text } from '../ui';
 import { OrderFilters, useOrderFilter } from './OrderFilters';
 import { StatusBadge } from './StatusBadge';
 
 export function OrdersScreen(): ReactNode {
-  const { wide } = useTheme();
   const format = useFormat();
   const today = useToday();
   const setParams = useSetParams();
@@ -39,13 +38,7 @@ export function OrdersScreen(): ReactNode {
       actions={
         <>
           <ExportButton list="orders" filter={shown} />
-          <Button
-            kind="main"
-            icon={Plus}
-            title={wide ? 'New order' : undefined}
-            aria-label="New order"
-            to="/orders/new"
-          />
+          <AddButton kind="main" title="New order" to="/orders/new" />
         </>
       }
     >
@@ -67,12 +60,18 @@ export function OrdersScreen(): ReactNode {
                 sortKey: 'date',
                 cell: (order) => format.day(order.requestedDate, today),
               },
-              { title: 'Window', width: 88, muted: true, cell: (order) => WINDOW_NAMES[order.window] },
+              {
+                title: 'Window',
+                minor: true,
+                width: 88,
+                muted: true,
+                cell: (order) => WINDOW_NAMES[order.window],
+              },
               { title: 'Job', flex: 3, cell: jobName },
               { title: 'Customer', flex: 4, cell: (order) => order.customerName },
               { title: 'Site', flex: 4, muted: true, cell: (order) => siteName(order.site) },
-              { title: 'PO', flex: 2, mono: true, muted: true, cell: (order) => order.poNumber },
-              { title: 'Truck', flex: 2, cell: (order) => order.truckName },
+              { title: 'PO', minor: true, flex: 2, mono: true, muted: true, cell: (order) => order.poNumber },
+              { title: 'Truck', minor: true, flex: 2, cell: (order) => order.truckName },
               { title: 'Status', width: 100, cell: (order) => <StatusBadge status={order.status} /> },
             ]}
             phone={(order) => ({

@@ -5,7 +5,7 @@ import { ENDED, ON_A_TRUCK } from '@haulyard/core/orders/lifecycle';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { ReactNode } from 'react';
 import { useFormat, useToday } from '../api';
-import { Checkbox, ChoiceField, DateField, FormDialog, useApiForm } from '../forms';
+import { Checkbox, ChoiceField, DayField, FormDialog, useApiForm } from '../forms';
 import { optionsOf, toast } from '../ui';
 
 interface RescheduleDialogProps {
@@ -39,7 +39,7 @@ export function RescheduleDialog({ orders, onClose }: RescheduleDialogProps): Re
       submit={verb}
       {...{ form, onClose }}
     >
-      <DateField
+      <DayField
         label="New date"
         min={today}
         hint={assigned ? 'A new date takes an order off its truck.' : undefined}

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useDebounced, useMe } from '../api';
 import { useParams, useSetParams } from '../navigation';
-import { Button, type ButtonProps, Chip, List, QueryView, Text } from '../ui';
+import { Button, type ButtonProps, Chip, List, QueryView, Text, useTheme } from '../ui';
 import type { Query } from '../ui/QueryView';
 import type { More } from '../ui/table-types';
 
@@ -68,9 +68,11 @@ export function PagedRows<Item>({
   );
 }
 
-export function AddButton(button: ButtonProps): ReactNode {
+/** On a phone a page's main one is the sign alone, which leaves room for the title. */
+export function AddButton({ title, ...button }: ButtonProps): ReactNode {
   const [, setAdding] = useFlag('add');
-  return <Button icon={Plus} onPress={() => setAdding(true)} {...button} />;
+  const name = useTheme().wide || button.kind !== 'main' ? { title } : { 'aria-label': title };
+  return <Button icon={Plus} onPress={button.to ? undefined : () => setAdding(true)} {...name} {...button} />;
 }
 
 /** For a short list that is shown whole. */

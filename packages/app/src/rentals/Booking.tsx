@@ -8,7 +8,7 @@ import { allowanceText } from '@haulyard/core/prices/terms';
 import type { Rental } from '@haulyard/core/rentals/api';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useToday } from '../api';
-import { ChoiceField, DateField, FormDialog, TextField, useApiForm } from '../forms';
+import { ChoiceField, DayField, FormDialog, TextField, useApiForm } from '../forms';
 import { dotted } from '../records/lists';
 import { Banner, Button, type ButtonProps, Columns, Details, optionsOf, toast } from '../ui';
 
@@ -76,7 +76,7 @@ export function BookDialog({ rental, serviceType, onClose }: Booking & { onClose
         }}
       />
       <Columns>
-        <DateField label="Date" min={today} {...form.field('requestedDate')} />
+        <DayField label="Date" min={today} {...form.field('requestedDate')} />
         <TextField label="PO number" optional kind="code" {...form.field('poNumber')} />
       </Columns>
       <ChoiceField label="Window" options={optionsOf(WINDOW_NAMES)} {...form.field('window')} />

@@ -87,6 +87,7 @@ export function RentalsScreen(): ReactNode {
               { title: 'Size', width: 60, cell: ({ size }) => `${size} yd` },
               numbersContainers && {
                 title: 'Container',
+                minor: true,
                 width: 84,
                 mono: true,
                 cell: ({ containerCode }) => containerCode,
@@ -99,7 +100,7 @@ export function RentalsScreen(): ReactNode {
                     cell: ({ endedOn }) => endedOn && format.day(endedOn, today),
                   }
                 : { title: 'Status', width: 124, cell: (rental) => <RentalBadge rental={rental} /> },
-              status !== 'ended' && { title: 'Next', flex: 3, muted: true, cell: next },
+              status !== 'ended' && { title: 'Next', minor: true, flex: 3, muted: true, cell: next },
               { title: 'Earned', width: 96, align: 'right', cell: earned },
             ]}
             phone={(rental) => ({

@@ -21,7 +21,7 @@ export interface BannerProps {
 const ICONS: Partial<Record<Tone, IconType>> = { red: CircleAlert, amber: CircleAlert, green: CircleCheck };
 
 export function Banner({ tone = 'neutral', icon, title, action, flush, children }: BannerProps): ReactNode {
-  const { tones, gutter } = useTheme();
+  const { tones, gutter, wide } = useTheme();
   const shape = {
     backgroundColor: tones[tone].fill,
     borderRadius: flush ? 0 : RADIUS,
@@ -29,6 +29,8 @@ export function Banner({ tone = 'neutral', icon, title, action, flush, children 
     paddingVertical: 8,
   };
   const interpolated = Array.isArray(children) && children.some((child) => typeof child === 'string');
+  // Beside a button, a phone would squeeze a long sentence into a sliver.
+  const stacked = !wide && !flush && typeof children === 'string' && children.length > 60;
   return (
     <Row role={tone === 'red' ? 'alert' : 'status'} gap={10} style={shape}>
       <Icon icon={icon ?? ICONS[tone] ?? Info} tone={tone} />
@@ -39,8 +41,9 @@ export function Banner({ tone = 'neutral', icon, title, action, flush, children 
           </Text>
         ) : null}
         {interpolated ? <Text tone={tone}>{children}</Text> : asText(children, { tone })}
+        {stacked && action ? <Row style={{ marginVertical: 6 }}>{action}</Row> : null}
       </Stack>
-      {action}
+      {!stacked && action}
     </Row>
   );
 }

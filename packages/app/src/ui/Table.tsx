@@ -1,5 +1,5 @@
 import { type ReactNode, use, useMemo, useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { go, useCurrentPath } from '../navigation/go';
 import { Button } from './Button';
 import { Checkbox } from './Checkbox';
@@ -10,6 +10,7 @@ import { BodyRow, HeaderRow, MIN_COLUMN_WIDTH, sortKeyOf } from './TableRows';
 import { RADIUS } from './theme';
 import { makeStyles, useTheme } from './ThemeProvider';
 
+const ROOMY_FROM = 1280;
 const collator = new Intl.Collator('en', { numeric: true });
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
@@ -48,7 +49,8 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
   const currentPath = useCurrentPath();
   const [ownSort, setOwnSort] = useState<Sort | undefined>(props.sort);
   const sort = props.onSort ? props.sort : ownSort;
-  const columns = props.columns.filter((column) => !!column);
+  const roomy = useWindowDimensions().width >= ROOMY_FROM;
+  const columns = props.columns.filter((column) => !!column).filter(({ minor }) => roomy || !minor);
   const sortBy = sort && columns.find((column) => sortKeyOf(column) === sort.key)?.sortBy;
   const rows = sorted(props.rows, sortBy, sort?.descending);
   const ticked = useMemo(() => new Set(selected), [selected]);

@@ -10,6 +10,8 @@ export interface Column<Item> {
   align?: 'right';
   mono?: boolean;
   muted?: boolean;
+  /** Left out in a small window, so that the others can be read. */
+  minor?: boolean;
   /** Makes it sortable here, among the rows that are loaded. */
   sortBy?: (item: Item) => string | number | null;
   /** Makes it sortable by the server: the key is given to `onSort`. */

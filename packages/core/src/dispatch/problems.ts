@@ -1,3 +1,4 @@
+import { UNASSIGNED } from '../orders/lifecycle';
 import { jobName } from '../orders/service';
 import { windowBounds } from '../orders/window';
 import { type BoardStop, isFinished } from './board';
@@ -14,6 +15,11 @@ export function lateOn(date: string, timezone: string, now: Date): StopTest {
     const expected = Math.max(+now, stop.etaAt ? Date.parse(stop.etaAt) : 0);
     return stop.requestedDate < date || expected >= (stop.window === 'am' ? noon! : midnight!);
   };
+}
+
+/** A leftover needs a truck again, whatever became of it on its own day. */
+export function needsTruckOn(date: string): StopTest {
+  return ({ status, requestedDate }) => UNASSIGNED.includes(status) || requestedDate < date;
 }
 
 export const needsReview: StopTest = ({ heldReport, status }) => heldReport || status === 'failed';

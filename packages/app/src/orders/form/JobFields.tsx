@@ -5,7 +5,7 @@ import { SERVICE_NAMES, SERVICE_STEPS } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { ReactNode } from 'react';
 import { useApi, useFormat, useMe, useToday } from '../../api';
-import { ChoiceField, DateField, SelectField } from '../../forms';
+import { ChoiceField, DayField, SelectField } from '../../forms';
 import { sizeOptions } from '../../records/fields';
 import { Banner, Button, Columns, optionsOf } from '../../ui';
 import type { OrderForm } from './order-form';
@@ -61,7 +61,7 @@ export function JobFields({ form, children }: { form: OrderForm; children?: Reac
           valueLabel={form.values.material ?? undefined}
           {...form.field('material')}
         />
-        <DateField label="Requested date" min={today} {...form.field('requestedDate')} />
+        <DayField label="Requested date" min={today} {...form.field('requestedDate')} />
       </Columns>
       <ChoiceField label="Window" options={optionsOf(WINDOW_NAMES)} {...form.field('window')} />
     </>
