@@ -1,3 +1,4 @@
+import { companyApi } from '@haulyard/core/company/api';
 import { freePort } from '../packages/server/src/database/private-cluster';
 import { createTeardown } from '../packages/server/src/runtime/teardown';
 import { spawnServer } from '../packages/server/src/testing/command';
@@ -61,6 +62,8 @@ test("the operator makes a backup and replaces the map, and the app's errors rea
   await expect(page.getByText('Sample town', { exact: true })).toBeVisible();
   await upload('packages/geo/sample/springfield.osm.pbf');
   await expect(page.getByText('Sample town', { exact: true })).toBeHidden({ timeout: 90_000 });
+  await hauler.admin.call(companyApi.update, { yard: { address: 'Pikesville', lat: 39.38, lon: -76.73 } });
+  await expect(page.getByText('Your yard is outside this map')).toBeVisible();
 
   let logged = '';
   server.process.stderr!.removeAllListeners('data').on('data', (chunk) => (logged += chunk));
