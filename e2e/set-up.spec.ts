@@ -28,5 +28,10 @@ test.describe(() => {
     await followChecklist(page);
     await page.getByRole('link', { name: 'Sizes and prices' }).click();
     await expect(page.getByText('2 t included, then $60.00 a ton')).toHaveCount(3);
+
+    await page.goto('/users?invite=1');
+    await page.getByLabel('Name', { exact: true }).fill('Second Driver');
+    await page.getByRole('button', { name: 'Create invite' }).click();
+    await expect(page.getByText('This link opens only on this computer')).toBeVisible();
   });
 });

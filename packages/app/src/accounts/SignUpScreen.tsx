@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useApi } from '../api';
 import { Form, PasswordField, SelectField, SubmitButton, TextField, useApiForm } from '../forms';
 import { launch } from '../navigation/go';
-import { Columns, Divider, Link } from '../ui';
+import { Divider, Link, Row, Stack } from '../ui';
 import { Doorway } from './Doorway';
 import { enter } from './enter';
 import { COUNTRIES, CURRENCIES, guessRegion, regionOf, timezoneOptions } from './regions';
@@ -42,14 +42,21 @@ export function SignUpScreen(): ReactNode {
           {...form.field('company.country')}
           onChange={(country) => form.set('company', { ...company, ...regionOf(country, guess.timezone) })}
         />
-        <Columns min={140}>
-          <SelectField label="Currency" options={CURRENCIES} {...form.field('company.currency')} />
+        <Row gap={12} align="flex-start">
           <SelectField
-            label="Time zone"
-            options={timezoneOptions(company?.country, company?.timezone)}
-            {...form.field('company.timezone')}
+            label="Currency"
+            width={104}
+            options={CURRENCIES}
+            {...form.field('company.currency')}
           />
-        </Columns>
+          <Stack grow>
+            <SelectField
+              label="Time zone"
+              options={timezoneOptions(company?.country, company?.timezone)}
+              {...form.field('company.timezone')}
+            />
+          </Stack>
+        </Row>
         {welcome?.needsSetupCode && (
           <TextField
             label="Set-up code"
