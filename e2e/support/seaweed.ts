@@ -65,7 +65,9 @@ export async function startSeaweed(folder: string) {
   });
   try {
     await eventually(() => client.send(new CreateBucketCommand({ Bucket: variables.S3_BUCKET })), 90_000);
-    await eventually(() => s3Store(variables).put('ready', Buffer.alloc(100_000)), 60_000);
+    // A new master takes its first write at once, and holds the next for some 20 s while it makes its volumes.
+    for (const key of ['first', 'second'])
+      await eventually(() => s3Store(variables).put(key, Buffer.alloc(100_000)), 60_000);
   } catch (error) {
     await stop();
     throw error;
