@@ -1,14 +1,15 @@
 import { mapStylePath } from '@haulyard/core/maps/api';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { lazy, type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useOnline, useSession } from '../api';
 import { ErrorBoundary } from '../navigation/ErrorBoundary';
+import { onDemand } from '../on-demand';
 import { Button, Empty, RADIUS, useTheme } from '../ui';
 import { drawLines, drawMarkers, frame, layersFor, type Shot, STREET_ZOOM } from './drawing';
 import type { MapViewProps } from './map-types';
 
-const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
+const MapCanvas = onDemand(async () => (await import('./MapCanvas')).MapCanvas);
 
 /** The camera moves when asked to, and otherwise stays where the person put it. */
 function useShot(props: MapViewProps): Shot | undefined {
@@ -57,16 +58,14 @@ export function MapView(props: MapViewProps): ReactNode {
         />
       ) : (
         <ErrorBoundary quiet>
-          <Suspense>
-            <MapCanvas
-              key={styleUrl}
-              {...{ label, styleUrl, layers, shot, onMapPress }}
-              markers={drawnMarkers}
-              lines={drawnLines}
-              onMarkerPress={onMarkerPress && pressMarker}
-              onFail={() => setFailedWhile({ online })}
-            />
-          </Suspense>
+          <MapCanvas
+            key={styleUrl}
+            {...{ label, styleUrl, layers, shot, onMapPress }}
+            markers={drawnMarkers}
+            lines={drawnLines}
+            onMarkerPress={onMarkerPress && pressMarker}
+            onFail={() => setFailedWhile({ online })}
+          />
         </ErrorBoundary>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from './ErrorBoundary';
 import type { Extra } from './feature';
 import { useSitemap } from './sitemap';
@@ -9,9 +9,7 @@ export function Extras({ slot }: { slot: Extra['slot'] }): ReactNode {
     (extra, index) =>
       extra.slot === slot && (
         <ErrorBoundary key={index} quiet>
-          <Suspense>
-            <extra.component />
-          </Suspense>
+          <extra.component />
         </ErrorBoundary>
       ),
   );

@@ -6,7 +6,7 @@ import {
   useIsFocused,
   useNavigationState,
 } from '@react-navigation/native';
-import { type ReactNode, Suspense, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { ConnectionBanner } from '../api/ConnectionBanner';
 import { leaveSafely } from '../ui/ask';
@@ -33,7 +33,7 @@ export function Scene({ route, navigation }: SceneProps): ReactNode {
   const { routes, index } = useNavigationState((state) => state);
   const screen = sitemap.named(route.name)!;
   const tab = !!screen.entry?.tab;
-  const content = useMemo(() => <screen.component />, [screen]);
+  const content = useMemo(() => <screen.component fallback={<Loading />} />, [screen]);
 
   useEffect(
     () =>
@@ -75,9 +75,7 @@ export function Scene({ route, navigation }: SceneProps): ReactNode {
   return (
     <FrameContext value={frame}>
       <UnsavedScope value={route.key}>
-        <ErrorBoundary>
-          <Suspense fallback={<Loading />}>{content}</Suspense>
-        </ErrorBoundary>
+        <ErrorBoundary>{content}</ErrorBoundary>
       </UnsavedScope>
     </FrameContext>
   );

@@ -1,5 +1,6 @@
 import type { Role } from '@haulyard/core/accounts/roles';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
+import { type Awaiting, onDemand } from '../on-demand';
 import type { IconType } from '../ui/Icon';
 
 /** The sidebar's groups, in order, and then the two index pages. On a phone the groups are listed under More. */
@@ -26,7 +27,7 @@ export interface Screen {
   path: string;
   /** `anyone` and `signedOut` screens are drawn without the sidebar or tabs. */
   roles: readonly Role[] | 'operator' | 'anyone' | 'signedOut';
-  component: ComponentType;
+  component: ComponentType<Awaiting>;
   /** When wide, a side panel over the page beneath. A number is its width. */
   panel?: boolean | number;
   /** The URL beneath it when it is opened by a link. By default, the longest start of its own that is a screen. */
@@ -50,10 +51,10 @@ export interface Feature {
   extras?: Extra[];
 }
 
-/** A component that is downloaded when it is first shown. */
+/** A module's named component, downloaded when it is first shown. */
 export function load<Name extends string>(
   module: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   name: Name,
-): ComponentType {
-  return lazy<ComponentType>(async () => ({ default: (await module())[name] }));
+): ComponentType<Awaiting> {
+  return onDemand<object>(async () => (await module())[name]);
 }
