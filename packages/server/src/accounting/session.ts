@@ -1,7 +1,7 @@
 import { minorDigits, times, toDecimal } from '@haulyard/core/money/money';
 import type { Updateable } from 'kysely';
-import { type Transact, transactIn } from '../payments/transact';
 import type { Services } from '../runtime/services';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { QuickBooks } from './quickbooks/client';
 import { Disconnected } from './quickbooks/faults';

@@ -4,7 +4,7 @@ import { addDays, momentAt } from '@haulyard/core/calendar/dates';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { forEachCompany, type Schedule } from '../jobs/job';
-import { type Transact, transactIn } from '../payments/transact';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { bearsRent, chargeRent } from './bill-rent';
 import { type DraftRef, lockDrafts } from './drafts';

@@ -1,8 +1,8 @@
 import { conflict, notFound } from '@haulyard/core/contract/errors';
 import { audit } from '../audit/audit';
-import { type Transact, transactIn } from '../payments/transact';
 import { fingerprint, randomToken } from '../runtime/secrets';
 import type { Services } from '../runtime/services';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { lockInvoice } from './ledger';
 import type { InvoiceRow } from './tables';

@@ -6,7 +6,7 @@ import { ordersApi } from '@haulyard/core/orders/api';
 import { pricesApi } from '@haulyard/core/prices/api';
 import { rentalsApi } from '@haulyard/core/rentals/api';
 import { stopsApi } from '@haulyard/core/stops/api';
-import { transactIn } from '../payments/transact';
+import { transactIn } from '../runtime/transact';
 import { priceRow, QUARRY_ROAD } from '../testing/hauler';
 import { serverForFile } from '../testing/server';
 import { billingRun, runBilling } from './billing-run';

@@ -8,8 +8,8 @@ import { alertOffice } from '../payments/alert-office';
 import { closePage } from '../payments/close-pages';
 import { lockPayment } from '../payments/queries';
 import { startPayment } from '../payments/start-payment';
-import { type Transact, transactIn } from '../payments/transact';
 import type { Services } from '../runtime/services';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { bookingOf, findByKey, ownBooking } from './queries';
 

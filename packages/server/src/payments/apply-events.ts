@@ -5,6 +5,7 @@ import { resolveAlert } from '../alerts/alerts';
 import { accountChanged } from '../billing/ledger';
 import type { Exchange } from '../http/route';
 import { messageOf } from '../runtime/operator-error';
+import { transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { alertOffice } from './alert-office';
 import { mailOutcome } from './mail-outcome';
@@ -15,7 +16,6 @@ import { confirmPayment } from './record-payment';
 import { addReturn, moveReturn } from './returns';
 import { keepMethod } from './saved-methods';
 import type { PaymentRow } from './tables';
-import { transactIn } from './transact';
 
 /** The only way by which an online payment comes to count. */
 export async function takeWebhook(

@@ -1,5 +1,6 @@
 import { conflict } from '@haulyard/core/contract/errors';
 import { enqueue } from '../jobs/job';
+import type { Transact } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { movePayment } from './apply-events';
 import { openPages } from './close-pages';
@@ -9,7 +10,6 @@ import { invoicesOf, lockPayment } from './queries';
 import { addPayment, isAllOwed } from './record-payment';
 import { savedMethodOf } from './saved-methods';
 import { describeInvoices, pagesFor, type PaymentWish, planPayment, withPagesClosed } from './start-payment';
-import type { Transact } from './transact';
 
 export async function chargeSavedMethod(transact: Transact, wish: PaymentWish): Promise<string> {
   return withPagesClosed<string>(transact, async (work) => {

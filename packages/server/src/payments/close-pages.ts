@@ -2,6 +2,7 @@ import type { Share } from '@haulyard/core/billing/receivables';
 import { ProviderName } from '@haulyard/core/payments/payment';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { enqueue, type Job } from '../jobs/job';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { movePayment } from './apply-events';
 import { ProviderRefusal } from './provider';
@@ -9,7 +10,6 @@ import { providerNamed } from './providers';
 import { lockPayment } from './queries';
 import { isAllOwed } from './record-payment';
 import type { PaymentRow } from './tables';
-import { type Transact, transactIn } from './transact';
 
 export type OpenPage = PaymentRow & { targets: Share[] };
 

@@ -1,8 +1,8 @@
 import type { Job } from '../jobs/job';
+import { type Transact, transactIn } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { isRecent, type Processor, ProviderRefusal } from './provider';
 import { processorOf } from './providers';
-import { type Transact, transactIn } from './transact';
 
 /** A charge or refund, by its id, which is also its idempotency key. */
 export interface Movement {

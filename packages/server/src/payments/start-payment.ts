@@ -7,12 +7,12 @@ import { selectInvoices } from '../billing/list-invoices';
 import { billedCustomer } from '../billing/queries';
 import { messageOf } from '../runtime/operator-error';
 import { fingerprint } from '../runtime/secrets';
+import type { Transact } from '../runtime/transact';
 import type { Work } from '../runtime/work';
 import { closePage, type OpenPage, openPages } from './close-pages';
 import { type AuthorisationRequest, isRecent, type PaymentProvider, ProviderRefusal } from './provider';
 import { providerOf } from './providers';
 import { addPayment } from './record-payment';
-import type { Transact } from './transact';
 
 export interface PaymentWish {
   customerId: string;

@@ -2,12 +2,12 @@ import { byJob, INVOICE_KIND_NAMES, type InvoiceDetail, sumsOf } from '@haulyard
 import { type Format, formatFor } from '@haulyard/core/company/format';
 import { toTons } from '@haulyard/core/tickets/weight';
 import { sql } from 'kysely';
-import type { Transact } from '../../payments/transact';
 import { CAPTION, heading, INK, paragraph, type Pdf, STRONG } from '../../pdf/document';
 import { type Fact, facts } from '../../pdf/letterhead';
 import { imageFor, type Issuer, onLetterhead, type Paper, passage } from '../../pdf/paper';
 import { type Picture, PICTURE_HEIGHT, pictures } from '../../pdf/pictures';
 import { type Row, table, totals } from '../../pdf/table';
+import type { Transact } from '../../runtime/transact';
 import type { Work } from '../../runtime/work';
 import { getInvoice } from '../get-invoice';
 import { standingPayLink } from '../pay-links';

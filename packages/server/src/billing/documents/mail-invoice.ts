@@ -6,7 +6,7 @@ import { audit } from '../../audit/audit';
 import { enqueue, type Job } from '../../jobs/job';
 import type { Letter } from '../../mail/letter';
 import { sendMail } from '../../mail/send-mail';
-import { transactIn } from '../../payments/transact';
+import { transactIn } from '../../runtime/transact';
 import type { Work } from '../../runtime/work';
 import { lockInvoice } from '../ledger';
 import { type ListedInvoice, selectInvoices } from '../list-invoices';
