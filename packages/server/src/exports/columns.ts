@@ -15,7 +15,6 @@ import { SERVICE_NAMES, type ServiceType } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import { methodName, SOURCE_NAMES } from '@haulyard/core/payments/payment';
 import { patternText } from '@haulyard/core/recurring/pattern';
-import { DateTime } from 'luxon';
 import type { CsvCell } from './csv';
 
 type ItemOf<Output> = Output extends (infer Item)[] | { items: (infer Item)[] } | { users: (infer Item)[] }
@@ -45,8 +44,9 @@ export function columnsFor({ currency, timezone, country }: Company): {
   [Name in ListName]: Columns<ItemOf<OutputOf<(typeof LISTS)[Name]>>>;
 } {
   const money = (amount?: number | null): CsvCell => (amount == null ? null : toDecimal(amount, currency));
-  const local = (moment: string | null): CsvCell =>
-    moment && DateTime.fromISO(moment, { zone: timezone }).toFormat('yyyy-MM-dd HH:mm');
+  // Swedish writes "2027-01-09 14:05", and one formatter is many times faster than Luxon for each cell.
+  const clock = new Intl.DateTimeFormat('sv', { timeZone: timezone, dateStyle: 'short', timeStyle: 'short' });
+  const local = (moment: string | null): CsvCell => moment && clock.format(new Date(moment));
   return {
     alerts: {
       Raised: (alert) => local(alert.raisedAt),
