@@ -45,7 +45,13 @@ globalThis.setTimeout = (...timer) => setTimeout(...timer).unref();
 // The preset's mock of it remembers each of React's many calls.
 performance.now = Date.now;
 globalThis.fetch = require('./hardware').radio.fetch;
-globalThis.WebSocket = require('ws');
+// A phone's socket lets an error pass when nothing listens for it, where this one would throw.
+globalThis.WebSocket = class extends require('ws') {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+};
 
 // Hermes has no more of Intl than this.
 const ON_HERMES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];

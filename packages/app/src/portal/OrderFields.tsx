@@ -103,14 +103,19 @@ export function WhenFields({ form }: OrderForm): ReactNode {
 
 /** What the order as typed would be booked on. */
 export function YourPrice({
-  values: { siteId, rentalId, serviceType, size, material },
+  values: { siteId, rentalId, serviceType, size, material, requestedDate },
 }: {
   values: OrderDraft;
 }): ReactNode {
   const job = serviceType && size && material ? { serviceType, size, material } : null;
   const { data } = useApi(
     ordersApi.quote,
-    job && { ...job, siteId: siteId ?? undefined, rentalId: rentalId ?? undefined },
+    job && {
+      ...job,
+      siteId: siteId ?? undefined,
+      rentalId: rentalId ?? undefined,
+      requestedDate: requestedDate || undefined,
+    },
     { persist: false },
   );
   return job && data && <PriceCard quote={data.quote} serviceType={job.serviceType} />;

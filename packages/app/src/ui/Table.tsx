@@ -117,8 +117,8 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <>{row(item, index)}</>}
       extraData={props}
-      initialNumToRender={50}
-      windowSize={7}
+      initialNumToRender={30}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       onEndReached={more?.loadMore}
       contentContainerStyle={styles.end}
