@@ -1,7 +1,7 @@
 import type { InputOf } from '@haulyard/core/contract/endpoint';
 import { customersApi } from '@haulyard/core/customers/api';
 import { siteName } from '@haulyard/core/customers/site';
-import { ordersApi } from '@haulyard/core/orders/api';
+import type { ordersApi } from '@haulyard/core/orders/api';
 import { SERVICE_NAMES, type ServiceType } from '@haulyard/core/orders/service';
 import { WINDOW_NAMES } from '@haulyard/core/orders/window';
 import type { Quote } from '@haulyard/core/prices/prices';
@@ -11,6 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { useApi, useFormat, useMe, useToday } from '../api';
 import { SiteDialog } from '../customers/SiteDialog';
 import { ChoiceField, DateField, type Draft, type FormState, SelectField, TextField } from '../forms';
+import { useQuote } from '../orders/form/QuoteFooter';
 import { sizeOptions } from '../records/fields';
 import { Banner, Card, Columns, optionsOf, Row, Text } from '../ui';
 import { useCustomerId, useOwnCustomer } from './own-account';
@@ -102,23 +103,9 @@ export function WhenFields({ form }: OrderForm): ReactNode {
 }
 
 /** What the order as typed would be booked on. */
-export function YourPrice({
-  values: { siteId, rentalId, serviceType, size, material, requestedDate },
-}: {
-  values: OrderDraft;
-}): ReactNode {
-  const job = serviceType && size && material ? { serviceType, size, material } : null;
-  const { data } = useApi(
-    ordersApi.quote,
-    job && {
-      ...job,
-      siteId: siteId ?? undefined,
-      rentalId: rentalId ?? undefined,
-      requestedDate: requestedDate || undefined,
-    },
-    { persist: false },
-  );
-  return job && data && <PriceCard quote={data.quote} serviceType={job.serviceType} />;
+export function YourPrice({ values }: { values: OrderDraft }): ReactNode {
+  const quoted = useQuote(values);
+  return quoted && values.serviceType && <PriceCard quote={quoted.quote} serviceType={values.serviceType} />;
 }
 
 export function PriceCard({

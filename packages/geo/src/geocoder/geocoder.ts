@@ -156,7 +156,8 @@ export class Geocoder {
       return [{ label: withLocality(entry.name, entry.locality), center: entry.center, precision, score }];
     }
     const houses = this.housesOf(entry);
-    const alike = houses.filter(([number]) => numberOf(number) === numberOf(house));
+    const wanted = numberOf(house);
+    const alike = houses.filter((_, at) => this.numbers[entry.numbers![0] + at] === wanted);
     const found = alike.map(([number, lon, lat, town, postcode]): Scored => {
       const exact = compact(number) === compact(house);
       // One street may run through several towns, each with its own number 12.
@@ -171,7 +172,7 @@ export class Geocoder {
     });
     if (alike.some(([number]) => compact(number) === compact(house))) return found;
     // The map lacks this house: keep what was typed, and place it by its neighbours.
-    const { center, town } = estimate(numberOf(house), houses) ?? {
+    const { center, town } = estimate(wanted, houses) ?? {
       center: entry.center,
       town: entry.locality,
     };

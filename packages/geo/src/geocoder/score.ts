@@ -46,15 +46,12 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
     previous = best;
     named ||= !generic[term] && !(word.numeric && best === 0);
   }
-  const allGeneric = entry.terms.every((term) => generic[term]);
-  if (used === 0 || (!named && !allGeneric)) return undefined;
+  if (used === 0 || !(named || entry.terms.every((term) => generic[term]))) return undefined;
 
-  const contextFit = (word: Word): number =>
-    entry.context.reduce((best, term) => Math.max(best, word.fits.get(term) ?? 0), 0);
   let rest = words.filter((_, i) => !(used & (1 << i)));
   const numbers = entry.kind === 'street' ? rest.filter((word) => word.numeric) : [];
   const houseWord =
-    numbers.find((word) => contextFit(word) < 1 || word.text.length < 4) ??
+    numbers.find((word) => word.text.length < 4 || contextFit(entry, word) < 1) ??
     numbers.find((word) => word === words[0]);
   let house = houseWord?.text;
   if (houseWord) {
@@ -68,7 +65,7 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
     rest = rest.filter((word) => word !== houseWord && !(suffix && word === next));
   }
   for (const word of rest) {
-    const fit = contextFit(word);
+    const fit = contextFit(entry, word);
     if (fit > 0) score += fit * CONTEXT_WEIGHT * (word.generic ? GENERIC_WEIGHT : 1);
     else {
       const weak = word.generic || word.text.length <= 2 || words.indexOf(word) > previous + 1;
@@ -76,6 +73,12 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
     }
   }
   return { entry, score, house, rest };
+}
+
+function contextFit({ context }: Entry, { fits }: Word): number {
+  let best = 0;
+  if (fits.size > 0) for (const term of context) best = Math.max(best, fits.get(term) ?? 0);
+  return best;
 }
 
 /** In "Park Parkway", a typed "Parkway" belongs to the second term although it nearly fits the first. */

@@ -1,12 +1,10 @@
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { dirname, join } from 'node:path';
 import { MapInputError } from '../map-input-error';
-import type { OsmElement } from '../osm/elements';
-import { writePbf } from '../osm/write-pbf';
 import { valhallaConfig } from './valhalla-config';
 
 const PACKAGE = '@valhallajs/valhallajs';
@@ -46,27 +44,28 @@ export function openValhalla(graphFolder: string): Valhalla | undefined {
 
 /** Builds the road graph in a child process, since the builder aborts on what it dislikes. False without Valhalla. */
 export async function buildGraph(
-  roads: Iterable<OsmElement>,
+  roadsFile: string,
   graphFolder: string,
   signal: AbortSignal,
 ): Promise<boolean> {
   const builder = builderPath();
   if (!builder) return false;
   await mkdir(graphFolder);
-  const input = `${graphFolder}.osm.pbf`;
-  writePbf(input, roads);
   const config = { ...valhallaConfig(graphFolder), logging: { type: 'std_err', color: false } };
   const threads = String(Math.min(4, Math.max(1, availableParallelism() - 1)));
-  const child = spawn(builder, ['--inline-config', JSON.stringify(config), '--concurrency', threads, input], {
-    cwd: graphFolder,
-    stdio: ['ignore', 'ignore', 'pipe'],
-    signal,
-  });
+  const child = spawn(
+    builder,
+    ['--inline-config', JSON.stringify(config), '--concurrency', threads, roadsFile],
+    {
+      cwd: graphFolder,
+      stdio: ['ignore', 'ignore', 'pipe'],
+      signal,
+    },
+  );
   let log = '';
   child.stderr.on('data', (text: Buffer) => (log = (log + text.toString()).slice(-2000)));
   child.on('error', (error) => (log += `\n${error.message}`));
   const code = await new Promise((resolve) => child.on('close', resolve));
-  await rm(input);
   if (code !== 0)
     throw new MapInputError(`The road network could not be built: ${log.trim().split('\n').at(-1)}`);
   return true;
