@@ -6,7 +6,7 @@ import { seededRandom } from '../seeded-random';
 import { INDEX_FILES, type AddressIndex, type Entry, type House } from './index-format';
 import { houseLabel, withLocality } from './labels';
 import { readingsOf, type Word } from './query';
-import { matchEntry, type Match } from './score';
+import { matchEntry, matchName, type Match } from './score';
 import { Vocabulary } from './vocabulary';
 import { fold, isGeneric, numberOf, termOf, termsOf } from './words';
 
@@ -25,6 +25,8 @@ export interface KnownAddress {
   postcode: string;
 }
 
+/** The entries that share a name, as Main Street does in each town. */
+type Namesakes = Entry[];
 type Scored = Suggestion & { score: number };
 
 /** A street that has the typed number beats one whose name fits a little better. */
@@ -40,7 +42,7 @@ export class Geocoder {
   private readonly index: AddressIndex;
   private readonly vocabulary: Vocabulary;
   private readonly generic: boolean[];
-  private readonly entriesByTerm: Entry[][];
+  private readonly namesByTerm: Namesakes[][];
   private readonly numbers: Uint32Array;
   private readonly houses: BlobReader;
 
@@ -53,11 +55,15 @@ export class Geocoder {
     this.houses = new BlobReader(join(folder, INDEX_FILES.houses));
     this.vocabulary = new Vocabulary(this.index.terms);
     this.generic = this.index.terms.map(isGeneric);
-    this.entriesByTerm = this.index.terms.map(() => []);
-    for (const entry of this.index.entries) {
+    this.namesByTerm = this.index.terms.map(() => []);
+    const names = new Map<string, Namesakes>();
+    for (const entry of this.index.entries)
+      (names.get(entry.name) ?? names.set(entry.name, []).get(entry.name)!).push(entry);
+    for (const namesakes of names.values()) {
+      const { terms } = namesakes[0]!;
       // "Road" leads to half the map, so only a name with nothing better, such as "North Avenue", is listed under it.
-      const telling = entry.terms.filter((term) => !this.generic[term]);
-      for (const term of telling.length > 0 ? telling : entry.terms) this.entriesByTerm[term]!.push(entry);
+      const telling = terms.filter((term) => !this.generic[term]);
+      for (const term of telling.length > 0 ? telling : terms) this.namesByTerm[term]!.push(namesakes);
     }
   }
 
@@ -68,9 +74,8 @@ export class Geocoder {
   ): Suggestion[] {
     const matches = new Map<Entry, Match>();
     readingsOf(query, this.vocabulary).forEach((words, reading) => {
-      for (const entry of this.candidates(words)) {
-        const match = matchEntry(entry, words, this.generic);
-        if (!match || match.score < MIN_SCORE) continue;
+      for (const match of this.matches(words)) {
+        const { entry } = match;
         // Splitting a word must not earn two words' worth.
         if (reading > 0) match.score -= 0.05;
         match.score += KIND_BONUS[entry.kind] + (this.hasNumber(match) ? HAS_NUMBER : 0);
@@ -119,8 +124,25 @@ export class Geocoder {
     this.houses.close();
   }
 
-  private candidates(words: Word[]): Set<Entry> {
-    const found = new Set<Entry>();
+  /** Leaves out those that no house number could bring within reach of the best. */
+  private matches(words: Word[]): Match[] {
+    const found: Match[] = [];
+    let least = MIN_SCORE;
+    for (const namesakes of this.candidates(words)) {
+      const name = matchName(namesakes[0]!.terms, words, this.generic);
+      if (!name) continue;
+      for (const entry of namesakes) {
+        const match = matchEntry(entry, words, name);
+        if (match.score < least) continue;
+        found.push(match);
+        least = Math.max(least, match.score - MAX_LAG - (this.hasNumber(match) ? 0 : HAS_NUMBER));
+      }
+    }
+    return found.filter(({ score }) => score >= least);
+  }
+
+  private candidates(words: Word[]): Set<Namesakes> {
+    const found = new Set<Namesakes>();
     const hasTellingWord = words.some(
       (word) => !word.generic && !word.numeric && word.text.length > 2 && word.fits.size > 0,
     );
@@ -128,7 +150,7 @@ export class Geocoder {
       // Beside a real word, "St" or an initial is not the start of some other name.
       const exactOnly = hasTellingWord && (word.generic || word.text.length <= 2) && !word.numeric;
       for (const [term, fit] of word.fits) {
-        if (fit === 1 || !exactOnly) for (const entry of this.entriesByTerm[term]!) found.add(entry);
+        if (fit === 1 || !exactOnly) for (const namesakes of this.namesByTerm[term]!) found.add(namesakes);
       }
     }
     return found;

@@ -18,13 +18,22 @@ export interface Match {
   rest: Word[];
 }
 
-/** Explains each typed word as part of the entry's name, its house number, or its town or postcode. */
-export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Match | undefined {
+export interface NameMatch {
+  score: number;
+  /** The position of the word that fitted the name's last term. */
+  previous: number;
+  others: Word[];
+  /** Those of the others that could be a house number. */
+  numbers: Word[];
+}
+
+/** Finds the typed words that are part of a name. */
+export function matchName(terms: number[], words: Word[], generic: boolean[]): NameMatch | undefined {
   let used = 0;
   let score = 0;
   let previous = -1;
   let named = false;
-  for (const term of entry.terms) {
+  for (const term of terms) {
     let best = -1;
     let bestFit = 0;
     for (let i = 0; i < words.length; i++) {
@@ -33,7 +42,7 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
       if (fit > bestFit || (fit > 0 && fit === bestFit && best === 0 && words[0]!.numeric))
         [best, bestFit] = [i, fit];
     }
-    if (best < 0 || takenByBetterTerm(entry, term, words[best]!, bestFit)) {
+    if (best < 0 || takenByBetterTerm(terms, term, words[best]!, bestFit)) {
       score -= UNTYPED_TERM * (generic[term] ? GENERIC_WEIGHT : 1);
       continue;
     }
@@ -42,14 +51,19 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
     score +=
       bestFit * (word.generic || word.numeric || (generic[term] && bestFit < 0.78) ? GENERIC_WEIGHT : 1);
     if (best < previous) score -= OUT_OF_ORDER;
-    if (previous < 0 && term === entry.terms[0]) score += 0.05;
+    if (previous < 0 && term === terms[0]) score += 0.05;
     previous = best;
     named ||= !generic[term] && !(word.numeric && best === 0);
   }
-  if (used === 0 || !(named || entry.terms.every((term) => generic[term]))) return undefined;
+  if (used === 0 || !(named || terms.every((term) => generic[term]))) return undefined;
+  const others = words.filter((_, i) => !(used & (1 << i)));
+  return { score, previous, others, numbers: others.filter((word) => word.numeric) };
+}
 
-  let rest = words.filter((_, i) => !(used & (1 << i)));
-  const numbers = entry.kind === 'street' ? rest.filter((word) => word.numeric) : [];
+/** Explains each of the other words as the house number, or the entry's town or postcode. */
+export function matchEntry(entry: Entry, words: Word[], name: NameMatch): Match {
+  let { score, others: rest } = name;
+  const numbers = entry.kind === 'street' ? name.numbers : [];
   const houseWord =
     numbers.find((word) => word.text.length < 4 || contextFit(entry, word) < 1) ??
     numbers.find((word) => word === words[0]);
@@ -68,7 +82,7 @@ export function matchEntry(entry: Entry, words: Word[], generic: boolean[]): Mat
     const fit = contextFit(entry, word);
     if (fit > 0) score += fit * CONTEXT_WEIGHT * (word.generic ? GENERIC_WEIGHT : 1);
     else {
-      const weak = word.generic || word.text.length <= 2 || words.indexOf(word) > previous + 1;
+      const weak = word.generic || word.text.length <= 2 || words.indexOf(word) > name.previous + 1;
       score -= weak ? UNEXPLAINED_SHORT_WORD : UNEXPLAINED_WORD;
     }
   }
@@ -82,8 +96,6 @@ function contextFit({ context }: Entry, { fits }: Word): number {
 }
 
 /** In "Park Parkway", a typed "Parkway" belongs to the second term although it nearly fits the first. */
-function takenByBetterTerm(entry: Entry, term: number, word: Word, fit: number): boolean {
-  return (
-    fit < 0.78 && entry.terms.slice(entry.terms.indexOf(term) + 1).some((later) => word.fits.get(later) === 1)
-  );
+function takenByBetterTerm(terms: number[], term: number, word: Word, fit: number): boolean {
+  return fit < 0.78 && terms.slice(terms.indexOf(term) + 1).some((later) => word.fits.get(later) === 1);
 }

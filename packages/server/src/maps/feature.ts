@@ -1,5 +1,5 @@
 import { mapsApi } from '@haulyard/core/maps/api';
-import { openRoute, route } from '../http/route';
+import { openRoute } from '../http/route';
 import type { Feature } from '../runtime/feature';
 import { mapsFolderIn } from './maps';
 import { mapRoutes } from './serve-map';
@@ -9,9 +9,11 @@ import { uploadState } from './upload-state';
 export const maps: Feature = {
   routes: [
     ...mapRoutes,
-    route(mapsApi.geocode, async ({ services, company }, { q }) => ({
-      results: await services.maps.geocode(q, company.yard),
-    })),
+    // It runs at each key that is typed, so it does without a transaction.
+    openRoute(mapsApi.geocode, async ({ services: { allCompanies, maps }, caller }, { q }) => {
+      const company = allCompanies.selectFrom('companies').select('yard').where('id', '=', caller!.companyId);
+      return { results: await maps.geocode(q, (await company.executeTakeFirstOrThrow()).yard) };
+    }),
     openRoute(mapsApi.region, async ({ services }) => ({
       upload: uploadState(mapsFolderIn(services.config.dataFolder)),
       region: services.maps.region().info,
