@@ -124,21 +124,17 @@ export class Geocoder {
     this.houses.close();
   }
 
-  /** Leaves out those that no house number could bring within reach of the best. */
   private matches(words: Word[]): Match[] {
     const found: Match[] = [];
-    let least = MIN_SCORE;
     for (const namesakes of this.candidates(words)) {
       const name = matchName(namesakes[0]!.terms, words, this.generic);
       if (!name) continue;
       for (const entry of namesakes) {
         const match = matchEntry(entry, words, name);
-        if (match.score < least) continue;
-        found.push(match);
-        least = Math.max(least, match.score - MAX_LAG - (this.hasNumber(match) ? 0 : HAS_NUMBER));
+        if (match.score >= MIN_SCORE) found.push(match);
       }
     }
-    return found.filter(({ score }) => score >= least);
+    return found;
   }
 
   private candidates(words: Word[]): Set<Namesakes> {
